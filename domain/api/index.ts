@@ -1,0 +1,4 @@
+export * from './endpoint';
+export * from './parameters';
+export * from './problem';
+export * from './request-path';

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { decimalSchema } from '../numbers';
+import { ibgeCityCodeSchema, ufSchema } from '../places';
+import { modalityCodeSchema } from '../tenders';
+import { createTextSchema } from '../text';
+import { cnpjSchema } from './cnpj';
+
+export const roleSchema = z.enum(['admin', 'member']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const companySizeSchema = z.enum(
+  ['MEI', 'ME', 'EPP', 'other'],
+  'Escolha o porte',
+);
+export type CompanySize = z.infer<typeof companySizeSchema>;
+
+export const keywordsSchema = z
+  .array(createTextSchema(80).min(1))
+  .max(50, 'Use no máximo 50 palavras-chave');
+
+export const catalogCodesSchema = z
+  .array(z.string().regex(/^\d{1,9}$/, 'Código inválido'))
+  .max(50, 'Use no máximo 50 códigos');
+
+export const companyProfileSchema = z.object({
+  legalName: createTextSchema(200).min(1, 'Informe a razão social'),
+  cnpj: cnpjSchema,
+  size: companySizeSchema,
+  uf: ufSchema,
+  city: createTextSchema(100),
+  ibgeCityCode: ibgeCityCodeSchema,
+  keywords: keywordsSchema,
+  catalogCodes: catalogCodesSchema,
+  regionUfs: z.array(ufSchema).max(27),
+  /** IBGE codes. */
+  regionCities: z.array(ibgeCityCodeSchema).max(100),
+  valueMin: decimalSchema.nullable(),
+  valueMax: decimalSchema.nullable(),
+  modalities: z.array(modalityCodeSchema).max(30),
+});
+export type CompanyProfile = z.infer<typeof companyProfileSchema>;

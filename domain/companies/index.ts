@@ -1,0 +1,2 @@
+export * from './cnpj';
+export * from './company';

@@ -1,0 +1,3 @@
+export * from './decimal';
+export * from './format-number';
+export * from './parse-decimal';

@@ -1,0 +1,4 @@
+export * from './api';
+export * from './control-number';
+export * from './modalities';
+export * from './tender';

@@ -1,0 +1,3 @@
+export * from './fold-text';
+export * from './format-text';
+export * from './text-schema';

@@ -1,0 +1,5 @@
+export * from './brasilia-time';
+export * from './calendar-date';
+export * from './clock';
+export * from './format-date';
+export * from './parse-date';
