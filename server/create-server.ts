@@ -1,0 +1,74 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerDependencies } from './dependencies';
+import { authenticate } from './features/accounts';
+import { requireSubscription } from './features/billing';
+import { requireMembership } from './features/companies';
+import { createTenderRoutes } from './features/tenders';
+import {
+  type AccessChecks,
+  createHttpServer,
+  type Route,
+} from './platform/http';
+import { type JobHandler, startWorker, type Worker } from './platform/jobs';
+
+export interface Server {
+  http: FastifyInstance;
+  routes: Route[];
+  jobHandlers: JobHandler[];
+  /** Starts the API, the worker or both, as `config.role` says. */
+  start(): Promise<void>;
+  /** Finishes the requests and jobs in progress, then closes the adapters. */
+  stop(): Promise<void>;
+}
+
+function createAccessChecks(dependencies: ServerDependencies): AccessChecks {
+  return {
+    authenticate: (accessToken) => authenticate(dependencies, accessToken),
+    requireMembership: (userId, companyId) =>
+      requireMembership(dependencies.db, userId, companyId),
+    requireSubscription: (scope) => requireSubscription(dependencies, scope),
+  };
+}
+
+function createRoutes(dependencies: ServerDependencies): Route[] {
+  return [...createTenderRoutes(dependencies)];
+}
+
+function createJobHandlers(_dependencies: ServerDependencies): JobHandler[] {
+  return [];
+}
+
+export async function createServer(
+  dependencies: ServerDependencies,
+): Promise<Server> {
+  const { config, log, webAppDirectory } = dependencies;
+  const routes = createRoutes(dependencies);
+  const jobHandlers = createJobHandlers(dependencies);
+  const http = await createHttpServer(
+    { log, routes, accessChecks: createAccessChecks(dependencies) },
+    { corsOrigins: config.corsOrigins, webAppDirectory },
+  );
+  let worker: Worker | undefined;
+
+  return {
+    http,
+    routes,
+    jobHandlers,
+    async start() {
+      if (config.role !== 'worker') {
+        await http.listen({ host: config.host, port: config.port });
+      }
+      if (config.role !== 'api') {
+        worker = await startWorker(
+          dependencies,
+          jobHandlers,
+          config.workerConcurrency,
+        );
+      }
+    },
+    async stop() {
+      await Promise.all([http.close(), worker?.stop()]);
+      await dependencies.close();
+    },
+  };
+}

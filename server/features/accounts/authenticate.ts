@@ -1,0 +1,30 @@
+import { commonProblems } from '@tender-finder/domain/api';
+import type { Database } from '../../platform/database';
+import { type Caller, ProblemError } from '../../platform/http';
+import type { AccessTokens } from './access-tokens';
+
+/** The session is looked up on every request, so that revoking it is immediate. */
+export async function authenticate(
+  { db, accessTokens }: { db: Database; accessTokens: AccessTokens },
+  accessToken: string,
+): Promise<Caller> {
+  const caller = await accessTokens.verify(accessToken);
+  if (!caller) {
+    throw new ProblemError(
+      commonProblems.unauthenticated,
+      'The access token is invalid or expired',
+    );
+  }
+  const session = await db
+    .selectFrom('session')
+    .select('id')
+    .where('id', '=', caller.sessionId)
+    .executeTakeFirst();
+  if (!session) {
+    throw new ProblemError(
+      commonProblems.unauthenticated,
+      'The session was revoked',
+    );
+  }
+  return caller;
+}

@@ -1,0 +1,2 @@
+export { requireSubscription } from './require-subscription';
+export type * from './tables';

@@ -1,0 +1,2 @@
+export { requireMembership } from './require-membership';
+export type * from './tables';

@@ -1,0 +1,26 @@
+import {
+  getTenderEndpoint,
+  tenderNotFoundProblem,
+} from '@tender-finder/domain/tenders';
+import type { Context } from '../../platform/context';
+import { defineRoute, ProblemError, type Route } from '../../platform/http';
+import { findTender, listTenderAttachments, listTenderItems } from './queries';
+
+export function createTenderRoutes({ db }: Context): Route[] {
+  return [
+    defineRoute(getTenderEndpoint, async ({ params }) => {
+      const tender = await findTender(db, params.controlNumber);
+      if (!tender) {
+        throw new ProblemError(
+          tenderNotFoundProblem,
+          `No tender has controlNumber ${params.controlNumber}`,
+        );
+      }
+      const [items, attachments] = await Promise.all([
+        listTenderItems(db, tender.id),
+        listTenderAttachments(db, tender.id),
+      ]);
+      return { ...tender, items, attachments };
+    }),
+  ];
+}

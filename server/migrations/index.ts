@@ -1,0 +1,42 @@
+import { runMigrations } from 'graphile-worker';
+import { type Migration, Migrator, sql } from 'kysely';
+import { createRunnerOptions, type WorkerDependencies } from '../platform/jobs';
+import { platformSql } from './001-platform';
+import { accountsSql } from './002-accounts';
+import { companiesSql } from './003-companies';
+import { tendersSql } from './004-tenders';
+import { billingSql } from './005-billing';
+
+/** Applied in name order. A released migration never changes: add a new one. */
+const MIGRATION_SQL: Record<string, string> = {
+  '001-platform': platformSql,
+  '002-accounts': accountsSql,
+  '003-companies': companiesSql,
+  '004-tenders': tendersSql,
+  '005-billing': billingSql,
+};
+
+function createMigrations(): Record<string, Migration> {
+  const migrations: Record<string, Migration> = {};
+  for (const [name, statements] of Object.entries(MIGRATION_SQL)) {
+    migrations[name] = {
+      async up(db) {
+        await sql.raw(statements).execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+/** Brings the job queue's schema and ours up to date. */
+export async function migrateDatabase(
+  dependencies: WorkerDependencies,
+): Promise<void> {
+  await runMigrations(createRunnerOptions(dependencies, []));
+  const migrator = new Migrator({
+    db: dependencies.db,
+    provider: { getMigrations: () => Promise.resolve(createMigrations()) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('Database migration failed', { cause: error });
+}

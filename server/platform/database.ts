@@ -1,0 +1,87 @@
+import { type Instant, SECOND_MS } from '@tender-finder/domain/time';
+import {
+  CamelCasePlugin,
+  type ColumnType,
+  Kysely,
+  PostgresDialect,
+} from 'kysely';
+import pg from 'pg';
+import type { Logger } from './log';
+
+/** Each feature adds the tables it owns, in its `tables.ts`. */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
+export interface Tables {}
+
+/** The connection pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+/** A `timestamptz` column. */
+export type Timestamp = ColumnType<Instant, Date | Instant, Date | Instant>;
+
+/** A `jsonb` column: read as a value, written with `JSON.stringify`. */
+export type Json<Value> = ColumnType<Value, string, string>;
+
+export interface DatabaseOptions {
+  url: string;
+  poolSize: number;
+}
+
+const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Reads columns in the domain's types. `numeric` stays a string by default. */
+function createTypeParsers(): pg.TypeOverrides {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (
+    text: string,
+  ) => Date;
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(DATE, String);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(TIMESTAMPTZ, (text: string) =>
+    parseTimestamp(text).toISOString(),
+  );
+  return types;
+}
+
+export function createPool(
+  { url, poolSize }: DatabaseOptions,
+  log: Logger,
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    types: createTypeParsers(),
+  });
+  // Without listeners, a dropped connection would end the process.
+  const logConnectionError = (error: Error): void => {
+    log.warn({ reason: error.message }, 'PostgreSQL connection lost');
+  };
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+/** Identifiers are camelCase in TypeScript and snake_case in raw SQL. */
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout).
+const OUTAGE_SQLSTATE = /^(08|53|57)/;
+// The driver reports these without a SQLSTATE.
+const OUTAGE_MESSAGE =
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+/** Tells a failure of PostgreSQL itself from a failure of one statement. */
+export function isDatabaseOutage(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError)
+    return OUTAGE_SQLSTATE.test(error.code ?? '');
+  if (error instanceof AggregateError)
+    return error.errors.some(isDatabaseOutage);
+  return error instanceof Error && OUTAGE_MESSAGE.test(error.message);
+}

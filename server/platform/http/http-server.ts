@@ -1,0 +1,134 @@
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { commonProblems } from '@tender-finder/domain/api';
+import Fastify, {
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  LogController,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { AccessChecks } from './access';
+import { handleError, sendProblem } from './error-handler';
+import { registerRoute } from './register-route';
+import type { Route } from './route';
+import { isScreenRequest, registerWebApp } from './web-app';
+
+export interface HttpOptions {
+  /** Browser origins other than the server's own that may call the API. */
+  corsOrigins: string[];
+  /** The exported web app. Omit to serve the API alone. */
+  webAppDirectory?: string;
+}
+
+export interface HttpServerDependencies {
+  log: FastifyBaseLogger;
+  routes: Route[];
+  accessChecks: AccessChecks;
+}
+
+async function registerPlugins(
+  fastify: FastifyInstance,
+  { corsOrigins }: HttpOptions,
+): Promise<void> {
+  await fastify.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'frame-src': ["'self'", 'blob:'],
+        'connect-src': ["'self'", 'blob:'],
+        // TLS ends at the operator's proxy, and HSTS already covers upgrades.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  });
+  await fastify.register(cors, {
+    origin: corsOrigins,
+    credentials: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await fastify.register(cookie);
+  await fastify.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Public Tender Finder API', version: '1' },
+      components: {
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+}
+
+async function registerRoutes(
+  fastify: FastifyInstance,
+  { routes, accessChecks }: HttpServerDependencies,
+): Promise<void> {
+  for (const route of routes.filter(({ endpoint }) => !endpoint.upload)) {
+    registerRoute(fastify, accessChecks, route);
+  }
+  // Upload routes stream the body themselves, whatever its content type.
+  await fastify.register((uploadScope, _options, done) => {
+    uploadScope.removeAllContentTypeParsers();
+    uploadScope.addContentTypeParser(
+      '*',
+      (_request, _payload, finishParsing) => {
+        finishParsing(null);
+      },
+    );
+    for (const route of routes.filter(({ endpoint }) => endpoint.upload)) {
+      registerRoute(uploadScope, accessChecks, route);
+    }
+    done();
+  });
+}
+
+export async function createHttpServer(
+  dependencies: HttpServerDependencies,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const fastify = Fastify({
+    loggerInstance: dependencies.log,
+    // The default request log holds the URL, with the user's search text.
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: handleError,
+  });
+  fastify.setValidatorCompiler(validatorCompiler);
+  fastify.setSerializerCompiler(serializerCompiler);
+  fastify.setErrorHandler(handleError);
+  fastify.addHook('onResponse', (request, reply, done) => {
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
+      'Request completed',
+    );
+    done();
+  });
+
+  await registerPlugins(fastify, options);
+  await registerRoutes(fastify, dependencies);
+  if (options.webAppDirectory)
+    await registerWebApp(fastify, options.webAppDirectory);
+
+  fastify.setNotFoundHandler((request, reply) => {
+    if (options.webAppDirectory && isScreenRequest(request)) {
+      reply.sendFile('index.html');
+    } else {
+      sendProblem(
+        reply,
+        commonProblems.notFound,
+        'No route matches the method and path',
+      );
+    }
+  });
+  return fastify;
+}

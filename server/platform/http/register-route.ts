@@ -1,0 +1,73 @@
+import { type Endpoint, problemSchema } from '@tender-finder/domain/api';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import { type AccessChecks, checkAccess, type GrantedAccess } from './access';
+import { openUpload, sendDownload } from './file-transfer';
+import type { Download, Route } from './route';
+
+function describeEndpoint({
+  access,
+  requiresSubscription,
+  upload,
+  problems = [],
+}: Endpoint): string {
+  return [
+    `Access: ${access}${requiresSubscription ? ', with a subscription' : ''}.`,
+    ...(upload ? [`Body: the file's bytes, at most ${upload.maxBytes}.`] : []),
+    ...problems.map(({ status, code }) => `Problem: ${status} \`${code}\`.`),
+  ].join(' ');
+}
+
+function buildSuccessResponse({ response, download }: Endpoint): object {
+  if (response) return { 200: response };
+  if (download) return { 200: z.string().meta({ format: 'binary' }) };
+  return { 204: z.undefined() };
+}
+
+function buildSchema(endpoint: Endpoint): FastifySchema {
+  return {
+    summary: endpoint.summary,
+    description: describeEndpoint(endpoint),
+    security: endpoint.access === 'public' ? [] : [{ accessToken: [] }],
+    ...(endpoint.params && { params: endpoint.params }),
+    ...(endpoint.query && { querystring: endpoint.query }),
+    ...(endpoint.body && { body: endpoint.body }),
+    response: { ...buildSuccessResponse(endpoint), default: problemSchema },
+  };
+}
+
+export function registerRoute(
+  fastify: FastifyInstance,
+  checks: AccessChecks,
+  route: Route,
+): void {
+  const { endpoint } = route;
+  const accessByRequest = new WeakMap<FastifyRequest, GrantedAccess>();
+
+  fastify.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    schema: buildSchema(endpoint),
+    // Access is checked before the body is read or validated.
+    async onRequest(request, reply) {
+      reply.header('Cache-Control', 'no-store');
+      accessByRequest.set(
+        request,
+        await checkAccess(checks, endpoint, request),
+      );
+    },
+    async handler(request, reply) {
+      const output = await route.handle({
+        ...accessByRequest.get(request),
+        params: request.params,
+        query: request.query,
+        body: request.body,
+        upload: endpoint.upload && openUpload(request, endpoint.upload),
+        request,
+        reply,
+      });
+      if (endpoint.download) return sendDownload(reply, output as Download);
+      return reply.code(endpoint.response ? 200 : 204).send(output);
+    },
+  });
+}
