@@ -1,0 +1,3 @@
+import { runGroups } from '../bench/run-groups';
+
+await runGroups({});

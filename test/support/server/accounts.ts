@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerFixture } from './server-fixture';
+
+/** A confirmed, signed-in user. The access token lasts 15 minutes of test clock. */
+export async function createUser(
+  server: ServerFixture,
+  overrides: { name?: string; email?: string } = {},
+) {
+  const now = server.clock.now();
+  const user = await server.db
+    .insertInto('userAccount')
+    .values({
+      name: 'Conta de Teste',
+      email: `${randomUUID()}@exemplo.test`,
+      passwordHash: '',
+      emailConfirmedAt: now,
+      createdAt: now,
+      ...overrides,
+    })
+    .returning(['id', 'name', 'email'])
+    .executeTakeFirstOrThrow();
+  return signInUser(server, user);
+}
+
+/** Opens a new session, for use after the test clock has moved. */
+export async function signInUser(
+  server: ServerFixture,
+  user: { id: string; name: string; email: string },
+) {
+  const session = await server.db
+    .insertInto('session')
+    .values({ userId: user.id, createdAt: server.clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const accessToken = await server.dependencies.accessTokens.sign({
+    userId: user.id,
+    sessionId: session.id,
+  });
+  return { ...user, sessionId: session.id, accessToken };
+}
+
+export type TestUser = Awaited<ReturnType<typeof signInUser>>;
