@@ -1,0 +1,6 @@
+export * from './api';
+export * from './award';
+export * from './buyer';
+export * from './competitor';
+export * from './coverage';
+export * from './reference-price';
