@@ -6,6 +6,7 @@ import { accountsSql } from './002-accounts';
 import { companiesSql } from './003-companies';
 import { tendersSql } from './004-tenders';
 import { billingSql } from './005-billing';
+import { catalogSql } from './008-catalog';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -14,6 +15,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '003-companies': companiesSql,
   '004-tenders': tendersSql,
   '005-billing': billingSql,
+  '008-catalog': catalogSql,
 };
 
 function createMigrations(): Record<string, Migration> {

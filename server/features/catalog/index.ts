@@ -1,0 +1,2 @@
+export { listCatalogEntries } from './queries';
+export type * from './tables';
