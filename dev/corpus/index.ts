@@ -1,0 +1,2 @@
+export { loadCorpusTenders, loadOpenCorpusTenders } from './load-tenders';
+export { readCorpusFile } from './read-file';
