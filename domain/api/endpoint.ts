@@ -51,4 +51,4 @@ export type EndpointResponse<E extends Endpoint> = E extends {
   response: z.ZodType;
 }
   ? z.output<E['response']>
-  : undefined;
+  : void;

@@ -1,3 +1,4 @@
 export * from './fold-text';
 export * from './format-text';
 export * from './text-schema';
+export * from './product-name';

@@ -1,6 +1,8 @@
 import type { Generated } from 'kysely';
 import type { Timestamp } from '../../platform/database';
 
+export type EmailCodePurpose = 'confirm_email' | 'reset_password';
+
 declare module '../../platform/database' {
   interface Tables {
     userAccount: {
@@ -12,9 +14,21 @@ declare module '../../platform/database' {
       createdAt: Timestamp;
     };
     session: {
-      id: Generated<string>;
+      id: string;
       userId: string;
+      /** The digest of the live refresh token. */
+      tokenHash: string;
+      /** The digest of the spent token whose successor is the live one. */
+      previousTokenHash: string | null;
       createdAt: Timestamp;
+      expiresAt: Timestamp;
+    };
+    emailCode: {
+      userId: string;
+      purpose: EmailCodePurpose;
+      codeHash: string;
+      attemptCount: number;
+      expiresAt: Timestamp;
     };
   }
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createSession } from '../../../server/features/accounts';
 import type { ServerFixture } from './server-fixture';
 
 /** A confirmed, signed-in user. The access token lasts 15 minutes of test clock. */
@@ -27,16 +28,15 @@ export async function signInUser(
   server: ServerFixture,
   user: { id: string; name: string; email: string },
 ) {
-  const session = await server.db
-    .insertInto('session')
-    .values({ userId: user.id, createdAt: server.clock.now() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const { sessionId, refreshToken } = await createSession(
+    server.dependencies,
+    user.id,
+  );
   const accessToken = await server.dependencies.accessTokens.sign({
     userId: user.id,
-    sessionId: session.id,
+    sessionId,
   });
-  return { ...user, sessionId: session.id, accessToken };
+  return { ...user, sessionId, accessToken, refreshToken };
 }
 
 export type TestUser = Awaited<ReturnType<typeof signInUser>>;

@@ -1,0 +1,35 @@
+import {
+  accountProblems,
+  type SignInInput,
+} from '@tender-finder/domain/accounts';
+import type { Context } from '../../platform/context';
+import { ProblemError } from '../../platform/http';
+import { consumeRateLimit, refundRateLimit } from '../../platform/rate-limit';
+import { verifyPassword } from './passwords';
+import { findAccountByEmail } from './queries';
+import { accountRateLimits } from './rate-limits';
+import { createSession, type IssuedSession } from './sessions';
+
+export async function signIn(
+  context: Context,
+  { email, password }: SignInInput,
+  ipAddress: string,
+): Promise<IssuedSession> {
+  const { failedSignInsByEmail, failedSignInsByIp } = accountRateLimits;
+  // Counting before the check keeps parallel guesses within the limit.
+  await consumeRateLimit(context, failedSignInsByIp, ipAddress);
+  await consumeRateLimit(context, failedSignInsByEmail, email);
+
+  const account = await findAccountByEmail(context.db, email);
+  const isPasswordValid = await verifyPassword(account?.passwordHash, password);
+  if (!account || !isPasswordValid) {
+    throw new ProblemError(
+      accountProblems.invalidCredentials,
+      'email and password match no account',
+    );
+  }
+
+  await refundRateLimit(context, failedSignInsByIp, ipAddress);
+  await refundRateLimit(context, failedSignInsByEmail, email);
+  return createSession(context, account.id);
+}
