@@ -3,13 +3,14 @@ import type { ServerDependencies } from './dependencies';
 import { authenticate } from './features/accounts';
 import { requireSubscription } from './features/billing';
 import { requireMembership } from './features/companies';
-import { createTenderRoutes } from './features/tenders';
+import { createJobHandlers } from './job-handlers';
 import {
   type AccessChecks,
   createHttpServer,
   type Route,
 } from './platform/http';
 import { type JobHandler, startWorker, type Worker } from './platform/jobs';
+import { createRoutes } from './routes';
 
 export interface Server {
   http: FastifyInstance;
@@ -28,14 +29,6 @@ function createAccessChecks(dependencies: ServerDependencies): AccessChecks {
       requireMembership(dependencies.db, userId, companyId),
     requireSubscription: (scope) => requireSubscription(dependencies, scope),
   };
-}
-
-function createRoutes(dependencies: ServerDependencies): Route[] {
-  return [...createTenderRoutes(dependencies)];
-}
-
-function createJobHandlers(_dependencies: ServerDependencies): JobHandler[] {
-  return [];
 }
 
 export async function createServer(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { decimalSchema } from '../numbers';
 import { ibgeCityCodeSchema, ufSchema } from '../places';
+import { defineEntity } from '../sync';
 import { modalityCodeSchema } from '../tenders';
 import { createTextSchema } from '../text';
 import { cnpjSchema } from './cnpj';
@@ -39,3 +40,26 @@ export const companyProfileSchema = z.object({
   modalities: z.array(modalityCodeSchema).max(30),
 });
 export type CompanyProfile = z.infer<typeof companyProfileSchema>;
+
+/** The profile's row has the company's id. It is created with the company. */
+export const companyEntity = defineEntity({
+  name: 'company',
+  scopeKind: 'company',
+  fieldsSchema: companyProfileSchema,
+  label: 'Perfil da empresa',
+  fieldLabels: {
+    legalName: 'razão social',
+    cnpj: 'CNPJ',
+    size: 'porte',
+    uf: 'estado',
+    city: 'município',
+    ibgeCityCode: 'município',
+    keywords: 'o que você vende',
+    catalogCodes: 'códigos de catálogo',
+    regionUfs: 'estados de interesse',
+    regionCities: 'municípios de interesse',
+    valueMin: 'valor mínimo',
+    valueMax: 'valor máximo',
+    modalities: 'modalidades',
+  },
+});

@@ -7,6 +7,8 @@ import { companiesSql } from './003-companies';
 import { tendersSql } from './004-tenders';
 import { billingSql } from './005-billing';
 import { catalogSql } from './008-catalog';
+import { syncSql } from './010-sync';
+import { settingsSql } from './011-settings';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -16,6 +18,8 @@ const MIGRATION_SQL: Record<string, string> = {
   '004-tenders': tendersSql,
   '005-billing': billingSql,
   '008-catalog': catalogSql,
+  '010-sync': syncSql,
+  '011-settings': settingsSql,
 };
 
 function createMigrations(): Record<string, Migration> {

@@ -1,2 +1,6 @@
+export { companyHandler } from './company-handler';
+export { getCompanyProfile } from './company-queries';
+export { createCompany } from './create-company';
 export { requireMembership } from './require-membership';
+export { createCompanyRoutes } from './routes';
 export type * from './tables';

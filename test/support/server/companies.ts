@@ -1,4 +1,5 @@
 import type { CompanyProfile, Role } from '@tender-finder/domain/companies';
+import { createCompany as storeCompany } from '../../../server/features/companies';
 import { buildCompanyProfile } from '../builders/companies';
 import type { ServerFixture } from './server-fixture';
 
@@ -15,21 +16,14 @@ export async function addMember(
 }
 
 /** A company with `owner` as its admin. */
-export async function createCompany(
+export function createCompany(
   server: ServerFixture,
   owner: { id: string },
   overrides: Partial<CompanyProfile> = {},
 ) {
-  const profile = buildCompanyProfile(overrides);
-  const { id } = await server.db
-    .insertInto('company')
-    .values({
-      ...profile,
-      ownerUserId: owner.id,
-      createdAt: server.clock.now(),
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await addMember(server, id, owner, 'admin');
-  return { id, ...profile };
+  return storeCompany(
+    server.dependencies,
+    owner.id,
+    buildCompanyProfile(overrides),
+  );
 }

@@ -1,0 +1,2 @@
+export { userSettingsHandler } from './settings-handler';
+export type * from './tables';

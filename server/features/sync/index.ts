@@ -1,0 +1,11 @@
+export type {
+  EntityHandler,
+  SyncRules,
+  Write,
+  WriteContext,
+} from './entity-handler';
+export { createSyncJobHandlers } from './jobs';
+export { createSyncRoutes } from './routes';
+export { createTableHandler } from './table-handler';
+export type * from './tables';
+export { lockScope, publishChange } from './versions';

@@ -1,0 +1,16 @@
+import type { ServerDependencies } from './dependencies';
+import { createAccountRoutes } from './features/accounts';
+import { createCompanyRoutes } from './features/companies';
+import { createSyncRoutes } from './features/sync';
+import { createTenderRoutes } from './features/tenders';
+import type { Route } from './platform/http';
+import { createSyncRules } from './sync-rules';
+
+export function createRoutes(dependencies: ServerDependencies): Route[] {
+  return [
+    ...createAccountRoutes(dependencies),
+    ...createCompanyRoutes(dependencies),
+    ...createSyncRoutes(dependencies, createSyncRules()),
+    ...createTenderRoutes(dependencies),
+  ];
+}

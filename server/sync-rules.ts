@@ -1,0 +1,11 @@
+import { companyHandler, requireMembership } from './features/companies';
+import { userSettingsHandler } from './features/settings';
+import type { SyncRules } from './features/sync';
+
+export function createSyncRules(): SyncRules {
+  return {
+    handlers: [companyHandler, userSettingsHandler],
+    requireMembership,
+    writeGuards: [],
+  };
+}
