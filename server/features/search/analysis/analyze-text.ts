@@ -1,0 +1,54 @@
+import { addConcepts } from './add-concepts';
+import { WORD_JOINER } from './compounds';
+import { findSubject, type TextKind } from './find-subject';
+import { NEGATION_TERMS } from './lexicon';
+import { addRole, type AnalyzedText, HEADS, ROLES } from './roles';
+import { readTokens } from './thesaurus';
+import { isContentToken, type Token } from './tokenize';
+
+// A long specification mentions everything, so only its start describes.
+const MAX_ATTRIBUTE_OFFSET = 60;
+
+// Bidding portals prefix the object with their own name.
+const PORTAL_TAG = /^\s*\[[^\]]*\]/;
+
+function addToken(text: AnalyzedText, token: Token, role: number): void {
+  addRole(text, token.term, role);
+  // "dipirona 500" finds "dipirona 500 mg".
+  if (token.measure) addRole(text, token.measure.number, role);
+  if (token.term.includes(WORD_JOINER)) {
+    for (const word of token.term.split(WORD_JOINER)) {
+      addRole(text, word, ROLES.mention);
+    }
+  }
+}
+
+/** Reads an object or an item description into terms with roles. */
+export function analyzeText(
+  source: string,
+  textKind: TextKind = 'item',
+): AnalyzedText {
+  const tokens = readTokens(source.replace(PORTAL_TAG, ''));
+  const subject = findSubject(tokens, textKind);
+  const text: AnalyzedText = new Map();
+  const sequence: string[] = [];
+  let isNegated = false;
+
+  for (const token of tokens) {
+    if (isContentToken(token)) {
+      const isMention = isNegated || sequence.length > MAX_ATTRIBUTE_OFFSET;
+      const role = isMention ? ROLES.mention : ROLES.attribute;
+      addToken(text, token, subject.get(token) ?? role);
+      sequence.push(token.term);
+    }
+    if (token.kind !== 'stopWord') isNegated = false;
+    isNegated ||= NEGATION_TERMS.has(token.term);
+  }
+  addConcepts(text, sequence);
+  return text;
+}
+
+/** The terms for what `text` buys, with their synonyms and categories. */
+export function listHeadTerms(text: AnalyzedText): string[] {
+  return [...text].filter(([, role]) => role & HEADS).map(([term]) => term);
+}

@@ -1,0 +1,13 @@
+export { analyzeText, listHeadTerms } from './analysis/analyze-text';
+export { indexTenders } from './indexing/index-tenders';
+export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
+export {
+  compileCatalogCode,
+  compileKeyword,
+  type Keyword,
+} from './matching/keyword';
+export { createKeywordIndex } from './matching/keyword-index';
+export { type KeywordMatch, matchKeyword } from './matching/match-keyword';
+export { buildFilterSql, buildRegionSql } from './querying/filter-sql';
+export { buildKeywordMatchesSql } from './querying/match-sql';
+export type * from './tables';

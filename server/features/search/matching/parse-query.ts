@@ -1,0 +1,88 @@
+import {
+  FILLER_PHRASES,
+  FILLER_TERMS,
+  OPTIONAL_CLASSIFIER_TERMS,
+} from '../analysis/lexicon';
+import {
+  createRuleIndex,
+  findRuleAt,
+  PHRASE_RULES,
+  readTerms,
+  readTokens,
+  replacePhrases,
+} from '../analysis/thesaurus';
+import { isContentToken, type Token } from '../analysis/tokenize';
+import { buildPhrasePattern } from './phrase-pattern';
+
+/** A conjunction that the object or a single item must satisfy. */
+export interface Clause {
+  /** The first is the product; the others qualify it. */
+  terms: string[];
+  /** One of these rules out its item or, in the object, the whole tender. */
+  exclusions: string[][];
+  /** Regular expressions for the quoted phrases. */
+  phrasePatterns: string[];
+}
+
+export interface ParsedQuery extends Clause {
+  /** Every word but the excluded ones, with offsets in the query. */
+  words: Token[];
+}
+
+const EXCLUSION = /(?<=^|\s)-(?:["“”][^"“”]*["“”]|[\p{L}\d]\S*)/gu;
+// A quote that follows a digit is the sign for inches.
+const QUOTED_PHRASE = /(?<=^|\s)["“”]([^"“”]+)["“”]/g;
+
+const FILLER_RULES = createRuleIndex(
+  FILLER_PHRASES.map((phrase) => ({ terms: readTerms(phrase), concept: '' })),
+);
+
+function removeFiller(terms: string[]): string[] {
+  const keptTerms: string[] = [];
+  for (let index = 0; index < terms.length; ) {
+    const term = terms[index] ?? '';
+    const filler = findRuleAt(FILLER_RULES, terms, index);
+    const phrase = findRuleAt(PHRASE_RULES, terms, index);
+    if (phrase) keptTerms.push(...phrase.terms);
+    else if (!filler && !FILLER_TERMS.has(term)) keptTerms.push(term);
+    index += (phrase ?? filler)?.terms.length ?? 1;
+  }
+  return keptTerms;
+}
+
+function isNumeric(term: string): boolean {
+  return /^\d/.test(term);
+}
+
+/** The terms of `words` that say what is sought, the product first. */
+export function selectProductTerms(words: Token[]): string[] {
+  const terms = replacePhrases(removeFiller(words.map(({ term }) => term)));
+  if (terms.length > 1 && OPTIONAL_CLASSIFIER_TERMS.has(terms[0] ?? '')) {
+    terms.shift();
+  }
+  const wordTerms = terms.filter((term) => !isNumeric(term));
+  return [...new Set([...wordTerms, ...terms.filter(isNumeric)])];
+}
+
+export function parseExclusions(texts: readonly string[]): string[][] {
+  return texts
+    .map((text) => replacePhrases(readTerms(text)))
+    .filter((terms) => terms.length > 0);
+}
+
+export function parseQuery(query: string): ParsedQuery {
+  const includedText = query.replace(EXCLUSION, ({ length }) =>
+    ' '.repeat(length),
+  );
+  const words = readTokens(includedText).filter(isContentToken);
+  const phrases = [...includedText.matchAll(QUOTED_PHRASE)]
+    .map(([, phrase = '']) => phrase)
+    .filter((phrase) => readTerms(phrase).length > 0);
+  const productTerms = selectProductTerms(words);
+  return {
+    words,
+    terms: productTerms.length > 0 ? productTerms : phrases.flatMap(readTerms),
+    exclusions: parseExclusions(query.match(EXCLUSION) ?? []),
+    phrasePatterns: phrases.map(buildPhrasePattern),
+  };
+}
