@@ -6,6 +6,7 @@ import { accountsSql } from './002-accounts';
 import { companiesSql } from './003-companies';
 import { tendersSql } from './004-tenders';
 import { billingSql } from './005-billing';
+import { searchSql } from './007-search';
 import { catalogSql } from './008-catalog';
 import { syncSql } from './010-sync';
 import { settingsSql } from './011-settings';
@@ -17,6 +18,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '003-companies': companiesSql,
   '004-tenders': tendersSql,
   '005-billing': billingSql,
+  '007-search': searchSql,
   '008-catalog': catalogSql,
   '010-sync': syncSql,
   '011-settings': settingsSql,

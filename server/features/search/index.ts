@@ -1,5 +1,6 @@
 export { analyzeText, listHeadTerms } from './analysis/analyze-text';
 export { indexTenders } from './indexing/index-tenders';
+export { loadKeywords } from './load-keywords';
 export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
 export {
   compileCatalogCode,

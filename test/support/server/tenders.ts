@@ -1,4 +1,5 @@
 import type { Tender, TenderItem } from '@tender-finder/domain/tenders';
+import { indexTenders } from '../../../server/features/search';
 import { buildTender, buildTenderItem } from '../builders/tenders';
 import type { ServerFixture } from './server-fixture';
 
@@ -34,5 +35,6 @@ export async function createTender(
       .values(items.map((item) => ({ ...item, tenderId: id })))
       .execute();
   }
+  await indexTenders(server, [id]);
   return { ...columns, id, sourceUrl, items };
 }

@@ -18,7 +18,9 @@ export type TextKind = 'object' | 'item';
 /** The roles of the tokens that name what is bought. */
 export type Subject = Map<Token, Role>;
 
-const CLAUSE_PREPOSITIONS = parseWords('para pra com sem por pelo pela sob que');
+const CLAUSE_PREPOSITIONS = parseWords(
+  'para pra com sem por pelo pela sob que',
+);
 const LIST_SEPARATORS = parseWords(', ; : ( ) - – — / e ou como');
 const SUBORDINATORS = parseWords('com sem incluindo inclusive incluso');
 

@@ -100,7 +100,7 @@ export const PHRASE_RULES = createRuleIndex(createPhraseRules());
 /** Replaces each phrase of the table with its single term. */
 export function replacePhrases(terms: string[]): string[] {
   const replacedTerms: string[] = [];
-  for (let index = 0; index < terms.length; ) {
+  for (let index = 0; index < terms.length;) {
     const rule = findRuleAt(PHRASE_RULES, terms, index);
     replacedTerms.push(rule?.concept ?? terms[index] ?? '');
     index += rule?.terms.length ?? 1;

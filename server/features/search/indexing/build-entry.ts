@@ -26,7 +26,8 @@ const MAX_INDEXED_ITEMS = 4500;
 
 const SERVICE_WORDING =
   /\b(servicos?|obras?|execucao|prestacao|locacao|manutencao|reforma|construcao|credenciamento)\b/;
-const GOODS_WORDING = /\b(aquisic|compras? de|fornecimento|materia|medicamento)/;
+const GOODS_WORDING =
+  /\b(aquisic|compras? de|fornecimento|materia|medicamento)/;
 
 /** The items say what they are. Without them, the object's first cue decides. */
 function listKinds(object: string, items: IndexedItem[]): string[] {

@@ -81,7 +81,9 @@ async function insertEntries(
       id integer, term text, occurs varbit, describes varbit, names varbit, heads varbit
     )
     JOIN search_tender ON tender_id = posting.id
-    WHERE tender_id = ANY(${entries.map(({ row }) => row.tenderId)})`.execute(db);
+    WHERE tender_id = ANY(${entries.map(({ row }) => row.tenderId)})`.execute(
+    db,
+  );
 }
 
 async function indexBatch(

@@ -26,7 +26,8 @@ export function buildCatalogTerm(catalogCode: string): string {
 
 function analyzeItem(item: TenderText['items'][number]): Unit {
   const text = analyzeText(item.description, 'item');
-  if (item.catalogCode) text.set(buildCatalogTerm(item.catalogCode), ROLES.head);
+  if (item.catalogCode)
+    text.set(buildCatalogTerm(item.catalogCode), ROLES.head);
   return { source: item.description, text };
 }
 

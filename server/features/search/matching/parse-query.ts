@@ -39,7 +39,7 @@ const FILLER_RULES = createRuleIndex(
 
 function removeFiller(terms: string[]): string[] {
   const keptTerms: string[] = [];
-  for (let index = 0; index < terms.length; ) {
+  for (let index = 0; index < terms.length;) {
     const term = terms[index] ?? '';
     const filler = findRuleAt(FILLER_RULES, terms, index);
     const phrase = findRuleAt(PHRASE_RULES, terms, index);

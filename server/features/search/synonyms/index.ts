@@ -2,7 +2,10 @@ import type { Sector } from './sector';
 
 export const SECTORS: Sector[] = [
   {
-    synonyms: ['notebook, laptop, computador portátil', 'material, produto, insumo, artigo'],
+    synonyms: [
+      'notebook, laptop, computador portátil',
+      'material, produto, insumo, artigo',
+    ],
     categories: { remédio: 'medicamento' },
     compounds: 'água sanitária, cadeira de rodas',
   },
