@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const requiredText = z.string('is required');
 
+const durationMs = z.coerce.number().int().min(0);
+
 const settingsSchema = z.object({
   ROLE: z.enum(['api', 'worker', 'both']).default('both'),
   HOST: z.string().default('127.0.0.1'),
@@ -23,6 +25,16 @@ const settingsSchema = z.object({
 
   SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
   MAIL_FROM: requiredText,
+
+  PNCP_URL: z.url({ protocol: /^https?$/ }).default('https://pncp.gov.br'),
+  // PNCP allows 5 list calls in 15 s, then blocks for 40 s, and asks for over
+  // 1 s between any two calls.
+  PNCP_LIST_PAUSE_MS: durationMs.default(3100),
+  PNCP_DETAIL_PAUSE_MS: durationMs.default(1050),
+  PNCP_BLOCK_PAUSE_MS: durationMs.default(40_000),
+  PNCP_RETRY_PAUSE_MS: durationMs.default(5000),
+  PNCP_TIMEOUT_MS: durationMs.min(1).default(75_000),
+  INGEST_PARTITION_TIMEOUT_MS: durationMs.min(1).default(600_000),
 });
 
 const configSchema = settingsSchema.transform((settings) => ({
@@ -40,6 +52,15 @@ const configSchema = settingsSchema.transform((settings) => ({
   workerConcurrency: settings.WORKER_CONCURRENCY,
   jwtSecret: settings.JWT_SECRET,
   smtp: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
+  pncp: {
+    url: settings.PNCP_URL.replace(/\/$/, ''),
+    listPauseMs: settings.PNCP_LIST_PAUSE_MS,
+    detailPauseMs: settings.PNCP_DETAIL_PAUSE_MS,
+    blockPauseMs: settings.PNCP_BLOCK_PAUSE_MS,
+    retryPauseMs: settings.PNCP_RETRY_PAUSE_MS,
+    timeoutMs: settings.PNCP_TIMEOUT_MS,
+  },
+  ingestPartitionTimeoutMs: settings.INGEST_PARTITION_TIMEOUT_MS,
 }));
 
 export type Config = z.output<typeof configSchema>;

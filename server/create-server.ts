@@ -3,6 +3,7 @@ import type { ServerDependencies } from './dependencies';
 import { authenticate } from './features/accounts';
 import { requireSubscription } from './features/billing';
 import { requireMembership } from './features/companies';
+import { enqueueIngestRun, recordFirstStart } from './features/ingest';
 import { createJobHandlers } from './job-handlers';
 import {
   type AccessChecks,
@@ -48,10 +49,12 @@ export async function createServer(
     routes,
     jobHandlers,
     async start() {
+      await recordFirstStart(dependencies);
       if (config.role !== 'worker') {
         await http.listen({ host: config.host, port: config.port });
       }
       if (config.role !== 'api') {
+        await enqueueIngestRun(dependencies.db);
         worker = await startWorker(
           dependencies,
           jobHandlers,

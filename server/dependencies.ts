@@ -2,6 +2,7 @@ import type { Clock } from '@tender-finder/domain/time';
 import type pg from 'pg';
 import type { Config } from './config';
 import { type AccessTokens, createAccessTokens } from './features/accounts';
+import { createPncpClient, type PncpClient } from './features/ingest';
 import type { Context } from './platform/context';
 import { createDatabase, createPool } from './platform/database';
 import { createLogger } from './platform/log';
@@ -12,6 +13,7 @@ export interface ServerDependencies extends Context {
   pool: pg.Pool;
   accessTokens: AccessTokens;
   mailer: Mailer;
+  pncp: PncpClient;
   /** The exported web app. Omit to serve the API alone. */
   webAppDirectory?: string;
   /** Releases the connections that the adapters hold. */
@@ -25,14 +27,16 @@ export function createDependencies(
 ): ServerDependencies {
   const log = createLogger(config.logLevel);
   const pool = createPool(config.database, log);
+  const db = createDatabase(pool);
   return {
     config,
     clock,
     log,
     pool,
-    db: createDatabase(pool),
+    db,
     accessTokens: createAccessTokens(config.jwtSecret, clock),
     mailer: createSmtpMailer(config.smtp),
+    pncp: createPncpClient({ db, log }, config.pncp),
     async close() {
       await pool.end();
     },

@@ -1,6 +1,8 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
+import { createIngestJobHandlers } from './features/ingest';
 import { createSyncJobHandlers } from './features/sync';
+import { createIngestContext } from './ingest-context';
 import type { JobHandler } from './platform/jobs';
 import { createRateLimitJobHandlers } from './platform/rate-limit';
 
@@ -9,6 +11,7 @@ export function createJobHandlers(
 ): JobHandler[] {
   return [
     ...createAccountJobHandlers(dependencies),
+    ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createRateLimitJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),
   ];

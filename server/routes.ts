@@ -1,6 +1,7 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
 import { createCompanyRoutes } from './features/companies';
+import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createSyncRoutes } from './features/sync';
 import { createTenderRoutes } from './features/tenders';
 import type { Route } from './platform/http';
@@ -11,6 +12,9 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),
-    ...createTenderRoutes(dependencies),
+    ...createTenderRoutes(dependencies, (tender) =>
+      requestTenderDetails(dependencies, tender),
+    ),
+    ...createIngestRoutes(dependencies, []),
   ];
 }

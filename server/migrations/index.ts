@@ -6,6 +6,7 @@ import { accountsSql } from './002-accounts';
 import { companiesSql } from './003-companies';
 import { tendersSql } from './004-tenders';
 import { billingSql } from './005-billing';
+import { ingestSql } from './006-ingest';
 import { searchSql } from './007-search';
 import { catalogSql } from './008-catalog';
 import { syncSql } from './010-sync';
@@ -18,6 +19,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '003-companies': companiesSql,
   '004-tenders': tendersSql,
   '005-billing': billingSql,
+  '006-ingest': ingestSql,
   '007-search': searchSql,
   '008-catalog': catalogSql,
   '010-sync': syncSql,

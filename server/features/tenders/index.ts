@@ -3,7 +3,23 @@ export {
   listTenderAttachments,
   listTenderItems,
   listTenders,
+  listTendersByControlNumber,
   type StoredTender,
 } from './queries';
+export {
+  deleteTenders,
+  listEndedTenders,
+  unloadTenderItems,
+} from './retention';
 export { createTenderRoutes } from './routes';
+export {
+  replaceTenderAttachments,
+  replaceTenderItems,
+  type RowDifference,
+} from './store-details';
+export {
+  type HeaderChange,
+  markTenderWithdrawn,
+  upsertTenderHeaders,
+} from './store-headers';
 export type * from './tables';

@@ -49,6 +49,20 @@ export async function listTenders(
   return tenderIds.flatMap((id) => tendersById.get(id) ?? []);
 }
 
+/** Returns the tenders that exist, in id order. */
+export async function listTendersByControlNumber(
+  db: Database,
+  controlNumbers: string[],
+): Promise<StoredTender[]> {
+  const rows = await db
+    .selectFrom('tender')
+    .select(TENDER_COLUMNS)
+    .where((eb) => eb('controlNumber', '=', eb.fn.any(eb.val(controlNumbers))))
+    .orderBy('id')
+    .execute();
+  return rows.map(toStoredTender);
+}
+
 export function listTenderItems(
   db: Database,
   tenderId: number,

@@ -4,9 +4,17 @@ import {
 } from '@tender-finder/domain/tenders';
 import type { Context } from '../../platform/context';
 import { defineRoute, ProblemError, type Route } from '../../platform/http';
-import { findTender, listTenderAttachments, listTenderItems } from './queries';
+import {
+  findTender,
+  listTenderAttachments,
+  listTenderItems,
+  type StoredTender,
+} from './queries';
 
-export function createTenderRoutes({ db }: Context): Route[] {
+export function createTenderRoutes(
+  { db }: Context,
+  onTenderOpened: (tender: StoredTender) => Promise<void>,
+): Route[] {
   return [
     defineRoute(getTenderEndpoint, async ({ params }) => {
       const tender = await findTender(db, params.controlNumber);
@@ -19,6 +27,7 @@ export function createTenderRoutes({ db }: Context): Route[] {
       const [items, attachments] = await Promise.all([
         listTenderItems(db, tender.id),
         listTenderAttachments(db, tender.id),
+        onTenderOpened(tender),
       ]);
       return { ...tender, items, attachments };
     }),

@@ -1,3 +1,4 @@
+import { buildPncpSettings } from '../../../dev/stand-ins/pncp/settings';
 import type { Settings } from '../../../server/config';
 
 /** Set `LOG_LEVEL=warn` to see the server's errors while running a test. */
@@ -10,6 +11,8 @@ export function buildTestSettings(overrides: Settings): Settings {
     JWT_SECRET: 'a-test-secret-of-at-least-32-characters',
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'avisos@exemplo.test',
+    // Port 1 is one that fetch refuses to call.
+    ...buildPncpSettings('http://127.0.0.1:1'),
     ...overrides,
   };
 }

@@ -1,0 +1,33 @@
+import { createJobHandler, type JobHandler } from '../../platform/jobs';
+import { checkUnlistedTenders } from './check-unlisted';
+import type { IngestContext } from './context';
+import {
+  ingestJob,
+  openedDetailsJob,
+  pruneJob,
+  queuedDetailsJob,
+  unlistedTendersJob,
+} from './job-definitions';
+import { loadOpenedDetails, loadQueuedDetails } from './load-details';
+import { pruneIngestData } from './prune';
+import { runIngest } from './run-ingest';
+
+export function createIngestJobHandlers(context: IngestContext): JobHandler[] {
+  return [
+    createJobHandler(ingestJob, async (_payload, { signal }) => {
+      const run = await runIngest(context, signal);
+      // Failing the job makes the queue resume the run, with backoff.
+      if (!run.isComplete) throw new Error(`Ingest run ${run.id} was partial`);
+    }),
+    createJobHandler(queuedDetailsJob, (_payload, { signal }) =>
+      loadQueuedDetails(context, signal),
+    ),
+    createJobHandler(openedDetailsJob, ({ tenderId }, { signal }) =>
+      loadOpenedDetails(context, tenderId, signal),
+    ),
+    createJobHandler(unlistedTendersJob, (_payload, { signal }) =>
+      checkUnlistedTenders(context, signal),
+    ),
+    createJobHandler(pruneJob, () => pruneIngestData(context)),
+  ];
+}

@@ -1,0 +1,12 @@
+import type { ServerDependencies } from './dependencies';
+import type { IngestContext } from './features/ingest';
+
+/** Hands ingest the features that follow it, so that it imports none of them. */
+export function createIngestContext(
+  dependencies: ServerDependencies,
+): IngestContext {
+  return {
+    ...dependencies,
+    ingestListeners: [],
+  };
+}
