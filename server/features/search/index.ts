@@ -1,4 +1,8 @@
 export { analyzeText, listHeadTerms } from './analysis/analyze-text';
+export { findSubject } from './analysis/find-subject';
+export { type AnalyzedText, DESCRIBES, HEADS, NAMES } from './analysis/roles';
+export { readTerms, readTokens } from './analysis/thesaurus';
+export type { Token } from './analysis/tokenize';
 export { indexTenders } from './indexing/index-tenders';
 export { loadKeywords } from './load-keywords';
 export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
