@@ -95,6 +95,13 @@ export const searchPageSchema = z.object({
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 
+export const searchFacetsSchema = z.object({
+  total: z.int(),
+  countByUf: z.record(z.string(), z.int()),
+  countByDay: z.record(z.string(), z.int()),
+});
+export type SearchFacets = z.infer<typeof searchFacetsSchema>;
+
 export const searchProblems = {
   timeout: defineProblem(
     'search_timeout',
@@ -124,11 +131,7 @@ export const getSearchFacetsEndpoint = defineEndpoint({
   summary: 'Count the results of a search by state and by closing day',
   access: 'user',
   query: searchCriteriaSchema,
-  response: z.object({
-    total: z.int(),
-    countByUf: z.record(z.string(), z.int()),
-    countByDay: z.record(z.string(), z.int()),
-  }),
+  response: searchFacetsSchema,
   problems: Object.values(searchProblems),
 });
 

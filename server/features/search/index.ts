@@ -4,6 +4,7 @@ export { type AnalyzedText, DESCRIBES, HEADS, NAMES } from './analysis/roles';
 export { readTerms, readTokens } from './analysis/thesaurus';
 export type { Token } from './analysis/tokenize';
 export { indexTenders } from './indexing/index-tenders';
+export { createSearchJobHandlers, requestReindex } from './jobs';
 export { loadKeywords } from './load-keywords';
 export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
 export {
@@ -15,4 +16,5 @@ export { createKeywordIndex } from './matching/keyword-index';
 export { type KeywordMatch, matchKeyword } from './matching/match-keyword';
 export { buildFilterSql, buildRegionSql } from './querying/filter-sql';
 export { buildKeywordMatchesSql } from './querying/match-sql';
+export { createSearchRoutes } from './routes';
 export type * from './tables';

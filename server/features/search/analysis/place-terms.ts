@@ -3,9 +3,11 @@ import type { Tender } from '@tender-finder/domain/tenders';
 import { WORD_JOINER } from './compounds';
 import { readTerms } from './thesaurus';
 
-/** The prefix keeps a word of a buyer's name from matching as a product. */
+/** Keeps a word of a buyer's name from matching as a product. */
+export const PLACE_PREFIX = '@';
+
 export function buildPlaceTerm(terms: string[]): string {
-  return `@${terms.join(WORD_JOINER)}`;
+  return PLACE_PREFIX + terms.join(WORD_JOINER);
 }
 
 /** Each word of the buyer and the city, and the city's and state's whole names. */

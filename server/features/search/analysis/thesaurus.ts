@@ -1,5 +1,6 @@
 import { SECTORS } from '../synonyms';
 import { joinCompounds, WORD_JOINER } from './compounds';
+import { stemWord } from './stem';
 import { isContentToken, type Token, tokenize } from './tokenize';
 
 /** A text that has `terms` also has the term `concept`. */
@@ -72,6 +73,11 @@ export function readTokens(text: string): Token[] {
   return tokens;
 }
 
+export function readWordTerm(foldedWord: string): string {
+  const stem = stemWord(foldedWord);
+  return CANONICAL_TERMS.get(stem) ?? stem;
+}
+
 export function readTerms(text: string): string[] {
   return listContentTerms(readTokens(text));
 }
@@ -128,4 +134,9 @@ export const COMPOUND_RULES = createRuleIndex(
     terms: readTerms(compound),
     concept: readConcept(compound),
   })),
+);
+
+/** Every term of the table. These are words, so never typos. */
+export const KNOWN_TERMS: ReadonlySet<string> = new Set(
+  [...SYNONYM_GROUPS, ...CATEGORIES, COMPOUNDS].flat().flatMap(readTerms),
 );

@@ -5,6 +5,7 @@ import type { Database } from '../../../platform/database';
 import { listTenders } from '../../tenders';
 import { FILTER_COLUMNS } from '../querying/filter-sql';
 import { buildEntry, type IndexedItem, type IndexEntry } from './build-entry';
+import { requestMaintenance } from './maintain-index';
 
 type IndexContext = Pick<Context, 'db' | 'clock'>;
 
@@ -66,7 +67,6 @@ async function insertEntries(
   db: Database,
   entries: IndexEntry[],
 ): Promise<void> {
-  if (entries.length === 0) return;
   await db
     .insertInto('searchTender')
     .values(entries.map(({ row }) => row))
@@ -98,7 +98,9 @@ async function indexBatch(
     else changedEntries.push(entry);
   }
   await deleteEntries(context.db, [...staleDigests.keys()]);
+  if (changedEntries.length === 0) return;
   await insertEntries(context.db, changedEntries);
+  await requestMaintenance(context.db);
 }
 
 /**

@@ -11,7 +11,7 @@ const ACCENTED_LETTERS: Record<string, string> = {
   3: '³',
 };
 
-const WORD_CHARACTERS = 'a-z0-9À-ÿ';
+const SEPARATOR = '[^a-z0-9À-ÿ]';
 
 function buildCharacterPattern(character: string): string {
   const accentedLetters = ACCENTED_LETTERS[character];
@@ -19,13 +19,17 @@ function buildCharacterPattern(character: string): string {
 }
 
 /**
- * Matches the words of `phrase` in order, whatever their accents and
+ * Matches the words of `text` in order, whatever their accents and
  * punctuation. Valid, case-insensitively, in JavaScript and in PostgreSQL.
  */
-export function buildPhrasePattern(phrase: string): string {
-  const words = foldText(phrase).match(/\p{L}+|\d+/gu) ?? [];
-  const sequence = words
+export function buildSubstringPattern(text: string): string {
+  const words = foldText(text).match(/\p{L}+|\d+/gu) ?? [];
+  return words
     .map((word) => [...word].map(buildCharacterPattern).join(''))
-    .join(`[^${WORD_CHARACTERS}]*`);
-  return `(?:^|[^${WORD_CHARACTERS}])${sequence}(?:$|[^${WORD_CHARACTERS}])`;
+    .join(`${SEPARATOR}*`);
+}
+
+/** As `buildSubstringPattern`, on word boundaries. */
+export function buildPhrasePattern(phrase: string): string {
+  return `(?:^|${SEPARATOR})${buildSubstringPattern(phrase)}(?:$|${SEPARATOR})`;
 }

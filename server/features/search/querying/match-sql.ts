@@ -104,7 +104,10 @@ export function buildClauseMatchesSql(clause: Clause, filter: Sql): Sql {
 }
 
 /** Every tender within `filter`, in the shape of a match. */
-export function buildUnmatchedSql(filter: Sql, tier: number): Sql {
+export function buildUnmatchedSql(
+  filter: Sql,
+  tier: number = TIERS.objectNamed,
+): Sql {
   return sql`
     SELECT ${FILTER_COLUMNS}, ${sql.lit(tier)} AS tier,
       NULL::varbit AS matched, NULL::varbit AS occurs
@@ -128,7 +131,7 @@ export function buildKeywordMatchesSql(keywords: Keyword[], filter: Sql): Sql {
   if (branches.length > 0) return sql.join(branches, sql` UNION ALL `);
   return sql`
     SELECT 0 AS keyword_index, *
-    FROM (${buildUnmatchedSql(sql`false`, TIERS.mention)}) no_match`;
+    FROM (${buildUnmatchedSql(sql`false`)}) no_match`;
 }
 
 /** Merges the rows of `matches` into one per tender. */

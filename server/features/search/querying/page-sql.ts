@@ -1,0 +1,89 @@
+import { commonProblems } from '@tender-finder/domain/api';
+import type { SearchCriteria } from '@tender-finder/domain/search';
+import { instantSchema } from '@tender-finder/domain/time';
+import { type RawBuilder, sql } from 'kysely';
+import { z } from 'zod';
+import { ProblemError } from '../../../platform/http';
+import { buildValueRangeSql, type Sql } from './filter-sql';
+import { TIERS } from './match-sql';
+import type { ResolvedText } from './resolve-text';
+
+export type PageQuery = SearchCriteria & { limit: number; cursor?: string };
+
+export interface Hit {
+  tenderId: number;
+  isMention: boolean;
+  sortKey: string;
+  proposalCloseAt: string;
+  /** One bit per unit: where the query matched or, in a mention, occurs. */
+  unitBits: string | null;
+}
+
+/** The counts repeat on each row. An empty page has one row with no hit. */
+export type PageRow = (Hit | { tenderId: null }) & {
+  total: number;
+  mentionCount: number;
+  unknownValueCount: number;
+};
+
+const cursorSchema = z.tuple([
+  z.enum(['true', 'false']),
+  z.string().regex(/^-?\d{1,30}(\.\d{1,30})?$/),
+  instantSchema,
+  z.string().regex(/^\d{1,9}$/),
+]);
+
+export function encodeCursor(hit: Hit): string {
+  const { isMention, sortKey, proposalCloseAt, tenderId } = hit;
+  const text = [isMention, sortKey, proposalCloseAt, tenderId].join();
+  return Buffer.from(text).toString('base64url');
+}
+
+function buildAfterCursorSql(cursor: string | undefined): Sql {
+  if (!cursor) return sql`true`;
+  const text = Buffer.from(cursor, 'base64url').toString();
+  const { data } = cursorSchema.safeParse(text.split(','));
+  if (!data) {
+    throw new ProblemError(
+      commonProblems.invalidRequest,
+      'cursor is malformed',
+    );
+  }
+  const [isMention, sortKey, proposalCloseAt, tenderId] = data;
+  return sql`(is_mention, sort_key, proposal_close_at, tender_id) >
+    (${isMention}, ${sortKey}::numeric, ${proposalCloseAt}, ${tenderId})`;
+}
+
+/** Selects the exact counts and one hit more than the page holds. */
+export function buildPageSql(
+  { matches, terms }: ResolvedText,
+  query: PageQuery,
+  sortKey: Sql,
+): RawBuilder<PageRow> {
+  const isListed = query.includeMentions ? sql`true` : sql`NOT is_mention`;
+  // Without text, two scans of an index cost less than storing every tender.
+  const strategy = terms.length > 0 ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
+  return sql`
+    WITH hit AS ${strategy} (
+      SELECT tender_id, proposal_close_at, tier, matched, occurs,
+        ${sortKey} AS sort_key, ${buildValueRangeSql(query)} AS is_in_range
+      FROM (${matches}) search_match
+    ), flagged_hit AS NOT MATERIALIZED (
+      SELECT *, tier = ${sql.lit(TIERS.mention)} AS is_mention FROM hit
+    )
+    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at,
+      CASE WHEN is_mention THEN occurs ELSE matched END AS unit_bits
+    FROM (
+      SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
+        count(*) FILTER (WHERE is_mention AND is_in_range) AS mention_count,
+        count(*) FILTER (WHERE ${isListed} AND is_in_range IS NULL) AS unknown_value_count
+      FROM flagged_hit
+    ) counts
+    LEFT JOIN (
+      SELECT * FROM flagged_hit
+      WHERE ${isListed} AND is_in_range AND ${buildAfterCursorSql(query.cursor)}
+      ORDER BY is_mention, sort_key, proposal_close_at, tender_id
+      LIMIT ${query.limit + 1}
+    ) page ON true
+    ORDER BY is_mention, page.sort_key, proposal_close_at, tender_id`;
+}

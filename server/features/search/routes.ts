@@ -1,0 +1,24 @@
+import {
+  getSearchFacetsEndpoint,
+  getSuggestionsEndpoint,
+  searchTendersEndpoint,
+} from '@tender-finder/domain/search';
+import type { Context } from '../../platform/context';
+import { defineRoute, type Route } from '../../platform/http';
+import { countFacets } from './count-facets';
+import { searchTenders } from './search-tenders';
+import { listSuggestions } from './suggestions';
+
+export function createSearchRoutes(context: Context): Route[] {
+  return [
+    defineRoute(searchTendersEndpoint, ({ caller, query }) =>
+      searchTenders(context, caller, query),
+    ),
+    defineRoute(getSearchFacetsEndpoint, ({ caller, query }) =>
+      countFacets(context, caller, query),
+    ),
+    defineRoute(getSuggestionsEndpoint, async ({ query }) => ({
+      items: await listSuggestions(context.db, query.q),
+    })),
+  ];
+}

@@ -1,0 +1,74 @@
+import type {
+  SearchPage,
+  SearchQuery,
+  SearchResult,
+  SearchSort,
+} from '@tender-finder/domain/search';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import type { Caller } from '../../platform/http';
+import { listTenders } from '../tenders';
+import type { Sql } from './querying/filter-sql';
+import { loadMatchedItems } from './querying/matched-items';
+import {
+  buildPageSql,
+  encodeCursor,
+  type PageQuery,
+} from './querying/page-sql';
+import { type ResolvedSearch, runSearch } from './querying/resolve-search';
+
+/** The response schema drops each result's `id`. */
+export type StoredSearchPage = Omit<SearchPage, 'items'> & {
+  items: (SearchResult & { id: number })[];
+};
+
+/** Ascending. Ties go to the tender that closes first. */
+const SORT_KEYS: Record<SearchSort, Sql> = {
+  relevance: sql`tier`,
+  deadline: sql`0`,
+  value: sql`-coalesce(estimated_value, 0)`,
+  newest: sql`-date_part('epoch', published_at)::bigint`,
+};
+
+/** `sortKey` is a numeric expression over the columns of `search.matches`. */
+export async function readSearchPage(
+  search: ResolvedSearch,
+  query: PageQuery,
+  sortKey: Sql,
+): Promise<StoredSearchPage> {
+  const { db, terms, correctedQuery } = search;
+  const { rows } = await buildPageSql(search, query, sortKey).execute(db);
+  const { total = 0, mentionCount = 0, unknownValueCount = 0 } = rows[0] ?? {};
+  const hits = rows
+    .filter((row) => row.tenderId !== null)
+    .slice(0, query.limit);
+  const lastHit = hits.at(-1);
+  const tenders = await listTenders(
+    db,
+    hits.map(({ tenderId }) => tenderId),
+  );
+  const matchedItems = await loadMatchedItems(db, hits, terms);
+  return {
+    items: tenders.map((tender, index) => ({
+      ...tender,
+      matchedItem: matchedItems.get(tender.id) ?? null,
+      isMention: hits[index]?.isMention ?? false,
+    })),
+    total,
+    nextCursor:
+      lastHit && rows.length > query.limit ? encodeCursor(lastHit) : null,
+    mentionCount,
+    unknownValueCount,
+    correctedQuery,
+  };
+}
+
+export function searchTenders(
+  context: Context,
+  caller: Caller,
+  query: SearchQuery,
+): Promise<StoredSearchPage> {
+  return runSearch(context, { caller, criteria: query }, (search) =>
+    readSearchPage(search, query, SORT_KEYS[query.sort]),
+  );
+}
