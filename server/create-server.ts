@@ -4,6 +4,7 @@ import { authenticate } from './features/accounts';
 import { requireSubscription } from './features/billing';
 import { requireMembership } from './features/companies';
 import { enqueueIngestRun, recordFirstStart } from './features/ingest';
+import { requestReindex } from './features/search';
 import { createJobHandlers } from './job-handlers';
 import {
   type AccessChecks,
@@ -55,6 +56,7 @@ export async function createServer(
       }
       if (config.role !== 'api') {
         await enqueueIngestRun(dependencies.db);
+        await requestReindex(dependencies.db);
         worker = await startWorker(
           dependencies,
           jobHandlers,

@@ -1,6 +1,7 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
 import { createIngestJobHandlers } from './features/ingest';
+import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createIngestContext } from './ingest-context';
 import type { JobHandler } from './platform/jobs';
@@ -13,6 +14,7 @@ export function createJobHandlers(
     ...createAccountJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createRateLimitJobHandlers(dependencies),
+    ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),
   ];
 }

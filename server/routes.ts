@@ -2,6 +2,7 @@ import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
 import { createCompanyRoutes } from './features/companies';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
+import { createSearchRoutes } from './features/search';
 import { createSyncRoutes } from './features/sync';
 import { createTenderRoutes } from './features/tenders';
 import type { Route } from './platform/http';
@@ -11,6 +12,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
   return [
     ...createAccountRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
+    ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),
     ...createTenderRoutes(dependencies, (tender) =>
       requestTenderDetails(dependencies, tender),

@@ -27,7 +27,7 @@ CREATE INDEX search_tender_closing ON search_tender (proposal_close_at, tender_i
 CREATE INDEX search_tender_buyer ON search_tender (buyer_cnpj);
 
 -- One row per term and tender. In each bit string, bit 0 is the object and
--- bit n is the nth item. A foreign key would double the cost of indexing.
+-- bit n is the nth item.
 CREATE TABLE search_posting (
   tender_id integer NOT NULL,
   ${FILTER_COLUMN_DEFINITIONS},
@@ -40,6 +40,15 @@ CREATE TABLE search_posting (
 CREATE INDEX search_posting_term ON search_posting (term, proposal_close_at, tender_id)
   INCLUDE (${INCLUDED_COLUMNS}, occurs, describes, names, heads);
 CREATE INDEX search_posting_tender ON search_posting (tender_id);
+
+-- In place of a cascading foreign key, whose check would run for every posting.
+CREATE FUNCTION delete_search_postings() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM search_posting WHERE tender_id = OLD.tender_id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_search_postings AFTER DELETE ON search_tender
+  FOR EACH ROW EXECUTE FUNCTION delete_search_postings();
 
 CREATE TABLE search_suggestion (
   folded_name text COLLATE "C" NOT NULL,

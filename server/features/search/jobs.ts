@@ -43,7 +43,7 @@ async function reindexBatch(
     .selectFrom('tender')
     .select('id')
     .where('id', '>', afterTenderId)
-    .where('proposalCloseAt', '>', clock.now())
+    .where('proposalCloseAt', '>', clock.now().toISOString())
     .orderBy('id')
     .limit(REINDEX_BATCH_SIZE)
     .execute();

@@ -58,9 +58,10 @@ async function buildOpenEntries(
 
 async function deleteEntries(db: Database, tenderIds: number[]): Promise<void> {
   if (tenderIds.length === 0) return;
-  for (const table of ['searchPosting', 'searchTender'] as const) {
-    await db.deleteFrom(table).where('tenderId', 'in', tenderIds).execute();
-  }
+  await db
+    .deleteFrom('searchTender')
+    .where('tenderId', 'in', tenderIds)
+    .execute();
 }
 
 async function insertEntries(

@@ -35,17 +35,12 @@ export async function requestMaintenance(db: Database): Promise<void> {
 async function pruneClosedTenders({ db, clock }: Context): Promise<void> {
   // A locked tender is being reindexed. The next run takes it if it is still closed.
   await sql`
-    WITH pruned AS (
-      DELETE FROM search_tender
-      WHERE proposal_close_at <= ${clock.now()} AND tender_id IN (
-        SELECT id FROM tender JOIN search_tender indexed ON tender_id = id
-        WHERE indexed.proposal_close_at <= ${clock.now()}
-        FOR NO KEY UPDATE OF tender SKIP LOCKED
-      )
-      RETURNING tender_id
-    )
-    DELETE FROM search_posting
-    WHERE tender_id = ANY(ARRAY(SELECT tender_id FROM pruned))`.execute(db);
+    DELETE FROM search_tender
+    WHERE proposal_close_at <= ${clock.now()} AND tender_id IN (
+      SELECT id FROM tender JOIN search_tender indexed ON tender_id = id
+      WHERE indexed.proposal_close_at <= ${clock.now()}
+      FOR NO KEY UPDATE OF tender SKIP LOCKED
+    )`.execute(db);
 }
 
 export async function maintainIndex(context: Context): Promise<void> {

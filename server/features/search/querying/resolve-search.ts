@@ -27,7 +27,11 @@ import {
   TIERS,
 } from './match-sql';
 import { parseBuyerCnpj, parseControlNumber } from './parse-reference';
-import { type ResolvedText, resolveText } from './resolve-text';
+import {
+  type ResolvedText,
+  resolveText,
+  resolveWithoutText,
+} from './resolve-text';
 import { buildObjectContainsSql } from './simplified-sql';
 import type { IndexReader } from './vocabulary';
 
@@ -73,10 +77,6 @@ function buildReferenceSql(controlNumber: string): Sql {
     ) referenced`;
 }
 
-function withoutText(matches: Sql): ResolvedText {
-  return { matches, terms: [], correctedQuery: null };
-}
-
 async function resolveCriteria(
   reader: IndexReader,
   caller: Caller,
@@ -89,7 +89,8 @@ async function resolveCriteria(
     companyId,
   );
   const controlNumber = parseControlNumber(q);
-  if (controlNumber) return withoutText(buildReferenceSql(controlNumber));
+  if (controlNumber)
+    return resolveWithoutText(buildReferenceSql(controlNumber));
 
   const buyerCnpj = parseBuyerCnpj(q);
   const query = buyerCnpj ? '' : q;
@@ -104,7 +105,7 @@ async function resolveCriteria(
       query && buildObjectContainsSql([query]),
       buildObjectContainsSql(keywords.map(({ label }) => label)),
     ]);
-    return withoutText(buildUnmatchedSql(containsText));
+    return resolveWithoutText(buildUnmatchedSql(containsText));
   }
 
   const keywordMatches = buildKeywordMatchesSql(keywords, filter);
@@ -116,7 +117,8 @@ async function resolveCriteria(
       WHERE tender_id IN (SELECT tender_id FROM (${keywordMatches}) keyword_match)`;
     return { ...text, matches };
   }
-  if (keywords.length === 0) return withoutText(buildUnmatchedSql(filter));
+  if (keywords.length === 0)
+    return resolveWithoutText(buildUnmatchedSql(filter));
   return {
     matches: buildMergedMatchesSql(keywordMatches),
     terms: keywords.flatMap(({ label }) => readTerms(label)),

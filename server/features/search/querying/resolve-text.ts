@@ -31,7 +31,11 @@ export interface ResolvedText {
 const MAX_QUERY_WORDS = 16;
 const MAX_EXCLUSIONS = 8;
 
-export function parseBoundedQuery(query: string): ParsedQuery {
+export function resolveWithoutText(matches: Sql): ResolvedText {
+  return { matches, terms: [], correctedQuery: null };
+}
+
+function parseBoundedQuery(query: string): ParsedQuery {
   const parsed = parseQuery(query);
   const { words, terms, exclusions } = parsed;
   if (
@@ -84,50 +88,70 @@ function buildReadingSql(
     WHERE ${joinConditions([isInPlace, ...exclusions])}`;
 }
 
-/** Matches `query` as a product and, where it names one, as a product in a place. */
+/** Reads the query as a product and, where it names a place, as a product there. */
+function listReadings(
+  query: ParsedQuery,
+  { place, counts }: { place?: PlaceReading; counts: TenderCounts },
+  filter: Sql,
+): Sql[] {
+  const readings = [buildReadingSql(query, {}, filter)];
+  const wholeName = buildPlaceTerm(query.words.map(({ term }) => term));
+  if (place) {
+    const terms = selectProductTerms(place.productWords);
+    readings.push(buildReadingSql({ ...query, terms }, place, filter));
+  } else if (counts.has(wholeName)) {
+    const mention = { placeTerms: [wholeName], tier: TIERS.mention };
+    readings.push(buildReadingSql({ ...query, terms: [] }, mention, filter));
+  }
+  return readings;
+}
+
+function mergeReadings(readings: Sql[]): Sql {
+  const union = sql.join(readings, sql` UNION ALL `);
+  return readings.length > 1 ? buildMergedMatchesSql(union) : union;
+}
+
 export async function resolveText(
   reader: IndexReader,
   { query, exactSpelling }: { query: string; exactSpelling?: boolean },
   filter: Sql,
 ): Promise<ResolvedText> {
   const parsed = parseBoundedQuery(query);
-  const { words } = parsed;
+  const { words, exclusions, phrasePatterns } = parsed;
+  if (words.length + exclusions.length === 0) {
+    return resolveWithoutText(buildUnmatchedSql(sql`false`));
+  }
+
   const terms = words.map(({ term }) => term);
   const counts = await countTenders(reader, [
     ...terms,
     ...listPlaceCandidates(words),
     ...words.flatMap((word) => listHomophoneTerms(query, word)),
   ]);
-  const hasQuotes = parsed.phrasePatterns.length > 0;
   const place = await findPlace(reader, words, counts);
-
-  if (!exactSpelling && !hasQuotes) {
-    const suspects = { query, words: place?.productWords ?? words };
-    const correctedQuery = await correctQuery(reader, suspects, counts);
-    if (correctedQuery) {
-      const corrected = { query: correctedQuery, exactSpelling: true };
-      return {
-        ...(await resolveText(reader, corrected, filter)),
-        correctedQuery,
-      };
-    }
+  const readings = listReadings(parsed, { place, counts }, filter);
+  const correctedQuery =
+    exactSpelling || phrasePatterns.length > 0
+      ? undefined
+      : await correctQuery(
+          reader,
+          { query, words: place?.productWords ?? words },
+          counts,
+        );
+  if (!correctedQuery) {
+    return { matches: mergeReadings(readings), terms, correctedQuery: null };
   }
 
-  const productReading = buildReadingSql(parsed, {}, filter);
-  const wholeName = buildPlaceTerm(terms);
-  let placeReading: Sql | undefined;
-  if (place) {
-    const product = {
-      ...parsed,
-      terms: selectProductTerms(place.productWords),
-    };
-    placeReading = buildReadingSql(product, place, filter);
-  } else if (counts.has(wholeName)) {
-    const mention = { placeTerms: [wholeName], tier: TIERS.mention };
-    placeReading = buildReadingSql({ ...parsed, terms: [] }, mention, filter);
-  }
-  const matches = placeReading
-    ? buildMergedMatchesSql(sql`${productReading} UNION ALL ${placeReading}`)
-    : productReading;
-  return { matches, terms, correctedQuery: null };
+  const corrected = await resolveText(
+    reader,
+    { query: correctedQuery, exactSpelling: true },
+    filter,
+  );
+  // Tenders that make the same mistake are kept.
+  const typedReadings = terms.every((term) => counts.has(term)) ? readings : [];
+  return {
+    matches: mergeReadings([corrected.matches, ...typedReadings]),
+    terms: [...terms, ...corrected.terms],
+    correctedQuery,
+  };
 }

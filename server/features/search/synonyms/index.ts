@@ -3,6 +3,7 @@ import type { Sector } from './sector';
 export const SECTORS: Sector[] = [
   {
     synonyms: [
+      'município, prefeitura',
       'notebook, laptop, computador portátil',
       'material, produto, insumo, artigo',
     ],
