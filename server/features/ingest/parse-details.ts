@@ -7,7 +7,6 @@ import {
   sourceAmountSchema,
   sourceCodeSchema,
   sourceInstantSchema,
-  sourceLinkSchema,
   sourceTextSchema,
 } from './source-fields';
 
@@ -50,7 +49,7 @@ const fileRecordSchema = z.object({
   sequencialDocumento: z.int(),
   titulo: sourceTextSchema,
   tipoDocumentoNome: sourceTextSchema,
-  url: sourceLinkSchema.pipe(z.string()),
+  url: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).href),
   dataPublicacaoPncp: sourceInstantSchema,
   statusAtivo: z.boolean().nullish(),
 });

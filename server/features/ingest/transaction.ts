@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
+import { indexTenders } from '../search';
 import type { IngestContext } from './context';
 import { notifyListeners, type TenderWrite } from './listeners';
 
@@ -20,10 +21,14 @@ export function runIngestTransaction<Result>(
 
 /** Brings the search index and the listeners up to date with `writes`. */
 export async function publishWrites(
-  { ingestListeners }: IngestContext,
+  { clock, ingestListeners }: IngestContext,
   tx: Database,
   writes: TenderWrite[],
 ): Promise<void> {
   if (writes.length === 0) return;
+  await indexTenders(
+    { db: tx, clock },
+    writes.map(({ after }) => after.id),
+  );
   await notifyListeners(tx, ingestListeners, writes);
 }

@@ -1,0 +1,118 @@
+import { once } from 'node:events';
+import getPort from 'get-port';
+import { startExpo } from './expo';
+import { countOpenTenders, waitForFirstLoad } from './first-load';
+import { readRunOptions } from './run-options';
+import { SAMPLE_ACCOUNT } from './sample-data/account';
+import { type DevServer, startDevServer } from './server';
+import type { ReceivedMail } from './stand-ins/mail';
+import { LOOPBACK_ADDRESS } from './stand-ins/stand-in';
+import { StartupError } from './startup-error';
+
+const PREFERRED_EXPO_PORT = 8081;
+const PROGRESS_INTERVAL_MS = 5000;
+
+function printMail({ to, subject, text }: ReceivedMail): void {
+  console.log(`\n--- Mail to ${to}: ${subject}\n${text.trim()}\n---\n`);
+}
+
+function printAddresses(server: DevServer, hasApp: boolean): void {
+  const lines = [
+    ...(hasApp ? [`App      ${server.appUrl}`] : []),
+    `API      ${server.apiUrl}`,
+    `Mail     ${server.standIns.mail.url}`,
+    `Control  ${server.controlUrl}`,
+    `Sign in  ${SAMPLE_ACCOUNT.email} / ${SAMPLE_ACCOUNT.password}`,
+  ];
+  console.log(`\n  ${lines.join('\n  ')}\n`);
+}
+
+async function printProgress(server: DevServer, label: string): Promise<void> {
+  const { tenderCount, loadedTenderCount, itemCount } =
+    await countOpenTenders(server);
+  console.log(
+    `${label}: ${tenderCount} open tenders, ${loadedTenderCount} with their ${itemCount} items.`,
+  );
+}
+
+async function reportFirstLoad(
+  server: DevServer,
+  signal: AbortSignal,
+): Promise<void> {
+  const reportError = (error: unknown): void => {
+    if (!signal.aborted) console.error(error);
+  };
+  const timer = setInterval(
+    () => printProgress(server, 'Loading').catch(reportError),
+    PROGRESS_INTERVAL_MS,
+  );
+  await waitForFirstLoad(server, signal)
+    .then(() => printProgress(server, 'Loaded'))
+    .catch(reportError);
+  clearInterval(timer);
+}
+
+async function requireFreePort(port: number): Promise<void> {
+  if (
+    port !== 0 &&
+    (await getPort({ port, host: LOOPBACK_ADDRESS })) !== port
+  ) {
+    throw new StartupError(
+      `Port ${port} is in use. Stop what is using it, or set PORT to another one.`,
+    );
+  }
+}
+
+/** Returns the exit code. */
+async function runDevelopment(): Promise<number> {
+  const { isApiOnly, ...options } = readRunOptions(
+    process.argv.slice(2),
+    process.env,
+  );
+  await requireFreePort(options.port);
+  const appPort = isApiOnly
+    ? undefined
+    : await getPort({ port: PREFERRED_EXPO_PORT });
+
+  console.log(
+    `Starting with ${options.source.kind} data in the database ${options.databaseName}...`,
+  );
+  const server = await startDevServer({
+    ...options,
+    appPort,
+    onMail: printMail,
+  });
+  const expo =
+    appPort === undefined
+      ? undefined
+      : startExpo({
+          port: appPort,
+          apiUrl: server.apiUrl,
+          lanAddress: options.lanAddress,
+        });
+  printAddresses(server, expo !== undefined);
+
+  const shutdown = new AbortController();
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signalName, () => shutdown.abort());
+  }
+  void reportFirstLoad(server, shutdown.signal);
+
+  // In a terminal Expo reads Ctrl-C as a key and exits: no signal comes here.
+  const interruption = once(shutdown.signal, 'abort').then(() => 0);
+  const exitCode = await Promise.race([
+    interruption,
+    expo?.exitCode ?? interruption,
+  ]);
+  shutdown.abort();
+  console.log('Stopping...');
+  await Promise.all([expo?.stop(), server.stop()]);
+  return exitCode;
+}
+
+try {
+  process.exit(await runDevelopment());
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,118 @@
+import { type Clock, systemClock } from '@tender-finder/domain/time';
+import getPort from 'get-port';
+import { readConfig, type Settings } from '../server/config';
+import { createServer } from '../server/create-server';
+import { createDependencies } from '../server/dependencies';
+import { migrateDatabase } from '../server/migrations';
+import { startControlServer } from './control-server';
+import {
+  prepareDatabase,
+  relinkSampleAttachments,
+  requireMatchingSource,
+} from './database';
+import { seedDatabase } from './seed';
+import { type DevSource, loadSourceTenders } from './source';
+import { type ReceivedMail, startMailStandIn } from './stand-ins/mail';
+import { startPncpStandIn } from './stand-ins/pncp';
+import { LOOPBACK_ADDRESS, type StandIn } from './stand-ins/stand-in';
+
+export interface DevServerOptions {
+  /** Created, if absent, on the PostgreSQL server at `DATABASE_URL`. */
+  databaseName: string;
+  source: DevSource;
+  /** The API's port. Defaults to a free one. */
+  port?: number;
+  /** This machine's address on the LAN. Omit to listen on loopback only. */
+  lanAddress?: string;
+  /** The port on which Expo serves the app. Omit when the API serves it. */
+  appPort?: number;
+  webAppDirectory?: string;
+  /** The server's clock starts here and keeps running. */
+  startInstant?: Date;
+  /** Take precedence over the development defaults. */
+  settings?: Settings;
+  onMail?: (message: ReceivedMail) => void;
+}
+
+function createClock(startInstant?: Date): Clock {
+  if (!startInstant) return systemClock;
+  const offsetMs = startInstant.getTime() - Date.now();
+  return { now: () => new Date(Date.now() + offsetMs) };
+}
+
+/** Stand-ins for the public data that `--live` reads from the real services. */
+async function startSourceStandIns(
+  { source, lanAddress }: DevServerOptions,
+  clock: Clock,
+) {
+  const tenders = await loadSourceTenders(source, clock.now());
+  return {
+    pncp: await startPncpStandIn({ clock, tenders, host: lanAddress }),
+  };
+}
+
+async function startServiceStandIns({ onMail }: DevServerOptions) {
+  return {
+    mail: await startMailStandIn(onMail),
+  };
+}
+
+function mergeSettings(standIns: Record<string, StandIn>): Settings {
+  return Object.assign(
+    {},
+    ...Object.values(standIns).map(({ settings }) => settings),
+  );
+}
+
+/** Starts the real API and worker against stand-ins, with the sample account. */
+export async function startDevServer(options: DevServerOptions) {
+  const { source, lanAddress, webAppDirectory } = options;
+  const databaseUrl = await prepareDatabase(options.databaseName);
+  const port = options.port || (await getPort({ host: LOOPBACK_ADDRESS }));
+  // One host name for both, or the browser would withhold the SameSite cookie.
+  const hostName = lanAddress ?? 'localhost';
+  const apiUrl = `http://${hostName}:${port}`;
+  const appUrl = `http://${hostName}:${options.appPort ?? port}`;
+
+  const clock = createClock(options.startInstant);
+  const sourceStandIns = await startSourceStandIns(options, clock);
+  const serviceStandIns = await startServiceStandIns(options);
+  const standIns = { ...sourceStandIns, ...serviceStandIns };
+  const config = readConfig({
+    DATABASE_URL: databaseUrl,
+    HOST: lanAddress ? '0.0.0.0' : LOOPBACK_ADDRESS,
+    PORT: String(port),
+    PUBLIC_URL: appUrl,
+    CORS_ORIGINS: appUrl,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    JWT_SECRET: 'a-development-secret-that-protects-nothing',
+    ...mergeSettings(source.kind === 'live' ? serviceStandIns : standIns),
+    ...options.settings,
+  });
+
+  const dependencies = createDependencies(config, clock);
+  await migrateDatabase(dependencies);
+  await requireMatchingSource(dependencies.db, source);
+  await relinkSampleAttachments(dependencies.db, standIns.pncp.url);
+  await seedDatabase(dependencies);
+  const server = await createServer({ ...dependencies, webAppDirectory });
+  await server.start();
+  const control = await startControlServer(dependencies.db, standIns.pncp);
+
+  return {
+    apiUrl,
+    appUrl,
+    controlUrl: control.url,
+    standIns,
+    dependencies,
+    async stop(): Promise<void> {
+      await control.stop();
+      await server.stop();
+      await Promise.all(
+        Object.values(standIns).map((standIn) => standIn.stop()),
+      );
+    },
+  };
+}
+
+export type DevServer = Awaited<ReturnType<typeof startDevServer>>;
