@@ -11,14 +11,22 @@ import {
 import { correctQuery } from '../spelling/correct-query';
 import { listHomophoneTerms } from '../spelling/correct-word';
 import { joinConditions, type Sql } from './filter-sql';
-import { findPlace, listPlaceCandidates } from './find-place';
+import {
+  findPlace,
+  listPlaceCandidates,
+  type PlaceReading,
+} from './find-place';
 import {
   buildClauseMatchesSql,
   buildMergedMatchesSql,
   buildUnmatchedSql,
   TIERS,
 } from './match-sql';
-import { countTenders, type IndexReader } from './vocabulary';
+import {
+  countTenders,
+  type IndexReader,
+  type TenderCounts,
+} from './vocabulary';
 
 export interface ResolvedText {
   /** One row per tender, in the shape of `buildClauseMatchesSql`. */
