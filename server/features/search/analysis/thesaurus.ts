@@ -46,7 +46,7 @@ function listContentTerms(tokens: Token[]): string[] {
 }
 
 const SYNONYM_GROUPS = SECTORS.flatMap(({ synonyms }) =>
-  synonyms.map(splitPhrases),
+  synonyms.trim().split('\n').map(splitPhrases),
 );
 const CATEGORIES = SECTORS.flatMap(({ categories }) =>
   Object.entries(categories),

@@ -1,7 +1,7 @@
-/** One sector of the synonym table. Phrases in a string are comma-separated. */
+/** One sector of the synonym table. Phrases are comma-separated. */
 export interface Sector {
-  /** Each string lists phrases that mean the same. */
-  synonyms: string[];
+  /** Each line lists phrases that mean the same. */
+  synonyms: string;
   /** One way: a search for the key also finds each phrase of the value. */
   categories: Record<string, string>;
   /** Phrases that are not a kind of their first word: água sanitária. */
