@@ -8,6 +8,7 @@ const BLOCK_TAG =
 const ZERO_WIDTH_CHARACTER = /\p{Cf}/gu;
 // Control, private-use and unpaired surrogate characters count as white space.
 const WHITE_SPACE = /[\s\p{Cc}\p{Co}\p{Cs}]+/gu;
+const LEADING_DOMAIN_NAME = /^([\w-]+\.)+[a-z]{2,}([:/?]|$)/i;
 
 /** Turns what a buyer pasted from a web page or a PDF into one plain line. */
 export function cleanSourceText(text: string): string {
@@ -23,12 +24,12 @@ export function cleanSourceText(text: string): string {
 /** Returns null unless `link` is a web address. Buyers often omit the scheme. */
 export function cleanSourceLink(link: string): string | null {
   const trimmedLink = link.trim();
-  const address = /^[a-z]+:/i.test(trimmedLink)
-    ? trimmedLink
-    : `https://${trimmedLink}`;
+  const address = LEADING_DOMAIN_NAME.test(trimmedLink)
+    ? `https://${trimmedLink}`
+    : trimmedLink;
   if (!URL.canParse(address)) return null;
   const { protocol, hostname, username, href } = new URL(address);
   const isWebAddress =
-    /^https?:$/.test(protocol) && /\w\.[a-z]/.test(hostname) && username === '';
+    /^https?:$/.test(protocol) && hostname.includes('.') && username === '';
   return isWebAddress ? href : null;
 }

@@ -24,13 +24,14 @@ export interface StaleTender {
   tenderId: number;
   controlNumber: string;
   revision: number;
+  failureCount: number;
 }
 
 function selectStaleTenders(db: Database) {
   return db
     .selectFrom('ingestTender')
     .innerJoin('tender', 'tender.id', 'ingestTender.tenderId')
-    .select(['tenderId', 'controlNumber', 'revision'])
+    .select(['tenderId', 'controlNumber', 'revision', 'failureCount'])
     .whereRef('loadedRevision', '<', 'revision')
     .where('status', '<>', 'withdrawn');
 }

@@ -9,10 +9,8 @@ import { type PncpCall, PncpError } from './pncp-service';
 import { parseRecords } from './rejected-records';
 import { withdrawTender } from './store-headers';
 
+/** A list is empty when the source said it has none, and null when the call failed. */
 export interface DetailDownload extends StaleTender {
-  /** `not_found` is a 404, which concerns this tender alone; `failed` may be an outage. */
-  outcome: 'complete' | 'not_found' | 'failed';
-  /** Null for a list that did not arrive. */
   items: TenderItem[] | null;
   attachments: TenderAttachment[] | null;
 }
@@ -21,20 +19,21 @@ async function downloadItems(
   context: IngestContext,
   controlNumber: string,
   call: PncpCall,
-): Promise<TenderItem[] | null> {
+): Promise<TenderItem[]> {
   const records = await context.pncp.fetchItems(controlNumber, call);
-  if (records)
-    return parseRecords(
-      context,
-      { kind: 'item', controlNumber },
-      records,
-      parseTenderItem,
-    );
   // Only the header route tells a deleted tender from other causes of a 404.
-  if ((await context.pncp.fetchTender(controlNumber, call)) === null) {
+  if (
+    records === null &&
+    (await context.pncp.fetchTender(controlNumber, call)) === null
+  ) {
     await withdrawTender(context, controlNumber);
   }
-  return null;
+  return parseRecords(
+    context,
+    { kind: 'item', controlNumber },
+    records ?? [],
+    parseTenderItem,
+  );
 }
 
 async function downloadAttachments(
@@ -43,7 +42,7 @@ async function downloadAttachments(
   call: PncpCall,
 ): Promise<TenderAttachment[] | null> {
   const records = await context.pncp.fetchFiles(controlNumber, call);
-  if (!records) return null;
+  if (records === null) return null;
   const attachments = await parseRecords(
     context,
     { kind: 'attachment', controlNumber },
@@ -53,29 +52,31 @@ async function downloadAttachments(
   return attachments.filter((attachment) => attachment !== null);
 }
 
-/** A failure of the source is an outcome, not an error, and keeps what had arrived. */
+/** When the source fails, returns what had arrived instead of throwing. */
 export async function downloadDetails(
   context: IngestContext,
   tender: StaleTender,
   call: PncpCall,
 ): Promise<DetailDownload> {
   const { controlNumber } = tender;
-  let items: TenderItem[] | null = null;
+  const download: DetailDownload = {
+    ...tender,
+    items: null,
+    attachments: null,
+  };
   try {
-    items = await downloadItems(context, controlNumber, call);
-    const attachments = await downloadAttachments(context, controlNumber, call);
-    return {
-      ...tender,
-      items,
-      attachments,
-      outcome: items && attachments ? 'complete' : 'not_found',
-    };
+    download.items = await downloadItems(context, controlNumber, call);
+    download.attachments = await downloadAttachments(
+      context,
+      controlNumber,
+      call,
+    );
   } catch (error) {
     if (!(error instanceof PncpError)) throw error;
     context.log.warn(
       { controlNumber, reason: error.message },
       'Tender details failed to load',
     );
-    return { ...tender, items, attachments: null, outcome: 'failed' };
   }
+  return download;
 }

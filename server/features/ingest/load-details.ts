@@ -31,7 +31,7 @@ async function downloadBatch(
       signal,
     });
     downloads.push(download);
-    if (download.outcome === 'failed' || performance.now() > deadlineMs) break;
+    if (download.items === null || performance.now() > deadlineMs) break;
   }
   return downloads;
 }
@@ -60,9 +60,9 @@ export async function loadQueuedDetails(
 
     const downloads = await downloadBatch(context, tenders, signal);
     await storeDetails(context, downloads);
-    for (const { outcome } of downloads) {
+    for (const { items } of downloads) {
       consecutiveFailureCount =
-        outcome === 'failed' ? consecutiveFailureCount + 1 : 0;
+        items === null ? consecutiveFailureCount + 1 : 0;
     }
     if (consecutiveFailureCount >= OUTAGE_FAILURE_COUNT) {
       log.warn(

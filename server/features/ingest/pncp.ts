@@ -147,7 +147,7 @@ export function createPncpClient(
 
   return {
     isOfficial: new URL(options.url).hostname === 'pncp.gov.br',
-    fetchTenderPage: (query, call) =>
+    fetchTenderPage: async (query, call) =>
       requestList(
         `${buildListPath(query)}&pagina=${query.page}&tamanhoPagina=${LIST_PAGE_SIZE}`,
         tenderPageSchema,

@@ -1,14 +1,12 @@
 import { decimalSchema } from '@tender-finder/domain/numbers';
-import {
-  fromBrasiliaTime,
-  type Instant,
-  instantSchema,
-} from '@tender-finder/domain/time';
+import { fromBrasiliaTime, type Instant } from '@tender-finder/domain/time';
 import Big from 'big.js';
 import { z } from 'zod';
 import { cleanSourceLink, cleanSourceText } from './clean-text';
 
 const DECIMAL_PLACES = 4;
+const FIRST_YEAR = 1000;
+const LAST_YEAR = 9999;
 const UTC_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 /** Cleaned text; empty when the field is absent. */
@@ -40,12 +38,20 @@ function toInstant(timestamp: string): Instant | null {
   const instant = UTC_OFFSET.test(timestamp)
     ? new Date(timestamp)
     : fromBrasiliaTime(date, time);
-  // Some buyers' systems write the year 0001 for "no date".
-  return instantSchema.safeParse(instant.toISOString()).data ?? null;
+  // Buyers' systems write the year 0001 for "no date" and 9999 for "no end".
+  const year = instant.getUTCFullYear();
+  if (year < FIRST_YEAR) return null;
+  return year > LAST_YEAR
+    ? `${LAST_YEAR}-12-31T23:59:59.000Z`
+    : instant.toISOString();
 }
 
 /** PNCP writes Brasília time without an offset. */
 export const sourceInstantSchema = z
-  .union([z.iso.datetime({ local: true, offset: true }), z.iso.date()])
+  .union([
+    z.iso.datetime({ local: true, offset: true }),
+    z.iso.date(),
+    z.literal(''),
+  ])
   .nullish()
   .transform((timestamp) => (timestamp ? toInstant(timestamp) : null));

@@ -1,3 +1,4 @@
+import type { TenderAttachment } from '@tender-finder/domain/tenders';
 import type { Database } from '../../platform/database';
 import {
   listTenders,
@@ -15,24 +16,44 @@ import type { DetailDownload } from './download-details';
 import type { TenderChange, TenderWrite } from './listeners';
 import { publishWrites, runIngestTransaction } from './transaction';
 
+/** PNCP sometimes answers "no items" by mistake, so it is asked again this often. */
+const EMPTY_LIST_RETRY_COUNT = 2;
+
+function isDownloadComplete({
+  items,
+  attachments,
+  failureCount,
+}: DetailDownload): boolean {
+  if (items === null || attachments === null) return false;
+  return items.length > 0 || failureCount >= EMPTY_LIST_RETRY_COUNT;
+}
+
 /** Returns undefined when the stored items stay as they are. */
 async function storeItems(
   tx: Database,
   tender: StoredTender,
-  { items, outcome }: DetailDownload,
+  { items }: DetailDownload,
 ): Promise<TenderChange['items'] | undefined> {
-  if (items === null && outcome === 'failed') return undefined;
-  // Until a retry proves otherwise, a 404 means that the tender has no items.
+  if (items === null) return undefined;
   if (tender.itemCount === null)
-    return replaceTenderItems(tx, tender.id, items ?? []);
-  // Buyers cancel items but cannot delete them all, so this reply is a fault.
-  if (!items?.length) return undefined;
+    return replaceTenderItems(tx, tender.id, items);
+  // An empty list never erases a stored one: it is far more likely a fault.
+  if (items.length === 0) return undefined;
 
   const difference = await replaceTenderItems(tx, tender.id, items);
   const { added, updated, removed } = difference;
   return added.length + updated.length + removed.length > 0
     ? difference
     : undefined;
+}
+
+/** Returns the attachments that were not stored before. */
+async function storeAttachments(
+  tx: Database,
+  { tenderId, attachments }: DetailDownload,
+): Promise<TenderAttachment[]> {
+  if (!attachments?.length) return [];
+  return (await replaceTenderAttachments(tx, tenderId, attachments)).added;
 }
 
 async function mapTendersById(
@@ -61,15 +82,12 @@ export function storeDetails(
       if (!before || loadedRevision >= download.revision) continue;
 
       const items = await storeItems(tx, before, download);
-      const attachments =
-        download.attachments &&
-        (await replaceTenderAttachments(tx, tenderId, download.attachments));
-      const newAttachments =
-        attachments && loadedRevision > 0 ? attachments.added : [];
+      const addedAttachments = await storeAttachments(tx, download);
+      const newAttachments = loadedRevision > 0 ? addedAttachments : [];
       if (items || newAttachments.length > 0) {
         writesById.set(tenderId, { before, items, newAttachments });
       }
-      if (download.outcome === 'complete') {
+      if (isDownloadComplete(download)) {
         await recordDetailsLoaded(tx, download);
       } else {
         await recordDetailsFailure(tx, tenderId, context.clock.now());
