@@ -1,7 +1,7 @@
 import { foldText } from '@tender-finder/domain/text';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
-import { FILLER_TERMS } from './analysis/lexicon';
+import { FILLER_TERMS } from './analysis/query-lexicon';
 import { parseQuery } from './matching/parse-query';
 
 const SUGGESTION_COUNT = 8;

@@ -1,8 +1,16 @@
+import type { TextKind } from './find-subject';
+import {
+  CLASSIFIER_TERMS,
+  GOODS_CLASSIFIER_TERMS,
+  SERVICE_TERMS,
+  SUPPLIES_TERM,
+} from './lexicon';
 import {
   addRole,
   type AnalyzedText,
+  DESCRIBES,
+  getRole,
   HEADS,
-  matchTerms,
   NAMES,
   type Role,
   ROLES,
@@ -14,50 +22,86 @@ import {
   PHRASE_RULES,
 } from './thesaurus';
 
+interface Passage {
+  text: AnalyzedText;
+  textKind: TextKind;
+  /** The terms of `text` in reading order. */
+  sequence: string[];
+}
+
 function getSharedRole(text: AnalyzedText, terms: string[]): Role {
   return terms.reduce<Role>(
-    (role, term) => role & (text.get(term) ?? ROLES.mention),
+    (role, term) => role & getRole(text, term),
     ROLES.modifier,
   );
 }
 
+/** Marks "material de limpeza e conservação", which buys no service. */
+function markSupplies({ text, sequence }: Passage): void {
+  const firstHead = sequence.find((term) => getRole(text, term) & HEADS);
+  const buysService = getRole(text, 'servico') & HEADS;
+  if (GOODS_CLASSIFIER_TERMS.has(firstHead ?? '') && !buysService) {
+    addRole(text, SUPPLIES_TERM, ROLES.mention);
+  }
+}
+
+function buysPhrase(passage: Passage, terms: string[]): boolean {
+  const { text, textKind } = passage;
+  const [head = ''] = terms;
+  if (!(getRole(text, head) & HEADS)) return false;
+  // "Aparelho" and a "pressão" somewhere in its specification say nothing.
+  const isVague = textKind === 'item' && CLASSIFIER_TERMS.has(head);
+  // Nor is a "cadeira" with "rodas" a "cadeira de rodas".
+  const isCompound = findRuleAt(COMPOUND_RULES, terms, 0) !== undefined;
+  return (
+    Boolean(
+      getSharedRole(text, terms) & (isVague || isCompound ? NAMES : DESCRIBES),
+    ) && !(SERVICE_TERMS.has(head) && text.has(SUPPLIES_TERM))
+  );
+}
+
 /** Outside the subject, a phrase counts only with its words in sequence. */
-function addSequentialPhrases(text: AnalyzedText, sequence: string[]): void {
+function addSequentialPhrases({ text, sequence }: Passage): void {
   for (const index of sequence.keys()) {
     const rule = findRuleAt(PHRASE_RULES, sequence, index);
     if (rule) addRole(text, rule.concept, getSharedRole(text, rule.terms));
   }
 }
 
-/** The subject matches a phrase as it would match a query. */
-function addSubjectPhrases(text: AnalyzedText): void {
+/** Moves the head role from "água" to "água sanitária". */
+function applyCompounds({ text, sequence }: Passage): void {
   for (const [term, role] of text) {
-    if (!(role & NAMES)) continue;
+    if (!(role & HEADS)) continue;
+    const index = sequence.indexOf(term);
+    const compound = findRuleAt(COMPOUND_RULES, sequence, index);
+    if (!compound) continue;
+    const longestPhrase = findRuleAt(PHRASE_RULES, sequence, index) ?? compound;
+    text.set(term, ROLES.modifier);
+    addRole(text, compound.concept, role);
+    addRole(text, longestPhrase.concept, role);
+  }
+}
+
+/** In the subject, a phrase matches as a query would: "cadeira, base giratória". */
+function addSubjectPhrases(passage: Passage): void {
+  const { text } = passage;
+  for (const [term, role] of text) {
+    if (!(role & HEADS)) continue;
     for (const { terms, concept } of PHRASE_RULES.get(term) ?? []) {
-      const level = matchTerms(terms, text);
-      if (level === 'named') addRole(text, concept, ROLES.head);
-      if (level === 'described') addRole(text, concept, ROLES.impliedHead);
+      if (!buysPhrase(passage, terms)) continue;
+      addRole(text, concept, getSharedRole(text, terms) | HEADS);
     }
   }
 }
 
-/** Takes the head role from the "água" of "água sanitária". */
-function demoteCompoundHeads(text: AnalyzedText, sequence: string[]): void {
-  for (const [term, role] of text) {
-    if (!(role & HEADS)) continue;
-    const rule = findRuleAt(COMPOUND_RULES, sequence, sequence.indexOf(term));
-    if (rule && rule.concept !== term) text.set(term, ROLES.modifier);
-  }
-}
-
-function addCategories(text: AnalyzedText, term: string): void {
+function addCategories(passage: Passage, term: string): void {
+  const { text } = passage;
   for (const { terms, concept } of CATEGORY_RULES.get(term) ?? []) {
-    if ((text.get(concept) ?? ROLES.mention) & HEADS) continue;
-    const level = matchTerms(terms, text);
-    if (level === 'named' || level === 'described') {
+    if (getRole(text, concept) & HEADS) continue;
+    if (buysPhrase(passage, terms)) {
       addRole(text, concept, ROLES.impliedHead);
-      addCategories(text, concept);
-    } else if (level && getSharedRole(text, terms) & NAMES) {
+      addCategories(passage, concept);
+    } else if (getSharedRole(text, terms) & NAMES) {
       // "Locação de van" is a "locação de veículo".
       addRole(text, concept, ROLES.attribute);
     }
@@ -65,14 +109,17 @@ function addCategories(text: AnalyzedText, term: string): void {
 }
 
 /**
- * Adds the synonym table's terms to `text`, whose terms in reading order are
- * `sequence`. Expanding here keeps every query a single conjunction.
+ * Adds the synonym table's terms to `passage.text`. Expanding the text, and
+ * not the query, keeps every search a single conjunction.
  */
-export function addConcepts(text: AnalyzedText, sequence: string[]): void {
-  addSequentialPhrases(text, sequence);
-  addSubjectPhrases(text);
-  demoteCompoundHeads(text, sequence);
-  for (const [term, role] of text) {
-    if (role & (NAMES | HEADS)) addCategories(text, term);
+export function addConcepts(passage: Passage): void {
+  markSupplies(passage);
+  addSequentialPhrases(passage);
+  applyCompounds(passage);
+  addSubjectPhrases(passage);
+  for (const [term, role] of passage.text) {
+    if (role & (NAMES | HEADS)) addCategories(passage, term);
   }
+  // A category may complete a phrase: "seguro de ambulância", "seguro de veículo".
+  addSubjectPhrases(passage);
 }

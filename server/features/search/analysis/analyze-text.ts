@@ -1,18 +1,20 @@
 import { addConcepts } from './add-concepts';
 import { WORD_JOINER } from './compounds';
 import { findSubject, type TextKind } from './find-subject';
-import { NEGATION_TERMS } from './lexicon';
-import { addRole, type AnalyzedText, HEADS, ROLES } from './roles';
+import { ADJECTIVES_BY_NOUN, NEGATION_TERMS, SERVICE_TERMS } from './lexicon';
+import { addRole, type AnalyzedText, HEADS, type Role, ROLES } from './roles';
 import { readTokens } from './thesaurus';
 import { isContentToken, type Token } from './tokenize';
 
 // A long specification mentions everything, so only its start describes.
 const MAX_ATTRIBUTE_OFFSET = 60;
+// A rented car's specification has every word of "locação de ar condicionado".
+const MAX_SERVICE_ATTRIBUTE_OFFSET = 16;
 
 // Bidding portals prefix the object with their own name.
 const PORTAL_TAG = /^\s*\[[^\]]*\]/;
 
-function addToken(text: AnalyzedText, token: Token, role: number): void {
+function addToken(text: AnalyzedText, token: Token, role: Role): void {
   addRole(text, token.term, role);
   // "dipirona 500" finds "dipirona 500 mg".
   if (token.measure) addRole(text, token.measure.number, role);
@@ -23,6 +25,18 @@ function addToken(text: AnalyzedText, token: Token, role: number): void {
   }
 }
 
+/** "Papel tipo toalha" has the phrase "papel toalha". "Café com leite" has none. */
+function isInSequence(token: Token): boolean {
+  return isContentToken(token) ? token.term !== 'tipo' : token.term === 'com';
+}
+
+function addRelationalAdjectives(text: AnalyzedText): void {
+  for (const [noun, adjective] of ADJECTIVES_BY_NOUN) {
+    const role = text.get(noun);
+    if (role !== undefined) addRole(text, adjective, role & ROLES.attribute);
+  }
+}
+
 /** Reads an object or an item description into terms with roles. */
 export function analyzeText(
   source: string,
@@ -30,21 +44,30 @@ export function analyzeText(
 ): AnalyzedText {
   const tokens = readTokens(source.replace(PORTAL_TAG, ''));
   const subject = findSubject(tokens, textKind);
+  const isServiceItem =
+    textKind === 'item' &&
+    [...subject].some(
+      ([{ term }, role]) => role & HEADS && SERVICE_TERMS.has(term),
+    );
+  const maxOffset = isServiceItem
+    ? MAX_SERVICE_ATTRIBUTE_OFFSET
+    : MAX_ATTRIBUTE_OFFSET;
   const text: AnalyzedText = new Map();
   const sequence: string[] = [];
   let isNegated = false;
 
   for (const token of tokens) {
     if (isContentToken(token)) {
-      const isMention = isNegated || sequence.length > MAX_ATTRIBUTE_OFFSET;
+      const isMention = isNegated || sequence.length > maxOffset;
       const role = isMention ? ROLES.mention : ROLES.attribute;
       addToken(text, token, subject.get(token) ?? role);
-      sequence.push(token.term);
     }
+    if (isInSequence(token)) sequence.push(token.term);
     if (token.kind !== 'stopWord') isNegated = false;
     isNegated ||= NEGATION_TERMS.has(token.term);
   }
-  addConcepts(text, sequence);
+  addConcepts({ text, textKind, sequence });
+  addRelationalAdjectives(text);
   return text;
 }
 

@@ -1,126 +1,96 @@
 import {
   CLASSIFIER_TERMS,
-  CLAUSE_TERMS,
-  DELIVERY_TERMS,
-  isQualifier,
+  LEGAL_ACT_TERMS,
   NAME_FIELD_TERMS,
-  PREAMBLE_TERMS,
+  OCCUPATION_TERMS,
   PURCHASE_TERMS,
   SERVICE_TERMS,
+  STAFFING_TERMS,
 } from './lexicon';
-import { parseWords } from './parse-words';
-import { type Role, ROLES } from './roles';
+import { readNounPhrases, type Subject } from './noun-phrases';
+import { isNoticeWording, listItemStarts, listNoticeStarts } from './preamble';
+import { ROLES } from './roles';
 import { isContentToken, type Token } from './tokenize';
 
 /** An object may list several products. An item names one, then specifies it. */
 export type TextKind = 'object' | 'item';
 
-/** The roles of the tokens that name what is bought. */
-export type Subject = Map<Token, Role>;
-
-const CLAUSE_PREPOSITIONS = parseWords(
-  'para pra com sem por pelo pela sob que',
-);
-const LIST_SEPARATORS = parseWords(', ; : ( ) - – — / e ou como');
-const SUBORDINATORS = parseWords('com sem incluindo inclusive incluso');
-
 // In an item, a later "tipo" describes a part of the product.
 const MAX_NAME_FIELD_OFFSET = 16;
+// "Portaria do Ministério da Saúde nº 7474"
+const MAX_ACT_NUMBER_OFFSET = 6;
+const ACT_NUMBER = /^\d{3,}$|^\d+\/\d{2,4}$/;
 
-function isPreamble({ kind, term }: Token): boolean {
-  return (
-    kind !== 'word' ||
-    term.length === 1 ||
-    PREAMBLE_TERMS.has(term) ||
-    PURCHASE_TERMS.has(term)
+/** Some buyers word an item as they would an object. */
+function isWordedAsNotice(tokens: Token[]): boolean {
+  const headIndex = tokens.findIndex(
+    (token, index) => !isNoticeWording(token, index, tokens),
   );
-}
-
-function endsSubject({ kind, term }: Token, isList: boolean): boolean {
-  if (kind === 'punctuation') return !isList || !LIST_SEPARATORS.has(term);
-  return CLAUSE_PREPOSITIONS.has(term) || CLAUSE_TERMS.has(term);
-}
-
-/** Reads the noun phrase, or the list of them, that starts at `tokens[0]`. */
-function readNounPhrases(
-  tokens: Token[],
-  { isList, isSale }: { isList: boolean; isSale: boolean },
-): Subject {
-  const subject: Subject = new Map();
-  let expectsHead = true;
-  let isClassified = false;
-  let hasServiceHead = false;
-  let isServiceComplement = false;
-
-  for (const token of tokens) {
-    const { kind, term } = token;
-    if (endsSubject(token, isList || expectsHead)) break;
-    if (LIST_SEPARATORS.has(term)) {
-      expectsHead ||= isList || hasServiceHead;
-    } else if (kind === 'stopWord') {
-      isServiceComplement ||= hasServiceHead;
-    } else if (!expectsHead || isPreamble(token)) {
-      subject.set(token, ROLES.modifier);
-    } else if (isServiceComplement && !SERVICE_TERMS.has(term)) {
-      subject.set(token, ROLES.modifier);
-      expectsHead = false;
-    } else {
-      subject.set(token, ROLES.head);
-      const isDelivery = isSale && DELIVERY_TERMS.has(term);
-      const isClassifier = CLASSIFIER_TERMS.has(term);
-      hasServiceHead ||=
-        SERVICE_TERMS.has(term) && !isDelivery && !isClassified;
-      isClassified ||= isClassifier && term === 'material';
-      expectsHead =
-        isClassifier ||
-        isDelivery ||
-        NAME_FIELD_TERMS.has(term) ||
-        (isClassified && isQualifier(term));
-    }
-  }
-  return subject;
+  return tokens
+    .slice(0, headIndex + 1)
+    .some(
+      ({ term }) =>
+        PURCHASE_TERMS.has(term) || ['preco', 'servico'].includes(term),
+    );
 }
 
 /** The banana of "Fruta in natura, tipo: banana". */
-function findNameFieldValue(tokens: Token[]): Token | undefined {
-  const words = tokens.slice(0, MAX_NAME_FIELD_OFFSET).filter(isContentToken);
-  if (!CLASSIFIER_TERMS.has(words[0]?.term ?? '')) return undefined;
+function addNameFieldValue(subject: Subject, tokens: Token[]): void {
+  const [head] = subject.keys();
+  if (!head || !CLASSIFIER_TERMS.has(head.term)) return;
+  const start = tokens.indexOf(head);
+  const words = tokens
+    .slice(start, start + MAX_NAME_FIELD_OFFSET)
+    .filter(isContentToken);
   const fieldIndex = words.findIndex(({ term }) => NAME_FIELD_TERMS.has(term));
-  const isService = words.some(({ term }) => SERVICE_TERMS.has(term));
-  return fieldIndex < 0 || isService ? undefined : words[fieldIndex + 1];
+  const isService = words
+    .slice(0, fieldIndex)
+    .some(({ term }) => SERVICE_TERMS.has(term));
+  const value = words.slice(fieldIndex + 1).find(({ kind }) => kind === 'word');
+  if (value && fieldIndex >= 0 && !isService) subject.set(value, ROLES.head);
 }
 
-function readSubject(tokens: Token[], textKind: TextKind): Subject {
-  const start = tokens.findIndex((token) => !isPreamble(token));
-  if (start < 0) return new Map();
-  const preamble = tokens.slice(0, start);
-  const rest = tokens.slice(start);
-  const hasPurchaseTerm = preamble.some(({ term }) => PURCHASE_TERMS.has(term));
-  const subject = readNounPhrases(rest, {
-    isList: textKind === 'object' || hasPurchaseTerm,
-    isSale: hasPurchaseTerm && LIST_SEPARATORS.has(preamble.at(-1)?.term ?? ''),
-  });
-  const nameFieldValue = findNameFieldValue(rest);
-  if (nameFieldValue) subject.set(nameFieldValue, ROLES.head);
-  return subject;
+/** The services catalogue inverts its names: "Ar Condicionado - Manutenção". */
+function applyInvertedService(subject: Subject, tokens: Token[]): void {
+  const lastWord = [...subject.keys()].at(-1);
+  if (!lastWord) return;
+  const end = tokens.indexOf(lastWord);
+  const service = tokens[end + 2];
+  if (tokens[end + 1]?.term !== '-' || service?.term !== 'manutencao') return;
+  for (const token of subject.keys()) subject.set(token, ROLES.modifier);
+  subject.set(service, ROLES.head);
 }
 
-/** The index of "aquisição" or the like, unless it is as in "com fornecimento de peças". */
-function findPurchaseIndex(tokens: Token[]): number {
-  const index = tokens.findIndex(({ term }) => PURCHASE_TERMS.has(term));
-  const isSubordinate = tokens
-    .slice(Math.max(0, index - 2), index)
-    .some(({ term }) => SUBORDINATORS.has(term));
-  return isSubordinate ? -1 : index;
+/** A contract for staff buys each occupation that it names, wherever it does. */
+function addOccupations(subject: Subject, tokens: Token[]): void {
+  if (!tokens.some(({ term }) => STAFFING_TERMS.has(term))) return;
+  for (const token of tokens) {
+    if (OCCUPATION_TERMS.has(token.term)) subject.set(token, ROLES.head);
+  }
 }
 
+function removeLegalCitations(subject: Subject, tokens: Token[]): void {
+  for (const token of subject.keys()) {
+    if (!LEGAL_ACT_TERMS.has(token.term)) continue;
+    const start = tokens.indexOf(token) + 1;
+    const following = tokens.slice(start, start + MAX_ACT_NUMBER_OFFSET);
+    if (following.some(({ term }) => ACT_NUMBER.test(term)))
+      subject.delete(token);
+  }
+}
+
+/** Finds the tokens that name what an object or an item buys. */
 export function findSubject(tokens: Token[], textKind: TextKind): Subject {
-  const subject = readSubject(tokens, textKind);
-  const purchaseIndex = textKind === 'object' ? findPurchaseIndex(tokens) : -1;
-  if (purchaseIndex <= 0) return subject;
-  // No list covers every preamble, so the purchase term is a second start.
-  return new Map([
-    ...subject,
-    ...readSubject(tokens.slice(purchaseIndex), textKind),
-  ]);
+  const isNotice = textKind === 'object' || isWordedAsNotice(tokens);
+  const starts = isNotice ? listNoticeStarts(tokens) : listItemStarts(tokens);
+  const subject: Subject = new Map(
+    starts.flatMap((start) => [
+      ...readNounPhrases(tokens.slice(start), isNotice),
+    ]),
+  );
+  applyInvertedService(subject, tokens);
+  addNameFieldValue(subject, tokens);
+  addOccupations(subject, tokens);
+  removeLegalCitations(subject, tokens);
+  return subject;
 }

@@ -1,7 +1,7 @@
 import { parseWords } from './parse-words';
 import { stemWord } from './stem';
 
-function parseTerms(foldedWords: string): ReadonlySet<string> {
+export function parseTerms(foldedWords: string): ReadonlySet<string> {
   return new Set([...parseWords(foldedWords)].map(stemWord));
 }
 
@@ -10,37 +10,60 @@ export const PURCHASE_TERMS = parseTerms(`
   aquisicao adquirir compra fornecimento fornecer contratacao contratar
   prestacao prestar execucao executar credenciamento`);
 
-/** The wording of notices and item lists that precedes the subject. */
-export const PREAMBLE_TERMS = parseTerms(`
-  registro preco srp rp arp ata formacao constituicao futuro futura eventual
-  possivel parcelado objeto objetivo objetivando presente licitacao certame
-  pregao edital termo referencia processo administrativo licitatorio sei tem
-  finalidade visa visando vista trata consiste constitui escolha selecao
-  proposta mais vantajosa menor empresa especializada pessoa juridica fisica
-  ramo area chamamento chamada publico dispensa inexigibilidade concorrencia
-  emergencial realizacao realizar continuo continua continuado comum forma
-  sob demanda lote item cota ampla principal reservada exclusivo exclusividade
+/** These may be followed by who is hired before what is bought. */
+export const HIRING_TERMS = parseTerms('contratacao contratar credenciamento');
+
+/** What precedes the product in an item. */
+export const LABEL_TERMS = parseTerms(`
+  lote item cota ampla concorrencia principal reservada exclusivo exclusividade
   participacao me epp mei cod codigo catmat catser br id descricao
-  especificacao solicitacao abertura estabelecer condicao interessada
-  prestadora prestador qualificada habilitada capacitada diversos diversas
-  novo nova outros outras demais seguintes entrega imediata consignacao
-  contrato i ii iii iv v vi vii viii ix dois duas tres quatro cinco seis sete
-  oito nove dez`);
+  especificacao ii iii iv vi vii viii ix`);
+
+/** What precedes the subject in an object. */
+export const NOTICE_TERMS = parseTerms(`
+  preco srp rp arp ata formacao formalizacao constituicao registrar futuro
+  futura eventual possivel provavel gradual parcelado objeto objetivo presente
+  licitacao certame pregao modalidade edital termo referencia processo
+  licitatorio sei tem finalidade visa vista trata refere consiste constitui
+  escolha selecao proposta mais vantajosa menor empresa especializada pessoa
+  juridica ramo area chamamento chamada publico dispensa inexigibilidade
+  emergencial realizacao realizar continuo continua continuado comum forma meio
+  demanda despesa solicitacao pedido abertura reabertura estabelecer condicao
+  interessada prestadora prestador fornecedora fornecedor qualificada habilitada
+  capacitada apta diversos diversas novo nova outros outras demais seguintes
+  tais entrega imediata consignacao contrato disponibilizacao dois duas tres
+  quatro cinco seis sete oito nove dez`);
+
+/** Supplies for an activity: material de limpeza, equipamentos de cozinha. */
+export const GOODS_CLASSIFIER_TERMS = parseTerms(
+  'material equipamento genero utensilio bem kit',
+);
+
+/** Indexed for a text that buys such supplies. No word has this spelling. */
+export const SUPPLIES_TERM = '+supplies';
+
+/** Classifiers only without a preposition: máquina fragmentadora, not máquina de gelo. */
+export const APPOSITIVE_TERMS = parseTerms(`
+  veiculo maquina instrumento instrumental ferramenta mobiliario movel
+  eletrodomestico fruta legume verdura hortalica leguminosa condimento tempero
+  alimento embutido frios anestesico`);
 
 /**
  * Classes, packs and drug salts. The word after one of these is still what is
- * bought: material de limpeza, par de luvas, cloridrato de metformina.
+ * bought: serviço de limpeza, par de luvas, cloridrato de metformina.
  */
-export const CLASSIFIER_TERMS = parseTerms(`
-  material produto insumo artigo genero equipamento aparelho servico sistema
-  bem utensilio suprimento consumo uso kit conjunto jogo par grupo unidade
-  obra engenharia veiculo maquina instrumento instrumental ferramenta
-  mobiliario movel eletrodomestico medicamento fruta legume verdura hortalica
-  condimento tempero alimento solucao pacote fardo resma galao garrafao
-  botijao carga recarga confeccao posto profissional
-  cloridrato sulfato acetato maleato fosfato besilato succinato citrato
-  dipropionato brometo mesilato tartarato hemifumarato fumarato oxalato
-  valerato decanoato bromidrato dicloridrato`);
+export const CLASSIFIER_TERMS: ReadonlySet<string> = new Set([
+  ...GOODS_CLASSIFIER_TERMS,
+  ...APPOSITIVE_TERMS,
+  ...parseTerms(`
+    aparelho servico sistema consumo uso conjunto jogo par grupo obra engenharia
+    medicamento solucao pacote fardo resma galao garrafao botijao carga recarga
+    confeccao profissional exame sessao mini
+    cloridrato sulfato acetato maleato fosfato
+    besilato succinato citrato dipropionato brometo butilbrometo mesilato
+    tartarato hemitartarato hemifumarato fumarato oxalato valerato decanoato
+    bromidrato dicloridrato mononitrato dinitrato digliconato gluconato`),
+]);
 
 /** Work on a product. Its bidders are not those who sell the product. */
 export const SERVICE_TERMS = parseTerms(`
@@ -59,9 +82,24 @@ export const DELIVERY_TERMS = parseTerms(`
 /** These start a purpose, a condition or the name of the buyer. */
 export const CLAUSE_TERMS = parseTerms(`
   destinado visando objetivando conforme fim afim atender atendendo atraves
-  mediante incluindo incluso inclusive compreendendo contendo referente durante
+  mediante incluindo incluso inclusive contendo referente durante
   utilizado necessario pertencente localizado situado compativel junto
-  municipio prefeitura acordo sabor`);
+  municipio acordo sabor`);
+
+/** Cited with a number, these are regulations. */
+export const LEGAL_ACT_TERMS = parseTerms(
+  'portaria lei decreto resolucao emenda convenio',
+);
+
+/** These mark a contract for staff. */
+export const STAFFING_TERMS = parseTerms(
+  'posto dedicacao terceirizacao alocacao',
+);
+
+export const OCCUPATION_TERMS = parseTerms(`
+  portaria vigilante recepcionista telefonista copeiragem cozinheira cozinheiro
+  merendeira garcom zeladoria jardinagem motorista almoxarife brigadista
+  eletricista encanador pedreiro cuidador maqueiro ascensorista`);
 
 export const NEGATION_TERMS = parseTerms('sem nao isento isenta livre exceto');
 
@@ -78,52 +116,24 @@ const QUALIFIER_TERMS = parseTerms(`
   simples semi oca pronta completa completo corta pequeno medio grande leve
   zero km automotor civil infantil portatil`);
 
-const ADJECTIVE_SUFFIX = /...(?:ic|iv|ad|os|ori|ari)o$|...(?:al|ar|vel|ente)$/;
+const ADJECTIVE_SUFFIX =
+  /...(?:ic|iv|ad|os|ori|ari)o$|....(?:al|ar)$|...(?:vel|ente)$/;
 
 export function isQualifier(term: string): boolean {
   return QUALIFIER_TERMS.has(term) || ADJECTIVE_SUFFIX.test(term);
 }
 
-/** Words that describe the search rather than the product. */
-export const FILLER_TERMS = parseTerms(`
-  licitacao licitar licitando licitatorio pregao edital certame dispensa
-  concorrencia credenciamento cotacao aviso oportunidade aberto aberta
-  andamento aquisicao adquirir adquirindo compra comprar comprando compram
-  contratacao contratar contratando contrata contratam contrato fornecimento
-  fornecer fornecedor forneco prestacao prestar presto empresa especializada
-  venda vender vendo vendemos quero queria quer querendo gostaria preciso
-  precisa precisando procuro procura procurar procurando busco busca buscar
-  buscando pesquisar encontrar achar ver mostrar mostre quem qual quais onde
-  quando tem ha existe existem estao estou algum alguma alguem eu me meu minha
-  hoje agora recente perto mim favor participar trabalhamos prefeitura
-  municipio governo orgao srp eventual`);
-
-/** Filler only in this sequence: registro alone is a valve. */
-export const FILLER_PHRASES = [
-  'registro de preços',
-  'ata de registro de preços',
-  'sistema de registro de preços',
-  'tomada de preços',
-  'menor preço',
-  'pregão eletrônico',
-  'pregão presencial',
-  'dispensa eletrônica',
-  'concorrência pública',
-  'concorrência eletrônica',
-  'licitação pública',
-  'chamada pública',
-  'chamamento público',
-  'compra pública',
-  'órgão público',
-  'processo licitatório',
-];
-
-/** A query that starts with one of these means the same without it. */
-export const OPTIONAL_CLASSIFIER_TERMS = parseTerms('servico aparelho');
-
-/** These start the name of a public body. */
-export const INSTITUTION_TERMS = parseTerms(`
-  prefeitura municipio camara secretaria ministerio governo estado universidade
-  instituto fundacao hospital tribunal conselho consorcio comando policia
-  assembleia defensoria procuradoria superintendencia departamento companhia
-  agencia fundo banco corpo`);
+/** "Lavanderia para o hospital" is a "lavanderia hospitalar". */
+export const ADJECTIVES_BY_NOUN: ReadonlyMap<string, string> = new Map(
+  Object.entries({
+    hospital: 'hospitalar',
+    escola: 'escolar',
+    predio: 'predial',
+    veiculo: 'automotivo',
+    cirurgia: 'cirurgico',
+    crianca: 'infantil',
+    esporte: 'esportivo',
+    natal: 'natalino',
+    metal: 'metalico',
+  }),
+);

@@ -51,6 +51,10 @@ export function matchTerms(
   return 'mentioned';
 }
 
+export function getRole(text: AnalyzedText, term: string): Role {
+  return text.get(term) ?? ROLES.mention;
+}
+
 export function addRole(text: AnalyzedText, term: string, role: Role): void {
-  text.set(term, (text.get(term) ?? ROLES.mention) | role);
+  text.set(term, getRole(text, term) | role);
 }

@@ -33,7 +33,7 @@ const TOKEN = new RegExp(
     String.raw`([pcs])/`,
     String.raw`([\p{L}\p{M}]+|%)`,
     // A hyphen or a slash between two words is not punctuation.
-    String.raw`[,;:.()[\]|=•*–—\n]|(?<=\s)[-/]|[-/](?=\s)`,
+    String.raw`[,;:.()[\]|=•*\n]|(?<=\s)[-–—/]|[-–—/](?=\s)`,
   ].join('|'),
   'giu',
 );
@@ -62,7 +62,9 @@ function readToken(match: RegExpExecArray): Token {
     const term = PREPOSITIONS_BY_INITIAL[initial.toLowerCase()] ?? folded;
     return { kind: 'stopWord', term, start, end };
   }
-  if (!word || !folded) return { kind: 'punctuation', term: text, start, end };
+  if (!word || !folded) {
+    return { kind: 'punctuation', term: text.replace(/[–—]/, '-'), start, end };
+  }
   const kind = STOP_WORDS.has(folded) ? 'stopWord' : 'word';
   return { kind, term: folded, start, end };
 }

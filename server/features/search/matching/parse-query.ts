@@ -1,8 +1,5 @@
-import {
-  FILLER_PHRASES,
-  FILLER_TERMS,
-  OPTIONAL_CLASSIFIER_TERMS,
-} from '../analysis/lexicon';
+import { SUPPLIES_TERM } from '../analysis/lexicon';
+import { FILLER_PHRASES, FILLER_TERMS } from '../analysis/query-lexicon';
 import {
   createRuleIndex,
   findRuleAt,
@@ -33,6 +30,9 @@ const EXCLUSION = /(?<=^|\s)-(?:["“”][^"“”]*["“”]|[\p{L}\d]\S*)/gu;
 // A quote that follows a digit is the sign for inches.
 const QUOTED_PHRASE = /(?<=^|\s)["“”]([^"“”]+)["“”]/g;
 
+// Buyers omit these as often as they write them.
+const OPTIONAL_FIRST_TERMS = new Set(['servico', 'aparelho']);
+
 const FILLER_RULES = createRuleIndex(
   FILLER_PHRASES.map((phrase) => ({ terms: readTerms(phrase), concept: '' })),
 );
@@ -54,14 +54,22 @@ function isNumeric(term: string): boolean {
   return /^\d/.test(term);
 }
 
+function listMeaningfulTerms(words: Token[]): string[] {
+  return replacePhrases(removeFiller(words.map(({ term }) => term)));
+}
+
 /** The terms of `words` that say what is sought, the product first. */
 export function selectProductTerms(words: Token[]): string[] {
-  const terms = replacePhrases(removeFiller(words.map(({ term }) => term)));
-  if (terms.length > 1 && OPTIONAL_CLASSIFIER_TERMS.has(terms[0] ?? '')) {
+  const terms = listMeaningfulTerms(words);
+  if (terms.length > 1 && OPTIONAL_FIRST_TERMS.has(terms[0] ?? ''))
     terms.shift();
-  }
   const wordTerms = terms.filter((term) => !isNumeric(term));
   return [...new Set([...wordTerms, ...terms.filter(isNumeric)])];
+}
+
+/** "Serviço de pintura" is "pintura", less "material de pintura". */
+function listImpliedExclusions(words: Token[]): string[][] {
+  return listMeaningfulTerms(words)[0] === 'servico' ? [[SUPPLIES_TERM]] : [];
 }
 
 export function parseExclusions(texts: readonly string[]): string[][] {
@@ -82,7 +90,10 @@ export function parseQuery(query: string): ParsedQuery {
   return {
     words,
     terms: productTerms.length > 0 ? productTerms : phrases.flatMap(readTerms),
-    exclusions: parseExclusions(query.match(EXCLUSION) ?? []),
+    exclusions: [
+      ...parseExclusions(query.match(EXCLUSION) ?? []),
+      ...listImpliedExclusions(words),
+    ],
     phrasePatterns: phrases.map(buildPhrasePattern),
   };
 }

@@ -1,6 +1,6 @@
 import type { MatchedItem } from '@tender-finder/domain/search';
 import { findSubject } from '../analysis/find-subject';
-import { FILLER_TERMS } from '../analysis/lexicon';
+import { FILLER_TERMS } from '../analysis/query-lexicon';
 import { HEADS } from '../analysis/roles';
 import { readTokens } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';

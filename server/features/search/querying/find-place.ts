@@ -1,5 +1,5 @@
 import { UFS } from '@tender-finder/domain/places';
-import { FILLER_TERMS, INSTITUTION_TERMS } from '../analysis/lexicon';
+import { FILLER_TERMS, INSTITUTION_TERMS } from '../analysis/query-lexicon';
 import { buildPlaceTerm } from '../analysis/place-terms';
 import { findRuleAt, KNOWN_TERMS, PHRASE_RULES } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';

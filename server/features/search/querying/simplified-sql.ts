@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { FILLER_TERMS } from '../analysis/lexicon';
+import { FILLER_TERMS } from '../analysis/query-lexicon';
 import { parseQuery } from '../matching/parse-query';
 import { buildSubstringPattern } from '../matching/phrase-pattern';
 import type { Sql } from './filter-sql';

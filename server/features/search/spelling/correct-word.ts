@@ -1,6 +1,6 @@
 import { foldText } from '@tender-finder/domain/text';
 import { distance } from 'fastest-levenshtein';
-import { FILLER_TERMS } from '../analysis/lexicon';
+import { FILLER_TERMS } from '../analysis/query-lexicon';
 import { buildPlaceTerm } from '../analysis/place-terms';
 import { KNOWN_TERMS, readWordTerm } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';

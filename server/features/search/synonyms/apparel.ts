@@ -15,7 +15,7 @@ export const APPAREL: Sector = {
     colete balístico, colete à prova de balas
     colete refletivo, colete de sinalização
     N95, PFF2
-    nitrílico, nitrilo, nitrila
+    nitrílico, nitrilo, nitrila, nitrile
     nylon, náilon
     TNT, tecido não tecido
     chinelo, sandália de borracha`,

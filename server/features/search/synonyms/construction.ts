@@ -54,6 +54,7 @@ export const CONSTRUCTION: Sector = {
   categories: {
     asfalto:
       'CBUQ, pavimentação asfáltica, recapeamento, emulsão asfáltica, tapa-buraco',
+    CBUQ: 'pavimentação CBUQ, recapeamento CBUQ',
     pavimentação: 'pavimentação asfáltica, recapeamento, calçamento',
     calçamento:
       'pavimentação paralelepípedo, pavimentação paver, pavimentação poliédrica',
@@ -72,6 +73,7 @@ export const CONSTRUCTION: Sector = {
       'martelo, alicate universal, chave de fenda, serrote, furadeira, parafusadeira, esmerilhadeira, enxada, marreta',
     ferragem: 'dobradiça, fechadura, cadeado, prego',
     'cabo elétrico': 'cabo flexível, cabo de cobre, cabo PP',
+    drywall: 'parede drywall, forro drywall, placa drywall, instalação drywall',
     'iluminação pública': 'luminária pública, fotocélula, braço de luminária',
     'energia solar': 'placa solar',
     'placa solar': 'energia solar',

@@ -27,7 +27,7 @@ export const FACILITIES: Sector = {
     limpa fossa, limpeza de fossa, esgotamento de fossa, sucção de fossa
     limpeza de caixa d'água, limpeza de reservatório, higienização de reservatório
     manutenção predial, manutenção de prédio, manutenção de edificação, manutenção de imóvel
-    ar condicionado, condicionador de ar, arcondicionado, split
+    ar condicionado, condicionador de ar, central de ar, arcondicionado, split
     material de limpeza, saneante, domissanitário, material de higienização
     água sanitária, alvejante
     sabão em pó, detergente em pó, lava roupas em pó
@@ -51,7 +51,7 @@ export const FACILITIES: Sector = {
     'higiene pessoal': 'sabonete, creme dental, xampu, desodorante',
     'limpeza predial':
       'limpeza de dependências, servente de limpeza, auxiliar de limpeza',
-    'serviço de limpeza': 'limpeza predial',
+
     'limpeza urbana': 'varrição, capina, limpeza pública, limpeza de vias',
     dedetização: 'desratização, descupinização',
     inseticida: 'larvicida, formicida, cupinicida',
@@ -63,7 +63,7 @@ export const FACILITIES: Sector = {
     'vigilância patrimonial':
       'vigilância armada, vigilância desarmada, vigilante',
     'vigilância eletrônica': 'CFTV, alarme monitorado, monitoramento de alarme',
-    CFTV: 'câmera de segurança, DVR, NVR, monitoramento câmera',
+    CFTV: 'câmera de segurança, DVR, NVR, instalação de CFTV, implantação de CFTV, monitoramento câmera',
     'câmera de segurança': 'CFTV',
     jardinagem:
       'roçada, poda, paisagismo, manutenção de área verde, manutenção de jardim',
@@ -78,5 +78,6 @@ export const FACILITIES: Sector = {
   compounds: `papel higiênico, papel toalha, toalha de papel, papel alumínio,
     papel filme, papel de parede, papel lençol, pedra sanitária, cabo de
     vassoura, cabo de rodo, ar condicionado, condicionador de ar, cortina de ar,
-    lã de aço, vigilância sanitária, vigilância em saúde, filtro solar`,
+    lã de aço, vigilância sanitária, vigilância em saúde, filtro solar,
+    porteiro eletrônico`,
 };

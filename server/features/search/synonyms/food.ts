@@ -64,6 +64,7 @@ export const FOOD: Sector = {
     salgado: 'coxinha frita, pastel, empada, esfirra, quibe, risole',
     suco: 'néctar, refresco',
     sorvete: 'picolé',
+    café: 'pó de café',
     bebida: 'suco, refrigerante, água mineral',
     tempero: 'colorau, orégano, açafrão, cominho, pimenta do reino, louro',
     maisena: 'amido de milho',

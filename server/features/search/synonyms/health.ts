@@ -106,6 +106,8 @@ export const HEALTH: Sector = {
     'oxigênio medicinal':
       'gás medicinal, oxigênio gasoso, oxigênio líquido, oxigênio cilindro',
     oxigênio: 'gás oxigênio',
+    avental: 'capote',
+    'lençol descartável': 'papel lençol, lençol de papel',
     oxigenoterapia: 'concentrador de oxigênio, locação de concentrador',
     'exame de imagem':
       'tomografia, ressonância, mamografia, diagnóstico por imagem, radiodiagnóstico',
@@ -120,10 +122,11 @@ export const HEALTH: Sector = {
     monitor multiparâmetro, monitor multiparamétrico, monitor de sinais vitais,
     monitor de glicemia, monitor fetal, monitor cardíaco, caneta de alta
     rotação, caneta de baixa rotação, caneta de bisturi, caneta de insulina,
-    cabo de bisturi, cabo de espelho, fio dental, fio de sutura, fio guia, papel
+    cabo de bisturi, cabo de espelho, fio dental, fio guia, papel
     grau cirúrgico, cimento odontológico, cimento de ionômero, cimento
     endodôntico, cimento resinoso, cimento obturador, cimento cirúrgico, cimento
     ortopédico, cimento de hidróxido, cimento de zinco, cimento provisório,
+    cimento de fosfato, cimento de óxido,
     colar cervical, pedra pomes, pasta profilática, mesa de mayo, câmara de
-    vacina, câmara escura, anel de vedação`,
+    vacina, câmara escura`,
 };

@@ -72,8 +72,8 @@ export const OFFICE: Sector = {
     cobertor: 'manta microfibra, manta casal, manta solteiro',
   },
   compounds: `cadeira de rodas, cadeira de banho, cadeira odontológica, mesa de
-    som, mesa digitalizadora, mesa cirúrgica, cama elástica, banco de dados,
+    som, mesa de áudio, mesa digitalizadora, mesa cirúrgica, cama elástica, banco de dados,
     banco de preços, banco de capacitor, banco de bateria, pasta de dente, pasta
-    dental, pasta térmica, quadro de distribuição, quadro de comando, pincel
-    atômico, livro ata, livro de ponto, livro de protocolo`,
+    dental, pasta térmica, quadro de distribuição, quadro de comando, 
+    livro ata, livro de ponto, livro de protocolo`,
 };

@@ -48,15 +48,20 @@ export const SERVICES: Sector = {
     'material esportivo': `bola de futebol, bola de futsal, bola de vôlei, bola
       de basquete, bola de handebol, rede de vôlei, rede de futsal, chuteira`,
     'estrutura para evento':
-      'palco, locação de palco, locação de tenda, arquibancada, banheiro químico',
+      'palco, locação de tenda, arquibancada, banheiro químico',
     evento:
       'organização de evento, estrutura para evento, sonorização, cerimonial',
+    sonorização: 'locação de sonorização',
     premiação: 'troféu, medalha',
     brinde:
       'chaveiro personalizado, caneca personalizada, caneta personalizada, squeeze personalizado, ecobag',
     brinquedo:
       'boneca, quebra-cabeça, carrinho de brinquedo, jogo de memória, bloco de montar',
-    tenda: 'gazebo',
+    tenda: 'gazebo, locação de tenda',
+    palco: 'locação de palco, montagem de palco',
+    'banheiro químico': 'locação de banheiro químico',
+    'brinquedo inflável': 'locação de brinquedo inflável',
+    'painel de LED': 'locação de painel de LED, telão',
     livro: 'acervo bibliográfico, material bibliográfico, obra literária',
     treinamento: 'curso, palestra, workshop',
     curso: 'treinamento',

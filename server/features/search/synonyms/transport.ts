@@ -34,7 +34,7 @@ export const TRANSPORT: Sector = {
     barco, embarcação
     adubo, fertilizante
     agrotóxico, defensivo agrícola, pesticida
-    ração, alimento animal
+    ração, alimento para animais
     cão, cachorro, canino`,
   categories: {
     carro: 'automóvel, caminhonete, SUV, minivan, veículo leve',

@@ -1,0 +1,84 @@
+import {
+  CLASSIFIER_TERMS,
+  CLAUSE_TERMS,
+  HIRING_TERMS,
+  isQualifier,
+  LABEL_TERMS,
+  NOTICE_TERMS,
+  PURCHASE_TERMS,
+} from './lexicon';
+import { parseWords } from './parse-words';
+import type { Token } from './tokenize';
+
+const SUBORDINATORS = parseWords('com sem incluindo inclusive incluso');
+const SUBORDINABLE_TERMS = parseWords('fornecimento execucao prestacao');
+const ITEM_CLASS_TERMS = parseWords(
+  'material equipamento utensilio acessorio peca',
+);
+// A single letter or a lot number such as L1.
+const MARKER = /^(?:.|l\d+)$/;
+
+/** "Lote 1 - Cota reservada - 0012781 -" */
+export function isLabel({ kind, term }: Token): boolean {
+  return kind !== 'word' || LABEL_TERMS.has(term) || MARKER.test(term);
+}
+
+/** "Registro de preços para futura e eventual aquisição de" */
+export function isNoticeWording(
+  token: Token,
+  index: number,
+  tokens: Token[],
+): boolean {
+  const { term } = token;
+  if (term === 'registro') {
+    const following = tokens.slice(index + 1, index + 3);
+    return following.some((next) => ['preco', 'para'].includes(next.term));
+  }
+  // "Aquisição fracionada de"
+  const qualifiesPurchase =
+    PURCHASE_TERMS.has(tokens[index - 1]?.term ?? '') &&
+    tokens[index + 1]?.term === 'de' &&
+    isQualifier(term) &&
+    !CLASSIFIER_TERMS.has(term);
+  return (
+    qualifiesPurchase ||
+    isLabel(token) ||
+    NOTICE_TERMS.has(term) ||
+    PURCHASE_TERMS.has(term) ||
+    CLAUSE_TERMS.has(term)
+  );
+}
+
+/** As in "manutenção com fornecimento de peças". */
+function isSubordinate(tokens: Token[], index: number): boolean {
+  return (
+    SUBORDINABLE_TERMS.has(tokens[index]?.term ?? '') &&
+    tokens
+      .slice(Math.max(0, index - 2), index)
+      .some(({ term }) => SUBORDINATORS.has(term))
+  );
+}
+
+/**
+ * Where a notice may state its subject. No list covers every preamble, and
+ * "contratação de produtores para o fornecimento de" names the bidder first.
+ */
+export function listNoticeStarts(tokens: Token[]): number[] {
+  const starts = [0];
+  for (const [index, { term }] of tokens.entries()) {
+    if (!PURCHASE_TERMS.has(term) || isSubordinate(tokens, index)) continue;
+    starts.push(index);
+    if (!HIRING_TERMS.has(term)) break;
+  }
+  return starts;
+}
+
+/** An item may give its class first: "Materiais para radiologia - avental". */
+export function listItemStarts(tokens: Token[]): number[] {
+  const headIndex = tokens.findIndex((token) => !isLabel(token));
+  if (!ITEM_CLASS_TERMS.has(tokens[headIndex]?.term ?? '')) return [0];
+  const separatorIndex = tokens.findIndex(
+    ({ kind }, index) => index > headIndex && kind === 'punctuation',
+  );
+  return tokens[separatorIndex]?.term === '-' ? [0, separatorIndex] : [0];
+}
