@@ -24,7 +24,9 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-function createAccessChecks(dependencies: ServerDependencies): AccessChecks {
+export function createAccessChecks(
+  dependencies: ServerDependencies,
+): AccessChecks {
   return {
     authenticate: (accessToken) => authenticate(dependencies, accessToken),
     requireMembership: (userId, companyId) =>

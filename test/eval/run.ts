@@ -1,3 +1,6 @@
 import { runGroups } from '../bench/run-groups';
+import { evaluateSearch } from './search';
 
-await runGroups({});
+await runGroups({
+  search: evaluateSearch,
+});
