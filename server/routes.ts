@@ -3,6 +3,7 @@ import { createAccountRoutes } from './features/accounts';
 import { createCompanyRoutes } from './features/companies';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createSearchRoutes } from './features/search';
+import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
 import { createTenderRoutes } from './features/tenders';
 import type { Route } from './platform/http';
@@ -12,6 +13,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
   return [
     ...createAccountRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
+    ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),
     ...createTenderRoutes(dependencies, (tender) =>

@@ -47,6 +47,7 @@ export const companyEntity = defineEntity({
   scopeKind: 'company',
   fieldsSchema: companyProfileSchema,
   label: 'Perfil da empresa',
+  typedFields: ['legalName', 'cnpj'],
   fieldLabels: {
     legalName: 'razão social',
     cnpj: 'CNPJ',
@@ -63,3 +64,10 @@ export const companyEntity = defineEntity({
     modalities: 'modalidades',
   },
 });
+
+export const COMPANY_SIZE_NAMES: Record<CompanySize, string> = {
+  MEI: 'Microempreendedor individual (MEI)',
+  ME: 'Microempresa (ME)',
+  EPP: 'Empresa de pequeno porte (EPP)',
+  other: 'Outro porte',
+};

@@ -1,3 +1,4 @@
 export * from './decimal';
 export * from './format-number';
 export * from './parse-decimal';
+export * from './value-range';

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { z } from 'zod';
 import { type Decimal, decimalSchema } from './decimal';
 
 // The first match wins, so `50.000` is fifty thousand and `1,234` is a little
@@ -29,3 +30,9 @@ export function parseDecimal(text: string): Decimal | null {
   }
   return null;
 }
+
+/** A form field that holds a typed number. */
+export const decimalInputSchema = z
+  .string()
+  .transform(parseDecimal)
+  .pipe(z.string('Digite um número, como 1.234,56'));

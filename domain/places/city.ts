@@ -11,3 +11,7 @@ export const citySchema = z.object({
   uf: ufSchema,
 });
 export type City = z.infer<typeof citySchema>;
+
+export function formatCity({ name, uf }: { name: string; uf: string }): string {
+  return [name, uf].filter(Boolean).join('/');
+}

@@ -20,6 +20,10 @@ export interface Entity {
   /** pt-BR names, for messages about edits that were refused or overwritten. */
   readonly label: string;
   readonly fieldLabels: Readonly<Record<string, string>>;
+  /** Fields whose text is shown with a refused edit, so that it is not lost. */
+  readonly typedFields?: readonly string[];
+  /** pt-BR text for a create that duplicated an existing row. */
+  readonly duplicateMessage?: string;
   /** Makes the entity a singleton: one row per scope, with the scope's id. */
   readonly defaults?: object;
 }

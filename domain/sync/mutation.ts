@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../time';
-import type { UntypedRow } from './entity';
+import type { FieldValues, UntypedRow } from './entity';
 
 export const mutationSchema = z.object({
   id: z.uuid(),
@@ -60,4 +60,20 @@ export function replayMutation(
   if (op === 'create' && !row)
     rows.set(rowId, { ...edit, id: rowId, version: 0 });
   if (op === 'update' && row) rows.set(rowId, { ...row, ...edit });
+}
+
+/**
+ * The fields that differ from `original`. A form passes the values it opened
+ * with, so that saving cannot undo what a teammate changed in the meantime.
+ */
+export function pickChangedFields<Values extends FieldValues>(
+  fields: Values,
+  original: FieldValues,
+): Partial<Values> {
+  const changedEntries = Object.entries(fields).filter(
+    ([name, value]) =>
+      value !== undefined &&
+      JSON.stringify(value) !== JSON.stringify(original[name]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<Values>;
 }

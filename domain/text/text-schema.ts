@@ -14,3 +14,13 @@ export function createTextSchema(maxLength: number): z.ZodString {
       'O texto contém um caractere inválido',
     );
 }
+
+/** A form field that may be left blank, which reads as null. */
+export function createOptionalInputSchema<Output>(
+  inputSchema: z.ZodType<Output, string>,
+): z.ZodType<Output | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(inputSchema.nullable());
+}

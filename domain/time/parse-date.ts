@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { foldText } from '../text';
 import { type CalendarDate, createCalendarDate } from './calendar-date';
 import { MONTH_NAMES } from './format-date';
@@ -43,3 +44,9 @@ export function parseTime(text: string): string | null {
   if (Number(hour) > 23 || Number(minute) > 59) return null;
   return `${hour.padStart(2, '0')}:${minute}`;
 }
+
+/** A form field that holds a typed date. */
+export const dateInputSchema = z
+  .string()
+  .transform(parseDate)
+  .pipe(z.string('Digite uma data, como 25/01/2027'));

@@ -1,0 +1,1 @@
+export { createPlaceRoutes } from './routes';
