@@ -1,0 +1,85 @@
+/// <reference types="node" />
+import type { ExpoConfig } from 'expo/config';
+import { createRunOncePlugin } from 'expo/config-plugins';
+
+const BRAND_COLOR = '#0B5D4B';
+
+const FONTS = Object.entries({
+  400: '400Regular',
+  600: '600SemiBold',
+  700: '700Bold',
+}).map(([weight, name]) => ({
+  weight: Number(weight),
+  path: require.resolve(`@expo-google-fonts/inter/${name}/Inter_${name}.ttf`),
+}));
+
+export interface AppIdentity {
+  name: string;
+  /** The iOS bundle identifier and the Android package name. */
+  applicationId: string;
+  scheme: string;
+}
+
+export function createExpoConfig({
+  name,
+  applicationId,
+  scheme,
+}: AppIdentity): ExpoConfig {
+  const markImage = require.resolve('./assets/mark.png');
+  return {
+    name,
+    scheme,
+    slug: 'public-tender-finder',
+    version: '1.0.0',
+    platforms: ['ios', 'android', 'web'],
+    userInterfaceStyle: 'automatic',
+    icon: require.resolve('./assets/icon.png'),
+    ios: {
+      bundleIdentifier: applicationId,
+      supportsTablet: true,
+      infoPlist: { CFBundleDevelopmentRegion: 'pt-BR' },
+    },
+    android: {
+      package: applicationId,
+      // A restored backup would lack the keystore key that decrypts the storage.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: markImage,
+        backgroundColor: BRAND_COLOR,
+      },
+    },
+    web: {
+      lang: 'pt-BR',
+      themeColor: BRAND_COLOR,
+      favicon: require.resolve('./assets/favicon.png'),
+    },
+    plugins: [
+      [
+        'expo-font',
+        {
+          ios: { fonts: FONTS.map(({ path }) => path) },
+          android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: FONTS }] },
+        },
+      ],
+      [
+        'expo-splash-screen',
+        { image: markImage, imageWidth: 200, backgroundColor: BRAND_COLOR },
+      ],
+    ],
+  };
+}
+
+// The dev project's expo-dev-client is hoisted beside our modules. Marking its
+// plugin as applied keeps its URL scheme and network keys out of a release.
+const withoutDevClient = createRunOncePlugin<void>(
+  (config) => config,
+  'expo-dev-client',
+);
+
+export default withoutDevClient(
+  createExpoConfig({
+    name: 'Edital à Vista',
+    applicationId: process.env.APPLICATION_ID ?? 'br.com.editalavista',
+    scheme: 'editalavista',
+  }),
+);

@@ -1,0 +1,137 @@
+import {
+  buildRequestPath,
+  commonProblems,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  problemSchema,
+  type RequestInput,
+} from '@tender-finder/domain/api';
+import { SECOND_MS } from '@tender-finder/domain/time';
+import ky, { HTTPError, TimeoutError } from 'ky';
+import type { Connectivity } from '../network/connectivity';
+import { ApiError, NetworkError } from './errors';
+
+const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+const MIN_BODY_TIMEOUT_MS = 60 * SECOND_MS;
+
+export interface CallOptions {
+  accessToken?: string;
+  /** How long to wait for the reply to start. Raise it for files. */
+  timeoutMs?: number;
+  signal?: AbortSignal;
+  /** The body of an upload endpoint. */
+  upload?: Blob | Uint8Array<ArrayBuffer>;
+}
+
+export type CallResult<E extends Endpoint> = E extends { download: true }
+  ? Uint8Array<ArrayBuffer>
+  : EndpointResponse<E>;
+
+export interface ApiClient {
+  /** Rejects with `ApiError` or `NetworkError`. */
+  call<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    options?: CallOptions,
+  ): Promise<CallResult<E>>;
+}
+
+async function readApiError(
+  endpoint: Endpoint,
+  response: Response,
+): Promise<ApiError> {
+  const body = problemSchema.safeParse(
+    await response.json().catch(() => null),
+  ).data;
+  // A proxy or a captive portal answered, so the status says nothing about us.
+  if (!body)
+    return new ApiError(
+      commonProblems.unavailable,
+      `Status ${response.status} without a problem body`,
+    );
+
+  const knownProblems = [
+    ...(endpoint.problems ?? []),
+    endpoint.upload?.tooLargeProblem,
+    ...Object.values(commonProblems),
+  ];
+  const { message } =
+    knownProblems.find((problem) => problem?.code === body.code) ??
+    commonProblems.internalError;
+  return new ApiError(
+    { code: body.code, status: body.status, message },
+    body.detail,
+  );
+}
+
+async function readResult(
+  endpoint: Endpoint,
+  response: Response,
+): Promise<unknown> {
+  if (endpoint.download) return new Uint8Array(await response.arrayBuffer());
+  return endpoint.response ? response.json() : undefined;
+}
+
+export function createApiClient(
+  baseUrl: string,
+  connectivity: Connectivity,
+): ApiClient {
+  return {
+    async call<E extends Endpoint>(
+      endpoint: E,
+      input: EndpointInput<E>,
+      options: CallOptions = {},
+    ) {
+      const {
+        accessToken,
+        timeoutMs = DEFAULT_TIMEOUT_MS,
+        signal,
+        upload,
+      } = options;
+      const requestInput = input as RequestInput;
+
+      // ky's timeout ends with the headers, and a stalled body must fail too.
+      const controller = new AbortController();
+      const abortRequest = (): void => controller.abort();
+      signal?.addEventListener('abort', abortRequest);
+      const bodyTimer = setTimeout(
+        abortRequest,
+        timeoutMs + Math.max(timeoutMs, MIN_BODY_TIMEOUT_MS),
+      );
+
+      try {
+        const response = await ky(
+          baseUrl + buildRequestPath(endpoint, requestInput),
+          {
+            method: endpoint.method,
+            headers: {
+              authorization: accessToken && `Bearer ${accessToken}`,
+              'content-type': upload && 'application/octet-stream',
+            },
+            json: requestInput.body,
+            body: upload,
+            timeout: timeoutMs,
+            retry: { limit: 1, methods: ['get'], statusCodes: [502, 503] },
+            signal: controller.signal,
+          },
+        );
+        const result = await readResult(endpoint, response);
+        connectivity.setApiReached(true);
+        return result as CallResult<E>;
+      } catch (error) {
+        if (signal?.aborted) throw error;
+        connectivity.setApiReached(error instanceof HTTPError);
+        if (error instanceof HTTPError)
+          throw await readApiError(endpoint, error.response);
+        throw new NetworkError(
+          error instanceof TimeoutError || controller.signal.aborted,
+          error,
+        );
+      } finally {
+        clearTimeout(bodyTimer);
+        signal?.removeEventListener('abort', abortRequest);
+      }
+    },
+  };
+}

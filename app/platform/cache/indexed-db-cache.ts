@@ -1,0 +1,13 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { Cache } from './cache';
+
+export function createIndexedDbCache(): Cache {
+  const store = createStore('cache', 'values');
+  return {
+    get: (key) => get(key, store),
+    set: (key, value) => set(key, value, store),
+    remove: (key) => del(key, store),
+    listKeys: async (prefix) =>
+      (await keys<string>(store)).filter((key) => key.startsWith(prefix)),
+  };
+}

@@ -1,0 +1,77 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { getUserMessage } from '../platform/api/errors';
+import { createRequiredContext } from '../platform/required-context';
+import type { Action } from './button';
+import { RADIUS } from './theme';
+
+const TOAST_DURATION_MS = 5000;
+
+type ShowToast = (message: string, action?: Action) => void;
+
+const [ToastContext, useToast] =
+  createRequiredContext<ShowToast>('ToastContext');
+export { useToast };
+
+export function ToastProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [toast, setToast] = useState<{
+    key: number;
+    message: string;
+    action?: Action;
+  }>();
+  const showToast = useCallback<ShowToast>((message, action) => {
+    setToast((previous) => ({
+      key: (previous?.key ?? 0) + 1,
+      message,
+      action,
+    }));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.key}
+          visible
+          duration={TOAST_DURATION_MS}
+          action={toast.action}
+          onDismiss={() => setToast(undefined)}
+          wrapperStyle={styles.wrapper}
+          style={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+/** Runs a button's action and shows its failure in a toast. */
+export function useActionRunner(): (action: () => unknown) => void {
+  const showToast = useToast();
+  return useCallback(
+    (action) => {
+      new Promise((resolve) => resolve(action())).catch((error: unknown) =>
+        showToast(getUserMessage(error)),
+      );
+    },
+    [showToast],
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of a screen's footer.
+  wrapper: { bottom: 72, maxWidth: 560, alignSelf: 'center' },
+  toast: { borderRadius: RADIUS.control },
+});
