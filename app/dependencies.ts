@@ -1,0 +1,26 @@
+import './platform/api/abort-signal-polyfill';
+import { systemClock } from '@tender-finder/domain/time';
+import { configuredApiUrl } from './config';
+import { createStorageCache } from './platform/cache/storage-cache';
+import { generateId } from './platform/generate-id';
+import { createProcessLocks } from './platform/locks';
+import { deviceNetwork } from './platform/network/device-network';
+import type { AppDependencies } from './platform/platform';
+import { keystoreSecrets } from './platform/secrets';
+import { openStorage } from './platform/storage/open-storage';
+
+/** The real adapters of iOS and Android. */
+export function createDependencies(): AppDependencies {
+  if (!configuredApiUrl)
+    throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
+  return {
+    apiUrl: configuredApiUrl,
+    deviceClock: systemClock,
+    generateId,
+    storage: openStorage('app'),
+    cache: createStorageCache(openStorage('cache')),
+    locks: createProcessLocks(),
+    network: deviceNetwork,
+    secrets: keystoreSecrets,
+  };
+}

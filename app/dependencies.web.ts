@@ -1,0 +1,21 @@
+import { systemClock } from '@tender-finder/domain/time';
+import { configuredApiUrl } from './config';
+import { createIndexedDbCache } from './platform/cache/indexed-db-cache';
+import { generateId } from './platform/generate-id';
+import { createBrowserLocks } from './platform/locks';
+import { deviceNetwork } from './platform/network/device-network';
+import type { AppDependencies } from './platform/platform';
+import { openStorage } from './platform/storage/open-storage';
+
+/** The real adapters of the browser. */
+export function createDependencies(): AppDependencies {
+  return {
+    apiUrl: configuredApiUrl ?? window.location.origin,
+    deviceClock: systemClock,
+    generateId,
+    storage: openStorage('app'),
+    cache: createIndexedDbCache(),
+    locks: createBrowserLocks(),
+    network: deviceNetwork,
+  };
+}

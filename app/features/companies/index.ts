@@ -1,0 +1,6 @@
+export { CompaniesStore } from './companies-store';
+export { CompaniesContext, useCompanies, useCompany } from './company-context';
+export { CompanyGate } from './company-gate';
+export { CompanySwitcher } from './company-switcher';
+export { companyScreens } from './screens';
+export { useFirstCompanyPrompt } from './use-first-company-prompt';

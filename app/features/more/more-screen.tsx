@@ -1,0 +1,40 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../platform/navigation';
+import { ListCard, ListRow, Screen, Section, useActionRunner } from '../../ui';
+import { EmailConfirmationNotice, useSignOut, useUser } from '../accounts';
+import { CompanySwitcher } from '../companies';
+
+export function MoreScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const user = useUser();
+  const signOut = useSignOut();
+  const runAction = useActionRunner();
+  return (
+    <Screen title="Mais" overline={<CompanySwitcher />}>
+      <EmailConfirmationNotice />
+      <Section title="Empresa">
+        <ListCard>
+          <ListRow
+            icon={Building2}
+            title="Perfil da empresa"
+            description="O que você vende, regiões e faixa de valor"
+            onPress={() => navigation.navigate('CompanyProfile')}
+          />
+        </ListCard>
+      </Section>
+      <Section title="Conta">
+        <ListCard>
+          <ListRow
+            icon={LogOut}
+            title="Sair"
+            description={user.email}
+            trailing={null}
+            onPress={() => runAction(signOut)}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+export { describeNotice } from './describe-edit';
+export type { Replica } from './replica';
+export { syncScreens } from './screens';
+export { SyncBanner } from './sync-banner';
+export { SyncContext, useSync } from './sync-context';
+export { SyncStore } from './sync-store';

@@ -1,0 +1,96 @@
+import type {
+  FieldValues,
+  Mutation,
+  Refusal,
+} from '@tender-finder/domain/sync';
+import { action, computed, makeObservable, observableRef } from 'mobx';
+import { UserFacingError } from '../../platform/api/errors';
+import type { Storage } from '../../platform/storage/storage';
+
+export interface OutboxEntry {
+  /** The entry's position in the queue. */
+  sequence: number;
+  mutation: Mutation;
+  /** The epoch in which `mutation.baseVersion` was read. */
+  epoch?: string;
+  /** A create's prediction of the fields that the server derives. */
+  derivedFields?: FieldValues;
+  failureCount: number;
+  /** Set when the entry is parked: kept for the user, but not sent or replayed. */
+  refusal?: Refusal;
+}
+
+function compareEntries(left: OutboxEntry, right: OutboxEntry): number {
+  return (
+    left.sequence - right.sequence ||
+    (left.mutation.id < right.mutation.id ? -1 : 1)
+  );
+}
+
+/** One scope's unsent mutations. Each has its own key, so tabs never overwrite each other. */
+export class Outbox {
+  entries: readonly OutboxEntry[] = [];
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly keyPrefix: string,
+  ) {
+    makeObservable(this, {
+      entries: observableRef,
+      queued: computed,
+      parked: computed,
+      reload: action,
+      save: action,
+      remove: action,
+    });
+    this.reload();
+  }
+
+  get queued(): OutboxEntry[] {
+    return this.entries.filter((entry) => !entry.refusal);
+  }
+
+  get parked(): OutboxEntry[] {
+    return this.entries.filter((entry) => entry.refusal);
+  }
+
+  reload(): void {
+    this.entries = this.storage
+      .listKeys(this.keyPrefix)
+      .flatMap((key) => this.storage.get<OutboxEntry>(key) ?? [])
+      .sort(compareEntries);
+  }
+
+  append(
+    entry: Pick<
+      OutboxEntry,
+      'mutation' | 'epoch' | 'derivedFields' | 'refusal'
+    >,
+  ): void {
+    const sequence = (this.entries.at(-1)?.sequence ?? 0) + 1;
+    this.save({ ...entry, sequence, failureCount: 0 });
+  }
+
+  /** Writes to the device first: an edit that cannot be saved is never shown. */
+  save(entry: OutboxEntry): void {
+    const { id } = entry.mutation;
+    try {
+      this.storage.set(this.keyPrefix + id, entry);
+    } catch (error) {
+      throw new UserFacingError(
+        `Storage refused mutation ${id}`,
+        'Não foi possível salvar: o armazenamento deste aparelho está cheio.',
+        { cause: error },
+      );
+    }
+    this.entries = [
+      ...this.entries.filter(({ mutation }) => mutation.id !== id),
+      entry,
+    ].sort(compareEntries);
+  }
+
+  remove({ mutation: { id } }: OutboxEntry): void {
+    this.storage.remove(this.keyPrefix + id);
+    this.entries = this.entries.filter(({ mutation }) => mutation.id !== id);
+  }
+}

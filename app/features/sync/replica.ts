@@ -1,0 +1,220 @@
+import {
+  type DerivedFields,
+  type Entity,
+  type Fields,
+  type FieldValues,
+  type Mutation,
+  pickChangedFields,
+  type Refusal,
+  replayMutation,
+  type Row,
+  type Scope,
+  type SingletonEntity,
+  type UntypedRow,
+} from '@tender-finder/domain/sync';
+import {
+  compareShallow,
+  computed,
+  type IComputedValue,
+  makeObservable,
+} from 'mobx';
+import type { Platform } from '../../platform/platform';
+import { getScopeKeyPrefix } from '../../platform/storage/storage';
+import { ConfirmedRows } from './confirmed-rows';
+import { Outbox, type OutboxEntry } from './outbox';
+
+export type ReplicaDependencies = Pick<
+  Platform,
+  'storage' | 'clock' | 'generateId' | 'deviceId'
+> & { userId: string };
+
+export interface CreateOptions<E extends Entity> {
+  /** What to show for the server's derived fields until it answers. */
+  derivedFields?: DerivedFields<E> & FieldValues;
+  /** Parks the create at once, when the app can tell that it would be refused. */
+  predictedRefusal?: Refusal;
+}
+
+interface EntityView {
+  rowsById: IComputedValue<Map<string, UntypedRow>>;
+  rows: IComputedValue<UntypedRow[]>;
+}
+
+/**
+ * The device's copy of one scope: the outbox replayed over the confirmed rows.
+ * Reads are observable. Writes show at once, and throw a `UserFacingError` when
+ * the device cannot store them.
+ */
+export class Replica {
+  readonly keyPrefix: string;
+  readonly confirmed: ConfirmedRows;
+  readonly outbox: Outbox;
+  private readonly views = new Map<string, EntityView>();
+
+  constructor(
+    readonly scope: Scope,
+    private readonly dependencies: ReplicaDependencies,
+  ) {
+    this.keyPrefix = getScopeKeyPrefix(dependencies.userId, scope.id);
+    this.confirmed = new ConfirmedRows(
+      dependencies.storage,
+      `${this.keyPrefix}rows`,
+    );
+    this.outbox = new Outbox(dependencies.storage, `${this.keyPrefix}outbox/`);
+    makeObservable(this, { isLoaded: computed });
+  }
+
+  /** False until the first pull has ended. */
+  get isLoaded(): boolean {
+    return this.confirmed.cursor !== null;
+  }
+
+  /** The array and its unchanged rows keep their identity between changes. */
+  listRows<E extends Entity>(entity: E): readonly Row<E>[] {
+    return this.getView(entity.name).rows.get() as Row<E>[];
+  }
+
+  findRow<E extends Entity>(entity: E, rowId: string): Row<E> | undefined {
+    return this.getView(entity.name).rowsById.get().get(rowId) as
+      Row<E> | undefined;
+  }
+
+  getSingleton<E extends SingletonEntity>(entity: E): Fields<E> {
+    return (
+      this.findRow(entity, this.scope.id) ?? (entity.defaults as Fields<E>)
+    );
+  }
+
+  /** Returns the new row's id. */
+  createRow<E extends Entity>(
+    entity: E,
+    fields: Fields<E>,
+    { derivedFields, predictedRefusal }: CreateOptions<E> = {},
+  ): string {
+    const rowId = this.dependencies.generateId();
+    this.enqueue(
+      { op: 'create', entity: entity.name, rowId, fields },
+      { derivedFields, refusal: predictedRefusal },
+    );
+    return rowId;
+  }
+
+  /** Queues only the fields that differ from the row on screen. */
+  updateRow<E extends Entity>(
+    entity: E,
+    rowId: string,
+    fields: Partial<Fields<E>>,
+  ): void {
+    const changedFields = pickChangedFields(
+      fields,
+      this.findRow(entity, rowId) ?? {},
+    );
+    if (Object.keys(changedFields).length === 0) return;
+    this.enqueue({
+      op: 'update',
+      entity: entity.name,
+      rowId,
+      fields: changedFields,
+    });
+  }
+
+  updateSingleton<E extends SingletonEntity>(
+    entity: E,
+    fields: Partial<Fields<E>>,
+  ): void {
+    const rowId = this.scope.id;
+    if (!this.findRow(entity, rowId)) {
+      this.enqueue({
+        op: 'create',
+        entity: entity.name,
+        rowId,
+        fields: { ...entity.defaults },
+      });
+    }
+    this.updateRow(entity, rowId, fields);
+  }
+
+  deleteRow(entity: Entity, rowId: string): void {
+    this.enqueue({ op: 'delete', entity: entity.name, rowId, fields: {} });
+  }
+
+  /** Queues parked entries again, under new ids: the old ones have receipts. */
+  retryEntries(entries: OutboxEntry[]): void {
+    for (const entry of entries) {
+      const mutation = {
+        ...entry.mutation,
+        id: this.dependencies.generateId(),
+      };
+      if (entry.refusal === 'conflict') {
+        // The user has now seen the other value and chose to replace it.
+        this.enqueue(mutation);
+      } else {
+        this.outbox.save({
+          ...entry,
+          mutation,
+          refusal: undefined,
+          failureCount: 0,
+        });
+      }
+      this.outbox.remove(entry);
+    }
+  }
+
+  private enqueue(
+    edit: Pick<Mutation, 'op' | 'entity' | 'rowId' | 'fields'>,
+    options: Pick<OutboxEntry, 'derivedFields' | 'refusal'> = {},
+  ): void {
+    const { generateId, deviceId, clock } = this.dependencies;
+    const baseVersion =
+      this.confirmed.rowsByEntity.get(edit.entity)?.get(edit.rowId)?.version ??
+      0;
+    const mutation = {
+      ...edit,
+      id: generateId(),
+      deviceId,
+      baseVersion,
+      editedAt: clock.now().toISOString(),
+    };
+    this.outbox.append({
+      ...options,
+      mutation,
+      epoch: this.confirmed.cursor?.epoch,
+    });
+  }
+
+  private getView(entityName: string): EntityView {
+    let view = this.views.get(entityName);
+    if (!view) {
+      const rowsById = computed(() => this.replayOutbox(entityName), {
+        equals: haveSameRows,
+        keepAlive: true,
+      });
+      view = {
+        rowsById,
+        rows: computed(() => [...rowsById.get().values()], { keepAlive: true }),
+      };
+      this.views.set(entityName, view);
+    }
+    return view;
+  }
+
+  private replayOutbox(entityName: string): Map<string, UntypedRow> {
+    const rows = new Map(this.confirmed.rowsByEntity.get(entityName));
+    for (const { mutation, derivedFields } of this.outbox.queued) {
+      if (mutation.entity !== entityName) continue;
+      replayMutation(
+        rows,
+        { ...mutation, fields: { ...derivedFields, ...mutation.fields } },
+        this.dependencies.userId,
+      );
+    }
+    return rows;
+  }
+}
+
+function haveSameRows(
+  left: Map<string, UntypedRow>,
+  right: Map<string, UntypedRow>,
+): boolean {
+  return compareShallow([...left.values()], [...right.values()]);
+}

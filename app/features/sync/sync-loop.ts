@@ -1,0 +1,50 @@
+import { MINUTE_MS, SECOND_MS } from '@tender-finder/domain/time';
+import { makeObservable, observableRef, runInAction } from 'mobx';
+
+const POLL_INTERVAL_MS = 30 * SECOND_MS;
+const MIN_BACKOFF_MS = SECOND_MS;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+
+function getBackoffMs(failureCount: number): number {
+  const delayMs = MIN_BACKOFF_MS * 2 ** (failureCount - 1);
+  return Math.min(delayMs, MAX_BACKOFF_MS / 2) * (1 + Math.random());
+}
+
+/** Repeats a task: at an interval while it succeeds, with backoff while it fails. */
+export class SyncLoop {
+  /** The failure of the last run, or null. */
+  error: unknown = null;
+  private failureCount = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private readonly controller = new AbortController();
+
+  constructor(private readonly task: (signal: AbortSignal) => Promise<void>) {
+    makeObservable(this, { error: observableRef });
+  }
+
+  /** Never rejects: a failure is kept in `error` and retried. */
+  async runNow(): Promise<void> {
+    clearTimeout(this.timer);
+    const error = await this.task(this.controller.signal).then(
+      () => null,
+      (reason: unknown) => reason,
+    );
+    runInAction(() => {
+      this.error = error;
+    });
+    this.failureCount = error ? this.failureCount + 1 : 0;
+    this.schedule(error ? getBackoffMs(this.failureCount) : POLL_INTERVAL_MS);
+  }
+
+  /** Replaces the next scheduled run. */
+  schedule(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.controller.signal.aborted)
+      this.timer = setTimeout(() => void this.runNow(), delayMs);
+  }
+
+  stop(): void {
+    this.controller.abort();
+    clearTimeout(this.timer);
+  }
+}

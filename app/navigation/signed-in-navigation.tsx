@@ -1,0 +1,104 @@
+import {
+  getStateFromPath,
+  type NavigationState,
+  useLinkTo,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+} from 'react';
+import { View } from 'react-native';
+import { CompanyGate, useFirstCompanyPrompt } from '../features/companies';
+import type { ScreenParamList } from '../platform/navigation';
+import { signedInScreens, tabs } from '../screens';
+import { Row, useIsWide } from '../ui';
+import { HomeTabs } from './home-tabs';
+import { buildPathConfig, NavigationRoot } from './navigation-root';
+import { SideRail } from './side-rail';
+
+const Stack = createNativeStackNavigator<ScreenParamList>();
+
+const linkingConfig = {
+  initialRouteName: 'Home',
+  screens: {
+    Home: { screens: buildPathConfig(tabs) },
+    ...buildPathConfig(signedInScreens),
+  },
+} as const;
+
+interface SignedInNavigationProps {
+  /** Returns, once, the link that was opened before signing in. */
+  takeDeferredPath: () => string | undefined;
+}
+
+/** Navigates on its own, so it mounts once the navigator is ready. */
+function StartupNavigation({
+  takeDeferredPath,
+}: SignedInNavigationProps): null {
+  const linkTo = useLinkTo();
+  useEffect(() => {
+    const path = takeDeferredPath();
+    if (path && getStateFromPath<ScreenParamList>(path, linkingConfig))
+      linkTo(path.replace(/^\/?/, '/'));
+  }, [linkTo, takeDeferredPath]);
+  useFirstCompanyPrompt();
+  return null;
+}
+
+function StackLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Row gap={0} align="stretch" grow>
+      {isWide && <SideRail stackState={state} />}
+      <View role="main" style={{ flex: 1 }}>
+        {children}
+      </View>
+    </Row>
+  );
+}
+
+export function SignedInNavigation(
+  props: SignedInNavigationProps,
+): ReactElement {
+  return (
+    <NavigationRoot
+      linking={{ config: linkingConfig }}
+      whenReady={<StartupNavigation {...props} />}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <StackLayout state={state}>{children}</StackLayout>
+        )}
+      >
+        <Stack.Screen name="Home" component={HomeTabs} />
+        {signedInScreens.map(
+          ({ name, title, component, isCompanyOptional }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component as ComponentType}
+              options={{ title }}
+              layout={({ children }) =>
+                isCompanyOptional ? (
+                  children
+                ) : (
+                  <CompanyGate title={title}>{children}</CompanyGate>
+                )
+              }
+            />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationRoot>
+  );
+}

@@ -1,0 +1,13 @@
+import { accountScreens } from './features/accounts';
+import { companyScreens } from './features/companies';
+import { moreTab } from './features/more';
+import { syncScreens } from './features/sync';
+import type { ScreenDefinition, TabDefinition } from './platform/navigation';
+
+export const tabs: TabDefinition[] = [moreTab];
+
+export const signedInScreens: ScreenDefinition[] = [
+  ...accountScreens,
+  ...companyScreens,
+  ...syncScreens,
+];

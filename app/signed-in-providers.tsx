@@ -1,0 +1,57 @@
+import type { User } from '@tender-finder/domain/accounts';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { UserContext, useSession } from './features/accounts';
+import { CompaniesContext } from './features/companies';
+import { SyncBanner, SyncContext } from './features/sync';
+import { QueryProvider } from './platform/api/query-provider';
+import { ApiContext } from './platform/api/use-api';
+import { usePlatform } from './platform/platform';
+import { useResumeEffect } from './platform/use-resume-effect';
+import { ScreenBannerContext, useToast } from './ui';
+import { createUserStores } from './user-stores';
+
+const screenBanner = <SyncBanner />;
+
+/** Mount it with the user's id as its key, so that no state passes between users. */
+export function SignedInProviders({
+  user,
+  children,
+}: {
+  user: User;
+  children: ReactNode;
+}): ReactElement {
+  const platform = usePlatform();
+  const session = useSession();
+  const showToast = useToast();
+  const [stores] = useState(() =>
+    createUserStores(platform, session, user.id, showToast),
+  );
+
+  useLayoutEffect(() => {
+    stores.start();
+    return () => stores.stop();
+  }, [stores]);
+  useResumeEffect(useCallback(() => void stores.refresh(), [stores]));
+
+  return (
+    <UserContext value={user}>
+      <ApiContext value={stores.api}>
+        <QueryProvider>
+          <SyncContext value={stores.sync}>
+            <CompaniesContext value={stores.companies}>
+              <ScreenBannerContext value={screenBanner}>
+                {children}
+              </ScreenBannerContext>
+            </CompaniesContext>
+          </SyncContext>
+        </QueryProvider>
+      </ApiContext>
+    </UserContext>
+  );
+}

@@ -1,0 +1,70 @@
+import { commonProblems } from '@tender-finder/domain/api';
+import { formatCount } from '@tender-finder/domain/numbers';
+import { createAuthenticatedApi, type SessionStore } from './features/accounts';
+import { CompaniesStore } from './features/companies';
+import { describeNotice, SyncStore } from './features/sync';
+import { entities } from './entities';
+import type { ApiClient } from './platform/api/api-client';
+import type { Platform } from './platform/platform';
+
+/** The state that lives from a user's sign-in to their sign-out. */
+export interface UserStores {
+  api: ApiClient;
+  sync: SyncStore;
+  companies: CompaniesStore;
+  start(): void;
+  /** Catches up with the server. Never rejects. */
+  refresh(): Promise<void>;
+  stop(): void;
+}
+
+function describeLostAccess(companyName: string, unsentCount: number): string {
+  const message = `${companyName}: ${commonProblems.notAMember.message}.`;
+  if (unsentCount === 0) return message;
+  return `${message} ${formatCount(unsentCount, 'alteração não foi enviada', 'alterações não foram enviadas')}.`;
+}
+
+export function createUserStores(
+  platform: Platform,
+  session: SessionStore,
+  userId: string,
+  showMessage: (message: string) => void,
+): UserStores {
+  const api = createAuthenticatedApi(platform.publicApi, session, userId);
+  const sync: SyncStore = new SyncStore({
+    ...platform,
+    api,
+    userId,
+    entities,
+    onNotice: (notice) => showMessage(describeNotice(entities, notice)),
+    onAccessLost(companyId, unsentCount) {
+      const company = companies.companies.find(({ id }) => id === companyId);
+      companies.forgetCompany(companyId);
+      if (company)
+        showMessage(describeLostAccess(company.legalName, unsentCount));
+    },
+  });
+  const companies = new CompaniesStore({
+    api,
+    storage: platform.storage,
+    sync,
+    userId,
+  });
+
+  return {
+    api,
+    sync,
+    companies,
+    start() {
+      sync.start();
+      companies.start();
+    },
+    async refresh() {
+      await Promise.all([sync.syncNow(), companies.refresh()]);
+    },
+    stop() {
+      companies.stop();
+      sync.stop();
+    },
+  };
+}
