@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { act } from '@testing-library/react-native';
+import { http, HttpResponse } from 'msw';
+import { createStorageCache } from '../../../app/platform/cache/storage-cache';
+import { createProcessLocks } from '../../../app/platform/locks';
+import type { AppDependencies } from '../../../app/platform/platform';
+import type { Secrets } from '../../../app/platform/secrets';
+import { createMemoryStorage } from '../memory-storage';
+import { createTestClock } from '../test-clock';
+import { API_URL, apiServer } from './api-server';
+
+function createMemorySecrets(): Secrets {
+  const values = new Map<string, string>();
+  return {
+    get: async (name) => values.get(name) ?? null,
+    set: async (name, value) => void values.set(name, value),
+    remove: async (name) => void values.delete(name),
+  };
+}
+
+/** A phone whose storage outlives the app, and whose clock and radio a test controls. */
+export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
+  const clock = createTestClock();
+  const networkListeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+
+  const dependencies: AppDependencies = {
+    apiUrl: API_URL,
+    deviceClock: clock,
+    generateId: () => randomUUID(),
+    storage: createMemoryStorage(),
+    cache: createStorageCache(createMemoryStorage()),
+    locks: createProcessLocks(),
+    secrets: createMemorySecrets(),
+    network: {
+      subscribe(listener) {
+        networkListeners.add(listener);
+        listener(isConnected);
+        return () => networkListeners.delete(listener);
+      },
+    },
+    ...overrides,
+  };
+
+  return {
+    clock,
+    dependencies,
+    async setConnected(value: boolean) {
+      isConnected = value;
+      apiServer.use(
+        http.all(`${API_URL}/*`, () =>
+          isConnected ? undefined : HttpResponse.error(),
+        ),
+      );
+      await act(async () =>
+        networkListeners.forEach((listener) => listener(value)),
+      );
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { execFileSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+export const DEV_WEB_APP_DIRECTORY = resolve('dev/app/dist');
+
+/** Exports the dev app for the web. `SKIP_WEB_EXPORT=1` reuses the last export. */
+export default function exportDevWebApp() {
+  if (process.env.SKIP_WEB_EXPORT) return;
+  execFileSync('npm', ['run', 'build', '--workspace', 'dev/app'], {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
