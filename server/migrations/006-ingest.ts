@@ -28,6 +28,7 @@ CREATE TABLE ingest_partition (
   modality_code smallint,
   next_page integer NOT NULL DEFAULT 1,
   record_count integer NOT NULL DEFAULT 0,
+  last_updated_at timestamptz,
   is_final_pass boolean NOT NULL,
   failure_count integer NOT NULL DEFAULT 0,
   UNIQUE (route, day, modality_code)

@@ -1,7 +1,11 @@
 import { sql } from 'kysely';
 import type { IngestContext } from './context';
 import { OUTAGE_FAILURE_COUNT, PncpError } from './pncp-service';
-import { storeTenderRecords, withdrawTender } from './store-headers';
+import { storeTenderRecords } from './store-headers';
+import { withdrawTender } from './withdraw-tender';
+
+/** An hour of calls. A wrongly empty list would otherwise cost two days of them. */
+const MAX_CHECKS_PER_DAY = 1000;
 
 /** In random order, so that tenders that always fail cannot hide the others. */
 function listUnlistedTenders({
@@ -18,6 +22,7 @@ function listUnlistedTenders({
     .where('status', '=', 'published')
     .where('proposalCloseAt', '>', clock.now().toISOString())
     .orderBy(sql`random()`)
+    .limit(MAX_CHECKS_PER_DAY)
     .execute();
 }
 

@@ -6,8 +6,9 @@ const INLINE_TAG =
 const BLOCK_TAG =
   /<\/?(?:p|o:p|br|hr|div|h[1-6]|[ou]l|li|img|table|t[rdh]|tbody|thead|col|colgroup)(?:\s+[\w-]+=[^<>]*)?\s*\/?>/gi;
 const ZERO_WIDTH_CHARACTER = /\p{Cf}/gu;
-// Control, private-use and unpaired surrogate characters count as white space.
-const WHITE_SPACE = /[\s\p{Cc}\p{Co}\p{Cs}]+/gu;
+// Control, private-use and unpaired surrogate characters count as white space,
+// as does `_x000D_`, which is a line break copied from a spreadsheet.
+const WHITE_SPACE = /(?:[\s\p{Cc}\p{Co}\p{Cs}]|_x000D_)+/gu;
 const LEADING_DOMAIN_NAME = /^([\w-]+\.)+[a-z]{2,}([:/?]|$)/i;
 
 /** Turns what a buyer pasted from a web page or a PDF into one plain line. */

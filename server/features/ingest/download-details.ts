@@ -7,7 +7,7 @@ import type { StaleTender } from './detail-queue';
 import { parseTenderAttachment, parseTenderItem } from './parse-details';
 import { type PncpCall, PncpError } from './pncp-service';
 import { parseRecords } from './rejected-records';
-import { withdrawTender } from './store-headers';
+import { withdrawTender } from './withdraw-tender';
 
 /** A list is empty when the source said it has none, and null when the call failed. */
 export interface DetailDownload extends StaleTender {

@@ -22,6 +22,7 @@ import {
 
 const ABSURD_VALUE_MIN = 10_000_000_000;
 const MAX_ESTIMATE_TO_AWARD_RATIO = 1000;
+const UNKNOWN_MODALITY = { code: 0, name: 'Modalidade não informada' };
 
 const STATUS_BY_CODE: Record<number, TenderStatus> = {
   2: 'revoked',
@@ -34,7 +35,10 @@ const tenderRecordSchema = z.object({
   objetoCompra: z.string().transform(cleanSourceText),
   numeroCompra: sourceTextSchema,
   processo: sourceTextSchema,
-  modalidadeId: z.coerce.number().pipe(modalityCodeSchema),
+  modalidadeId: z.coerce
+    .number()
+    .pipe(modalityCodeSchema)
+    .catch(UNKNOWN_MODALITY.code),
   modalidadeNome: sourceTextSchema,
   amparoLegal: z.object({ nome: sourceTextSchema }).nullish(),
   orgaoEntidade: z.object({ razaoSocial: sourceTextSchema }).nullish(),
@@ -96,7 +100,8 @@ export function parseTenderHeader(record: unknown): TenderHeader {
     processNumber: fields.processo || null,
     modalityCode: fields.modalidadeId,
     modalityName:
-      findModalityName(fields.modalidadeId) ?? fields.modalidadeNome,
+      findModalityName(fields.modalidadeId) ??
+      (fields.modalidadeNome || UNKNOWN_MODALITY.name),
     legalBasis: fields.amparoLegal?.nome || null,
     buyerCnpj: cnpj,
     buyerName: fields.orgaoEntidade?.razaoSocial || unit?.nomeUnidade || cnpj,
@@ -119,6 +124,6 @@ export function parseTenderHeader(record: unknown): TenderHeader {
 
 /** When the tender, or any of its items, results or files, last changed. */
 export function parseTenderUpdateTime(record: unknown): Instant | null {
-  const fields = updateTimeSchema.parse(record);
-  return fields.dataAtualizacaoGlobal ?? fields.dataAtualizacao;
+  const fields = updateTimeSchema.safeParse(record).data;
+  return fields?.dataAtualizacaoGlobal ?? fields?.dataAtualizacao ?? null;
 }

@@ -15,6 +15,14 @@ const MAX_CATCH_UP_DAYS = 31;
 
 export type Partition = Selectable<PartitionTable>;
 
+type Checkpoint = Pick<Partition, 'nextPage' | 'recordCount' | 'lastUpdatedAt'>;
+
+export const FIRST_CHECKPOINT: Checkpoint = {
+  nextPage: 1,
+  recordCount: 0,
+  lastUpdatedAt: null,
+};
+
 function buildDayPartitions(day: CalendarDate): Insertable<PartitionTable>[] {
   return MODALITIES.flatMap(({ code }) => [
     { route: 'published', day, modalityCode: code, isFinalPass: false },
@@ -59,7 +67,7 @@ export function planPartitions(
     // PNCP promises no order, so a day that has ended is read whole, once.
     await tx
       .updateTable('ingestPartition')
-      .set({ isFinalPass: true, nextPage: 1, recordCount: 0 })
+      .set({ ...FIRST_CHECKPOINT, isFinalPass: true })
       .where('day', '<', today)
       .where('isFinalPass', '=', false)
       .execute();
@@ -77,7 +85,7 @@ export function planPartitions(
 export async function saveCheckpoint(
   db: Database,
   partitionId: number,
-  checkpoint: Pick<Partition, 'nextPage' | 'recordCount'>,
+  checkpoint: Checkpoint,
 ): Promise<void> {
   await db
     .updateTable('ingestPartition')

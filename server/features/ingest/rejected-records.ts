@@ -8,21 +8,17 @@ type RecordOrigin = Pick<
   'kind' | 'controlNumber'
 >;
 
-async function rejectRecord(
+export async function rejectRecord(
   { db, clock, log }: Context,
   origin: RecordOrigin,
   record: unknown,
-  error: z.ZodError,
+  reason: string,
 ): Promise<void> {
-  const reason = z.prettifyError(error);
   const rejectedAt = clock.now();
   const digest = createHash('sha256')
     .update(JSON.stringify([origin, record]))
     .digest('hex');
-  log.warn(
-    { ...origin, digest, reason },
-    'Set aside an unreadable PNCP record',
-  );
+  log.warn({ ...origin, digest, reason }, 'Set aside a PNCP record');
   await db
     .insertInto('ingestRejectedRecord')
     .values({
@@ -51,7 +47,7 @@ export async function parseRecords<Parsed>(
       parsedRecords.push(parseRecord(record));
     } catch (error) {
       if (!(error instanceof z.ZodError)) throw error;
-      await rejectRecord(context, origin, record, error);
+      await rejectRecord(context, origin, record, z.prettifyError(error));
     }
   }
   return parsedRecords;

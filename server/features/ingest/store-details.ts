@@ -13,6 +13,7 @@ import {
   recordDetailsLoaded,
 } from './detail-queue';
 import type { DetailDownload } from './download-details';
+import { storeIsolatingFailures } from './isolate-failures';
 import type { TenderChange, TenderWrite } from './listeners';
 import { publishWrites, runIngestTransaction } from './transaction';
 
@@ -64,7 +65,7 @@ async function mapTendersById(
   return new Map(tenders.map((tender) => [tender.id, tender]));
 }
 
-export function storeDetails(
+function storeDownloads(
   context: IngestContext,
   downloads: DetailDownload[],
 ): Promise<void> {
@@ -101,4 +102,22 @@ export function storeDetails(
     });
     await publishWrites(context, tx, writes);
   });
+}
+
+export function storeDetails(
+  context: IngestContext,
+  downloads: DetailDownload[],
+): Promise<void> {
+  const { db, clock, log } = context;
+  return storeIsolatingFailures(
+    downloads,
+    (batch) => storeDownloads(context, batch),
+    ({ tenderId, controlNumber }, error) => {
+      log.error(
+        { controlNumber, err: error },
+        'Tender details could not be stored',
+      );
+      return recordDetailsFailure(db, tenderId, clock.now());
+    },
+  );
 }

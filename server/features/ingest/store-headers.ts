@@ -1,21 +1,26 @@
+import type { TenderStatus } from '@tender-finder/domain/tenders';
 import { type Instant, toBrasiliaDate } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import {
-  findTender,
   listTendersByControlNumber,
-  markTenderWithdrawn,
   type TenderHeader,
   upsertTenderHeaders,
 } from '../tenders';
 import type { IngestContext } from './context';
 import { queueTenderDetails } from './detail-queue';
+import { storeIsolatingFailures } from './isolate-failures';
 import { parseTenderHeader, parseTenderUpdateTime } from './parse-header';
-import { parseRecords } from './rejected-records';
+import { parseRecords, rejectRecord } from './rejected-records';
 import { publishWrites, runIngestTransaction } from './transaction';
 
 interface HeaderVersion {
   header: TenderHeader;
+  updatedAt: Instant | null;
+}
+
+interface StoredVersion {
+  status: TenderStatus;
   updatedAt: Instant | null;
 }
 
@@ -29,21 +34,36 @@ function parseHeaderVersion(record: unknown): HeaderVersion {
   };
 }
 
-/** Notes that the source still has these tenders, and returns their stored update times. */
+/** Notes that the source still lists these tenders, and returns what is stored of them. */
 async function markTendersSeen(
   tx: Database,
   controlNumbers: string[],
   now: Date,
-): Promise<UpdateTimes> {
+): Promise<Map<string, StoredVersion>> {
   const rows = await tx
     .updateTable('ingestTender')
     .from('tender')
     .set({ seenOn: toBrasiliaDate(now) })
     .whereRef('tender.id', '=', 'ingestTender.tenderId')
     .where((eb) => eb('controlNumber', '=', eb.fn.any(eb.val(controlNumbers))))
-    .returning(['controlNumber', 'sourceUpdatedAt'])
+    .returning(['controlNumber', 'status', 'sourceUpdatedAt as updatedAt'])
     .execute();
-  return new Map(rows.map((row) => [row.controlNumber, row.sourceUpdatedAt]));
+  return new Map(rows.map((row) => [row.controlNumber, row]));
+}
+
+function isOutdated(
+  { updatedAt }: HeaderVersion,
+  stored: StoredVersion | undefined,
+): boolean {
+  if (!stored) return false;
+  // Deletion is final, even if a list still shows the tender.
+  if (stored.status === 'withdrawn') return true;
+  // A slow reply may carry an older version than one stored in the meantime.
+  return (
+    updatedAt !== null &&
+    stored.updatedAt !== null &&
+    updatedAt < stored.updatedAt
+  );
 }
 
 async function recordNewRevisions(
@@ -79,71 +99,41 @@ async function storeHeaderVersions(
   tx: Database,
   versions: HeaderVersion[],
 ): Promise<void> {
-  const storedTimes = await markTendersSeen(
-    tx,
-    versions.map(({ header }) => header.controlNumber),
-    context.clock.now(),
+  const controlNumbers = versions.map(({ header }) => header.controlNumber);
+  const stored = await markTendersSeen(tx, controlNumbers, context.clock.now());
+  const currentVersions = versions.filter(
+    (version) => !isOutdated(version, stored.get(version.header.controlNumber)),
   );
-  // A slow reply may carry an older version than one stored in the meantime.
-  const currentVersions = versions.filter(({ header, updatedAt }) => {
-    const storedTime = storedTimes.get(header.controlNumber);
-    return !storedTime || !updatedAt || updatedAt >= storedTime;
-  });
   const changes = await upsertTenderHeaders(
     tx,
     currentVersions.map(({ header }) => header),
   );
+  const changedKeys = new Set(changes.map(({ after }) => after.controlNumber));
 
-  // The update time alone moves when only an item, a result or a file changed.
-  const changedNumbers = new Set(
-    changes.map(({ after }) => after.controlNumber),
-  );
   const revisedTimes: UpdateTimes = new Map();
-  for (const {
-    header: { controlNumber },
-    updatedAt,
-  } of currentVersions) {
-    if (
-      changedNumbers.has(controlNumber) ||
-      updatedAt !== storedTimes.get(controlNumber)
-    ) {
-      revisedTimes.set(controlNumber, updatedAt);
+  for (const { header, updatedAt } of currentVersions) {
+    const key = header.controlNumber;
+    // The update time alone moves when only an item, a result or a file changed.
+    if (changedKeys.has(key) || updatedAt !== stored.get(key)?.updatedAt) {
+      revisedTimes.set(key, updatedAt);
     }
   }
   await recordNewRevisions(context, tx, revisedTimes);
   await publishWrites(context, tx, changes);
 }
 
-/** Stores PNCP's tender records and queues the details of those that changed. */
+/** Stores PNCP's tender records and queues the details of the new and changed ones. */
 export async function storeTenderRecords(
   context: IngestContext,
   records: unknown[],
 ): Promise<void> {
-  const versions = await parseRecords(
-    context,
-    { kind: 'tender', controlNumber: null },
-    records,
-    parseHeaderVersion,
+  const origin = { kind: 'tender', controlNumber: null } as const;
+  await storeIsolatingFailures(
+    await parseRecords(context, origin, records, parseHeaderVersion),
+    (versions) =>
+      runIngestTransaction(context.db, (tx) =>
+        storeHeaderVersions(context, tx, versions),
+      ),
+    ({ header }, error) => rejectRecord(context, origin, header, String(error)),
   );
-  if (versions.length === 0) return;
-  await runIngestTransaction(context.db, (tx) =>
-    storeHeaderVersions(context, tx, versions),
-  );
-}
-
-export function withdrawTender(
-  context: IngestContext,
-  controlNumber: string,
-): Promise<void> {
-  return runIngestTransaction(context.db, async (tx) => {
-    const before = await findTender(tx, controlNumber);
-    if (!before || before.status === 'withdrawn') return;
-    const after = await markTenderWithdrawn(tx, before);
-    await tx
-      .updateTable('ingestTender')
-      .set({ queuePriority: null })
-      .where('tenderId', '=', before.id)
-      .execute();
-    await publishWrites(context, tx, [{ before, after }]);
-  });
 }

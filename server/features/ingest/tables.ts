@@ -13,6 +13,8 @@ export interface PartitionTable {
   nextPage: Generated<number>;
   /** The list's length when the checkpoint was written. */
   recordCount: Generated<number>;
+  /** The update time of the last record read. */
+  lastUpdatedAt: Timestamp | null;
   /** The partition is deleted once this pass reaches the last page. */
   isFinalPass: boolean;
   failureCount: Generated<number>;

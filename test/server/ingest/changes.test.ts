@@ -4,6 +4,7 @@ import {
   storeTenderRecords,
   type TenderChange,
 } from '../../../server/features/ingest';
+import { withdrawTender } from '../../../server/features/ingest/withdraw-tender';
 import { startSharedTestServer } from '../../support/server/test-server';
 import { createIngestFixture } from './ingest-fixture';
 
@@ -117,17 +118,47 @@ test('items that arrive after a run has ended belong to the next batch', async (
   expect(events).toEqual(['header', 'run ended', 'items', 'run ended']);
 });
 
-test('a listener that fails rolls the tender back', async () => {
+test('a header that fails a listener is rolled back alone', async () => {
   const ingest = await createIngestFixture(server, {
     listener: {
-      onTendersStored: () => Promise.reject(new Error('Listener failed')),
+      async onTendersStored(_tx, tenders) {
+        if (tenders.some(({ object }) => object === 'Falha'))
+          throw new Error('Listener failed');
+      },
     },
   });
-  ingest.pncp.publishTender();
+  ingest.pncp.publishTender({ header: { objetoCompra: 'Falha' } });
+  const controlNumber = ingest.pncp.publishTender();
 
   await ingest.runIngest();
 
-  expect(await ingest.listStoredNumbers()).toEqual([]);
+  expect(await ingest.listStoredNumbers()).toEqual([controlNumber]);
+});
+
+test('items that fail a listener do not block the queue', async () => {
+  const ingest = await createIngestFixture(server, {
+    listener: {
+      async onTendersStored(_tx, tenders) {
+        if (tenders.some(({ itemCount }) => itemCount === 2))
+          throw new Error('Listener failed');
+      },
+    },
+  });
+  ingest.pncp.publishTender({ items: [{}, {}] });
+  const controlNumber = ingest.pncp.publishTender();
+
+  await ingest.runIngest();
+
+  expect((await ingest.getTender(controlNumber)).itemCount).toBe(1);
+});
+
+test('a withdrawn tender stays withdrawn when a list still shows it', async () => {
+  const { ingest, controlNumber } = await loadWatchedTender();
+  await withdrawTender(ingest.context, controlNumber);
+
+  await ingest.runIngest();
+
+  expect((await ingest.getTender(controlNumber)).status).toBe('withdrawn');
 });
 
 test('an older version of a header does not replace a newer one', async () => {

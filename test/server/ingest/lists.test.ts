@@ -113,6 +113,25 @@ describe('checkpoints', () => {
     expect(await ingest.listStoredNumbers()).toEqual([controlNumber]);
   });
 
+  test('no update is missed when many tenders move to the end of the list', async () => {
+    const ingest = await createIngestFixture(server);
+    const controlNumbers = ingest.publishTenders(151, {
+      header: WITHOUT_DEADLINE,
+    });
+    await ingest.runIngest();
+    for (const controlNumber of controlNumbers)
+      ingest.pncp.changeTender(controlNumber, { type: 'revoke' });
+
+    await ingest.runIngest();
+
+    const statuses = await server.db
+      .selectFrom('tender')
+      .select('status')
+      .distinct()
+      .execute();
+    expect(statuses).toEqual([{ status: 'revoked' }]);
+  });
+
   test.each([1, 60])(
     'no tender is skipped when %i leave the list during a scan',
     async (removedCount) => {
