@@ -2,6 +2,7 @@ import './platform/api/abort-signal-polyfill';
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
 import { createStorageCache } from './platform/cache/storage-cache';
+import { phoneFileSharer } from './platform/files/phone-file-sharer';
 import { generateId } from './platform/generate-id';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
@@ -19,6 +20,7 @@ export function createDependencies(): AppDependencies {
     generateId,
     storage: openStorage('app'),
     cache: createStorageCache(openStorage('cache')),
+    fileSharer: phoneFileSharer,
     locks: createProcessLocks(),
     network: deviceNetwork,
     secrets: keystoreSecrets,

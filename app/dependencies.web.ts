@@ -1,6 +1,7 @@
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
 import { createIndexedDbCache } from './platform/cache/indexed-db-cache';
+import { browserFileSharer } from './platform/files/browser-file-sharer';
 import { generateId } from './platform/generate-id';
 import { createBrowserLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
@@ -15,6 +16,7 @@ export function createDependencies(): AppDependencies {
     generateId,
     storage: openStorage('app'),
     cache: createIndexedDbCache(),
+    fileSharer: browserFileSharer,
     locks: createBrowserLocks(),
     network: deviceNetwork,
   };

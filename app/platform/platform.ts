@@ -1,6 +1,7 @@
 import type { Clock } from '@tender-finder/domain/time';
 import { type ApiClient, createApiClient } from './api/api-client';
 import type { Cache } from './cache/cache';
+import type { FileSharer } from './files/file-sharer';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
@@ -16,6 +17,7 @@ export interface AppDependencies {
   generateId: () => string;
   storage: Storage;
   cache: Cache;
+  fileSharer: FileSharer;
   locks: Locks;
   network: Network;
   secrets?: Secrets;

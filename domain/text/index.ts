@@ -1,3 +1,4 @@
+export * from './file-name';
 export * from './fold-text';
 export * from './format-text';
 export * from './text-schema';

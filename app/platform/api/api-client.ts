@@ -22,6 +22,8 @@ export interface CallOptions {
   signal?: AbortSignal;
   /** The body of an upload endpoint. */
   upload?: Blob | Uint8Array<ArrayBuffer>;
+  /** Receives the body of a download endpoint as it arrives. The result is then empty. */
+  destination?: WritableStream<Uint8Array>;
 }
 
 export type CallResult<E extends Endpoint> = E extends { download: true }
@@ -68,7 +70,12 @@ async function readApiError(
 async function readResult(
   endpoint: Endpoint,
   response: Response,
+  destination: CallOptions['destination'],
 ): Promise<unknown> {
+  if (destination) {
+    await response.body?.pipeTo(destination);
+    return new Uint8Array();
+  }
   if (endpoint.download) return new Uint8Array(await response.arrayBuffer());
   return endpoint.response ? response.json() : undefined;
 }
@@ -116,7 +123,11 @@ export function createApiClient(
             signal: controller.signal,
           },
         );
-        const result = await readResult(endpoint, response);
+        const result = await readResult(
+          endpoint,
+          response,
+          options.destination,
+        );
         connectivity.setApiReached(true);
         return result as CallResult<E>;
       } catch (error) {

@@ -8,6 +8,7 @@ import type { Secrets } from '../../../app/platform/secrets';
 import { createMemoryStorage } from '../memory-storage';
 import { createTestClock } from '../test-clock';
 import { API_URL, apiServer } from './api-server';
+import { createRecordingFileSharer, type RecordedFile } from './test-files';
 
 function createMemorySecrets(): Secrets {
   const values = new Map<string, string>();
@@ -22,6 +23,7 @@ function createMemorySecrets(): Secrets {
 export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   const clock = createTestClock();
   const networkListeners = new Set<(isConnected: boolean) => void>();
+  const sharedFiles: RecordedFile[] = [];
   let isConnected = true;
 
   const dependencies: AppDependencies = {
@@ -30,6 +32,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     generateId: () => randomUUID(),
     storage: createMemoryStorage(),
     cache: createStorageCache(createMemoryStorage()),
+    fileSharer: createRecordingFileSharer(sharedFiles),
     locks: createProcessLocks(),
     secrets: createMemorySecrets(),
     network: {
@@ -45,6 +48,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   return {
     clock,
     dependencies,
+    sharedFiles,
     async setConnected(value: boolean) {
       isConnected = value;
       apiServer.use(
