@@ -2,6 +2,7 @@ import { accountScreens } from './features/accounts';
 import { companyScreens } from './features/companies';
 import { moreTab } from './features/more';
 import { syncScreens } from './features/sync';
+import { tenderDetailScreens } from './features/tender-detail';
 import type { ScreenDefinition, TabDefinition } from './platform/navigation';
 
 export const tabs: TabDefinition[] = [moreTab];
@@ -10,4 +11,5 @@ export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...companyScreens,
   ...syncScreens,
+  ...tenderDetailScreens,
 ];

@@ -1,0 +1,30 @@
+import type { TenderDetail } from '@tender-finder/domain/tenders';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { Chip, Row } from '../../ui';
+import { useOpenUrl } from './use-open-url';
+
+export function ActionChips({
+  tender,
+}: {
+  tender: TenderDetail;
+}): ReactElement {
+  const openUrl = useOpenUrl();
+  const { sourceUrl, originUrl } = tender;
+  return (
+    <Row wrap>
+      <Chip
+        label="Abrir no PNCP"
+        trailingIcon={ExternalLink}
+        onPress={() => openUrl(sourceUrl)}
+      />
+      {originUrl ? (
+        <Chip
+          label="Portal da disputa"
+          trailingIcon={ExternalLink}
+          onPress={() => openUrl(originUrl)}
+        />
+      ) : null}
+    </Row>
+  );
+}

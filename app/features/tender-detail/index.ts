@@ -1,0 +1,2 @@
+export { tenderDetailScreens } from './screens';
+export { TenderDetailPane } from './tender-detail-screen';

@@ -1,0 +1,93 @@
+import { formatNoticeName } from '@tender-finder/domain/tenders';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type ScreenProps, useAppNavigation } from '../../platform/navigation';
+import {
+  Column,
+  createStyles,
+  ErrorState,
+  IconButton,
+  PAGE_PADDING,
+  Row,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../ui';
+import { type TenderQuery, useTender } from '../tenders';
+import { MainAction } from './main-action';
+import { TenderContent } from './tender-content';
+
+function TenderBody({ query }: { query: TenderQuery }): ReactElement {
+  const styles = useStyles();
+  const { data: tender, error, refetch } = query;
+  if (tender)
+    return <TenderContent key={tender.controlNumber} tender={tender} />;
+  return (
+    <View style={styles.placeholder}>
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+    </View>
+  );
+}
+
+function getTitle({ data: tender }: TenderQuery): string {
+  return tender ? formatNoticeName(tender) : 'Licitação';
+}
+
+export function TenderDetailScreen({
+  route,
+}: ScreenProps<'TenderDetail'>): ReactElement {
+  const query = useTender(route.params.controlNumber);
+  return (
+    <Screen
+      title={getTitle(query)}
+      isScrollable={false}
+      footer={query.data && <MainAction tender={query.data} />}
+    >
+      <TenderBody query={query} />
+    </Screen>
+  );
+}
+
+/** The detail beside a list, on wide screens. */
+export function TenderDetailPane({
+  controlNumber,
+}: {
+  controlNumber: string;
+}): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const query = useTender(controlNumber);
+  return (
+    <Column gap={0} grow role="region" aria-label="Licitação selecionada">
+      <Row justify="space-between" style={styles.paneHeader}>
+        <Text variant="label" color="muted">
+          {getTitle(query)}
+        </Text>
+        <IconButton
+          icon={Maximize2}
+          label="Abrir em tela cheia"
+          color="muted"
+          onPress={() => navigation.navigate('TenderDetail', { controlNumber })}
+        />
+      </Row>
+      <TenderBody query={query} />
+      {query.data && (
+        <Column gap={8} style={styles.paneFooter}>
+          <MainAction tender={query.data} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  placeholder: { paddingHorizontal: PAGE_PADDING },
+  paneHeader: { paddingLeft: PAGE_PADDING, paddingRight: 6 },
+  paneFooter: {
+    paddingHorizontal: PAGE_PADDING,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));
