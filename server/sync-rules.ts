@@ -1,10 +1,14 @@
-import { companyHandler, requireMembership } from './features/companies';
+import {
+  companyHandler,
+  memberHandler,
+  requireMembership,
+} from './features/companies';
 import { userSettingsHandler } from './features/settings';
 import type { SyncRules } from './features/sync';
 
 export function createSyncRules(): SyncRules {
   return {
-    handlers: [companyHandler, userSettingsHandler],
+    handlers: [companyHandler, memberHandler, userSettingsHandler],
     requireMembership,
     writeGuards: [],
   };

@@ -1,6 +1,14 @@
 import { z } from 'zod';
-import { defineEndpoint } from '../api';
+import { defineEndpoint, defineProblem } from '../api';
 import { companyProfileSchema, roleSchema } from './company';
+
+export const MAX_COMPANY_COUNT = 100;
+
+export const tooManyCompaniesProblem = defineProblem(
+  'too_many_companies',
+  409,
+  `Uma conta pode ter até ${MAX_COMPANY_COUNT} empresas.`,
+);
 
 /** A company as one of its members sees it. */
 const companySchema = companyProfileSchema.extend({
@@ -25,4 +33,5 @@ export const createCompanyEndpoint = defineEndpoint({
   access: 'user',
   body: companyProfileSchema,
   response: companySchema,
+  problems: [tooManyCompaniesProblem],
 });

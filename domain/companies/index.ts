@@ -1,3 +1,4 @@
 export * from './api';
 export * from './cnpj';
 export * from './company';
+export * from './member';

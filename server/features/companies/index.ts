@@ -1,6 +1,13 @@
 export { companyHandler } from './company-handler';
 export { getCompanyProfile } from './company-queries';
 export { createCompany } from './create-company';
+export {
+  deleteMember,
+  listMembers,
+  memberHandler,
+  type MemberKey,
+  saveMember,
+} from './members';
 export { requireMembership } from './require-membership';
 export { createCompanyRoutes } from './routes';
 export type * from './tables';

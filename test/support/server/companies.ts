@@ -1,5 +1,8 @@
 import type { CompanyProfile, Role } from '@tender-finder/domain/companies';
-import { createCompany as storeCompany } from '../../../server/features/companies';
+import {
+  createCompany as storeCompany,
+  saveMember,
+} from '../../../server/features/companies';
 import { buildCompanyProfile } from '../builders/companies';
 import type { ServerFixture } from './server-fixture';
 
@@ -10,9 +13,14 @@ export async function addMember(
   role: Role = 'member',
 ) {
   await server.db
-    .insertInto('membership')
-    .values({ companyId, userId: user.id, role, createdAt: server.clock.now() })
-    .execute();
+    .transaction()
+    .execute((db) =>
+      saveMember(
+        { ...server.dependencies, db },
+        { companyId, userId: user.id },
+        role,
+      ),
+    );
 }
 
 /** A company with `owner` as its admin. */
