@@ -2,6 +2,7 @@ import { accountScreens } from './features/accounts';
 import { companyScreens } from './features/companies';
 import { moreTab } from './features/more';
 import { syncScreens } from './features/sync';
+import { teamScreens } from './features/teams';
 import { tenderDetailScreens } from './features/tender-detail';
 import type { ScreenDefinition, TabDefinition } from './platform/navigation';
 
@@ -11,5 +12,6 @@ export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...companyScreens,
   ...syncScreens,
+  ...teamScreens,
   ...tenderDetailScreens,
 ];

@@ -4,6 +4,7 @@ import { createIngestJobHandlers } from './features/ingest';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createIngestContext } from './ingest-context';
+import { createTeamJobHandlers } from './features/teams';
 import type { JobHandler } from './platform/jobs';
 import { createRateLimitJobHandlers } from './platform/rate-limit';
 
@@ -16,5 +17,6 @@ export function createJobHandlers(
     ...createRateLimitJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),
+    ...createTeamJobHandlers(dependencies),
   ];
 }

@@ -5,6 +5,7 @@ import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
+import { createTeamRoutes } from './features/teams';
 import { createTenderRoutes } from './features/tenders';
 import type { Route } from './platform/http';
 import { createSyncRules } from './sync-rules';
@@ -16,6 +17,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),
+    ...createTeamRoutes(dependencies),
     ...createTenderRoutes(dependencies, (tender) =>
       requestTenderDetails(dependencies, tender),
     ),

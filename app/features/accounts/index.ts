@@ -1,4 +1,5 @@
 export { createAuthenticatedApi } from './authenticated-api';
+export { EmailField } from './credential-fields';
 export { EmailConfirmationNotice } from './email-confirmation-screen';
 export { accountScreens, signedOutScreens } from './screens';
 export {

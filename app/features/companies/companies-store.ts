@@ -4,6 +4,7 @@ import {
   type CompanyProfile,
   createCompanyEndpoint,
   listCompaniesEndpoint,
+  memberEntity,
 } from '@tender-finder/domain/companies';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { ApiClient } from '../../platform/api/api-client';
@@ -50,14 +51,20 @@ export class CompaniesStore {
     return this.state.companies !== null;
   }
 
-  /** Each company with its latest profile, local edits included. */
+  /** Each company with its latest profile and role, local edits included. */
   get companies(): Company[] {
-    return (this.state.companies ?? []).map((company) => ({
-      ...company,
-      ...this.dependencies.sync
-        .findReplica(company.id)
-        ?.findRow(companyEntity, company.id),
-    }));
+    return (this.state.companies ?? []).map((company) => {
+      const replica = this.dependencies.sync.findReplica(company.id);
+      const membership = replica?.findRow(
+        memberEntity,
+        this.dependencies.userId,
+      );
+      return {
+        ...company,
+        ...replica?.findRow(companyEntity, company.id),
+        role: membership?.role ?? company.role,
+      };
+    });
   }
 
   get current(): Company | undefined {

@@ -85,6 +85,13 @@ export function CompanySetupScreen(): ReactElement {
         <Text color="muted">{description}</Text>
       </Column>
       <Fields form={form} />
+      {stepIndex === 0 && (
+        <Button
+          label="Recebi um convite de uma empresa"
+          variant="text"
+          onPress={() => navigation.replace('Invitations')}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,7 +12,10 @@ export function useFirstCompanyPrompt(): void {
       when(
         () => companies.isLoaded,
         () => {
-          if (!companies.current) navigation.navigate('CompanySetup');
+          // A link, such as an invitation's, takes precedence.
+          const isAtHome = navigation.getState().routes.length === 1;
+          if (!companies.current && isAtHome)
+            navigation.navigate('CompanySetup');
         },
       ),
     [companies, navigation],

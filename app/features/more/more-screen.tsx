@@ -1,10 +1,12 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
 import { ListCard, ListRow, Screen, Section, useActionRunner } from '../../ui';
 import { EmailConfirmationNotice, useSignOut, useUser } from '../accounts';
 import { CompanySwitcher } from '../companies';
+import { InvitationsNotice } from '../teams';
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -14,6 +16,7 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen title="Mais" overline={<CompanySwitcher />}>
       <EmailConfirmationNotice />
+      <InvitationsNotice />
       <Section title="Empresa">
         <ListCard>
           <ListRow
@@ -21,6 +24,12 @@ export function MoreScreen(): ReactElement {
             title="Perfil da empresa"
             description="O que você vende, regiões e faixa de valor"
             onPress={() => navigation.navigate('CompanyProfile')}
+          />
+          <ListRow
+            icon={Users}
+            title="Equipe"
+            description="Membros e convites"
+            onPress={() => navigation.navigate('Team')}
           />
         </ListCard>
       </Section>

@@ -5,7 +5,7 @@ export {
   deleteMember,
   listMembers,
   memberHandler,
-  type MemberKey,
+  type StoredMember,
   saveMember,
 } from './members';
 export { requireMembership } from './require-membership';

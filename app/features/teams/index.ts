@@ -1,0 +1,2 @@
+export { InvitationsNotice } from './invitations-screen';
+export { teamScreens } from './screens';

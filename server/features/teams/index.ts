@@ -1,0 +1,3 @@
+export { createTeamJobHandlers } from './jobs';
+export { createTeamRoutes } from './routes';
+export type * from './tables';
