@@ -1,4 +1,5 @@
 import { accountScreens } from './features/accounts';
+import { billingScreens } from './features/billing';
 import { companyScreens } from './features/companies';
 import { moreTab } from './features/more';
 import { syncScreens } from './features/sync';
@@ -10,6 +11,7 @@ export const tabs: TabDefinition[] = [moreTab];
 
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
+  ...billingScreens,
   ...companyScreens,
   ...syncScreens,
   ...teamScreens,

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import { UserContext, useSession } from './features/accounts';
+import { BillingContext } from './features/billing';
 import { CompaniesContext } from './features/companies';
 import { SyncBanner, SyncContext } from './features/sync';
 import { QueryProvider } from './platform/api/query-provider';
@@ -45,9 +46,11 @@ export function SignedInProviders({
         <QueryProvider>
           <SyncContext value={stores.sync}>
             <CompaniesContext value={stores.companies}>
-              <ScreenBannerContext value={screenBanner}>
-                {children}
-              </ScreenBannerContext>
+              <BillingContext value={stores.billing}>
+                <ScreenBannerContext value={screenBanner}>
+                  {children}
+                </ScreenBannerContext>
+              </BillingContext>
             </CompaniesContext>
           </SyncContext>
         </QueryProvider>

@@ -1,6 +1,7 @@
 import { commonProblems } from '@tender-finder/domain/api';
 import { formatCount } from '@tender-finder/domain/numbers';
 import { createAuthenticatedApi, type SessionStore } from './features/accounts';
+import { type BillingStores, createBillingStores } from './features/billing';
 import { CompaniesStore } from './features/companies';
 import { describeNotice, SyncStore } from './features/sync';
 import { entities } from './entities';
@@ -12,6 +13,7 @@ export interface UserStores {
   api: ApiClient;
   sync: SyncStore;
   companies: CompaniesStore;
+  billing: BillingStores;
   start(): void;
   /** Catches up with the server. Never rejects. */
   refresh(): Promise<void>;
@@ -50,19 +52,27 @@ export function createUserStores(
     sync,
     userId,
   });
+  const billing = createBillingStores({ ...platform, api, sync, userId });
 
   return {
     api,
     sync,
     companies,
+    billing,
     start() {
       sync.start();
       companies.start();
+      billing.start();
     },
     async refresh() {
-      await Promise.all([sync.syncNow(), companies.refresh()]);
+      await Promise.all([
+        sync.syncNow(),
+        companies.refresh(),
+        billing.refresh(),
+      ]);
     },
     stop() {
+      billing.stop();
       companies.stop();
       sync.stop();
     },

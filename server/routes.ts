@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
+import { createBillingRoutes } from './features/billing';
 import { createCompanyRoutes } from './features/companies';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createSearchRoutes } from './features/search';
@@ -13,6 +14,7 @@ import { createSyncRules } from './sync-rules';
 export function createRoutes(dependencies: ServerDependencies): Route[] {
   return [
     ...createAccountRoutes(dependencies),
+    ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),

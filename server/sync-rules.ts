@@ -1,3 +1,4 @@
+import { checkPlanLimits } from './features/billing';
 import {
   companyHandler,
   memberHandler,
@@ -10,6 +11,6 @@ export function createSyncRules(): SyncRules {
   return {
     handlers: [companyHandler, memberHandler, userSettingsHandler],
     requireMembership,
-    writeGuards: [],
+    writeGuards: [checkPlanLimits],
   };
 }

@@ -59,6 +59,11 @@ export async function createSampleAccount(
   await db
     .insertInto('subscription')
     .values({
+      store: 'app_store',
+      purchaseId: 'sample',
+      plan: 'm12',
+      status: 'active',
+      willRenew: true,
       userId: user.id,
       expiresAt: new Date(now.getTime() + 365 * DAY_MS),
     })

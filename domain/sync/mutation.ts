@@ -26,6 +26,8 @@ export const refusalSchema = z.enum([
   'limit_reached',
   'subscription_required',
   'read_only',
+  /** The entity's limit on any plan. */
+  'cap_reached',
   /** An unexpected error. No receipt was stored, so the mutation can be resent. */
   'failed',
 ]);

@@ -1,6 +1,27 @@
 export const billingSql = `
+-- purchase_id is Apple's originalTransactionId or Google's purchaseToken.
 CREATE TABLE subscription (
-  user_id uuid PRIMARY KEY REFERENCES user_account ON DELETE CASCADE,
-  expires_at timestamptz NOT NULL
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES user_account ON DELETE CASCADE,
+  store text NOT NULL CHECK (store IN ('app_store', 'google_play')),
+  purchase_id text NOT NULL,
+  plan text NOT NULL CHECK (plan IN ('m1', 'm3', 'm6', 'm12')),
+  status text NOT NULL CHECK (status IN ('active', 'grace', 'expired', 'replaced')),
+  expires_at timestamptz NOT NULL,
+  will_renew boolean NOT NULL,
+  UNIQUE (store, purchase_id)
+);
+CREATE INDEX ON subscription (user_id);
+
+CREATE TABLE free_plan_choice (
+  company_id uuid PRIMARY KEY REFERENCES company ON DELETE CASCADE,
+  chosen_at timestamptz NOT NULL
+);
+
+CREATE TABLE store_notification (
+  store text NOT NULL,
+  id text NOT NULL,
+  received_at timestamptz NOT NULL,
+  PRIMARY KEY (store, id)
 );
 `;

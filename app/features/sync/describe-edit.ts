@@ -11,6 +11,8 @@ export const REFUSAL_MESSAGES: Record<Refusal, string> = {
   limit_reached: 'O limite do plano gratuito foi atingido.',
   subscription_required: 'Este recurso faz parte da assinatura.',
   read_only: 'A assinatura venceu e os dados estão somente para leitura.',
+  cap_reached:
+    'A empresa atingiu o máximo de registros deste tipo. Exclua os que não usa mais.',
   failed: 'O servidor falhou várias vezes ao gravar esta alteração.',
 };
 

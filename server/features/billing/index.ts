@@ -1,2 +1,9 @@
-export { requireSubscription } from './require-subscription';
+export {
+  checkPlanLimits,
+  getPlanStatus,
+  isCompanyPaid,
+  requireSubscription,
+} from './company-plan';
+export { createBillingRoutes } from './routes';
+export { findSubscription } from './subscription-queries';
 export type * from './tables';

@@ -1,7 +1,26 @@
+import type {
+  Plan,
+  StoreName,
+  Subscription,
+} from '@tender-finder/domain/billing';
+import type { Generated } from 'kysely';
 import type { Timestamp } from '../../platform/database';
 
 declare module '../../platform/database' {
   interface Tables {
-    subscription: { userId: string; expiresAt: Timestamp };
+    /** One store purchase, as the store last described it. */
+    subscription: {
+      id: Generated<string>;
+      userId: string;
+      store: StoreName;
+      purchaseId: string;
+      plan: Plan;
+      /** `replaced`: a plan change issued another purchase in its place. */
+      status: Subscription['status'] | 'replaced';
+      expiresAt: Timestamp;
+      willRenew: boolean;
+    };
+    freePlanChoice: { companyId: string; chosenAt: Timestamp };
+    storeNotification: { store: StoreName; id: string; receivedAt: Timestamp };
   }
 }

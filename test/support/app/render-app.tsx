@@ -6,6 +6,10 @@ import {
   type User,
 } from '@tender-finder/domain/accounts';
 import {
+  getEntitlementsEndpoint,
+  type PlanStatus,
+} from '@tender-finder/domain/billing';
+import {
   type Company,
   companyEntity,
   listCompaniesEndpoint,
@@ -18,6 +22,7 @@ import {
   type AppDependencies,
   createPlatform,
 } from '../../../app/platform/platform';
+import { buildEntitlements } from '../builders/billing';
 import { buildCompanyProfile } from '../builders/companies';
 import { mockEndpointByDefault } from './api-server';
 import { startSyncStandIn } from './sync-stand-in';
@@ -46,6 +51,7 @@ export const TEST_COMPANY: Company = {
 interface TestAppOptions {
   isSignedIn?: boolean;
   companies?: Company[];
+  planStatus?: PlanStatus;
   dependencies?: Partial<AppDependencies>;
 }
 
@@ -53,6 +59,7 @@ interface TestAppOptions {
 export async function createTestApp({
   isSignedIn = true,
   companies = [TEST_COMPANY],
+  planStatus = 'active',
   dependencies,
 }: TestAppOptions = {}) {
   const device = createTestDevice(dependencies);
@@ -64,6 +71,9 @@ export async function createTestApp({
   mockEndpointByDefault(refreshSessionEndpoint, () => TEST_SESSION);
   mockEndpointByDefault(signOutEndpoint, () => undefined);
   mockEndpointByDefault(listCompaniesEndpoint, () => ({ items: companies }));
+  mockEndpointByDefault(getEntitlementsEndpoint, () =>
+    buildEntitlements(planStatus, companies),
+  );
 
   if (isSignedIn) {
     await new SessionStore(createPlatform(device.dependencies)).signIn({

@@ -1,0 +1,139 @@
+import { commonProblems } from '@tender-finder/domain/api';
+import {
+  billingProblems,
+  findPlanRefusal,
+  findPayerStatus,
+  fitsFreeLimits,
+  getStatusWithoutPayer,
+  isPaidStatus,
+  type PlanStatus,
+  type RowCounts,
+} from '@tender-finder/domain/billing';
+import type { Refusal } from '@tender-finder/domain/sync';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database';
+import { type CompanyScope, ProblemError } from '../../platform/http';
+import type { Write, WriteContext } from '../sync';
+import { getCurrentStatus } from './subscription-queries';
+
+async function countRows(
+  db: Database,
+  companyId: string,
+  entityName: string,
+): Promise<number> {
+  const { rowCount } = await db
+    .selectFrom('syncRow')
+    .select((eb) => eb.fn.countAll<number>().as('rowCount'))
+    .where('scopeId', '=', companyId)
+    .where('entity', '=', entityName)
+    .where('isDeleted', '=', false)
+    .executeTakeFirstOrThrow();
+  return rowCount;
+}
+
+async function countLimitedRows(
+  db: Database,
+  companyId: string,
+): Promise<RowCounts> {
+  return {
+    card: await countRows(db, companyId, 'card'),
+    document: await countRows(db, companyId, 'document'),
+    alertProfile: await countRows(db, companyId, 'alertProfile'),
+  };
+}
+
+/**
+ * The statuses of the admins' subscriptions, without those that ended before
+ * the admin joined or before the company chose the free plan.
+ */
+async function listAdminStatuses(
+  { db, clock }: Context,
+  companyId: string,
+): Promise<PlanStatus[]> {
+  const rows = await db
+    .selectFrom('membership')
+    .innerJoin('subscription', 'subscription.userId', 'membership.userId')
+    .leftJoin(
+      'freePlanChoice',
+      'freePlanChoice.companyId',
+      'membership.companyId',
+    )
+    .select(['subscription.status', 'subscription.expiresAt'])
+    .where('membership.companyId', '=', companyId)
+    .where('membership.role', '=', 'admin')
+    .where('subscription.status', '!=', 'replaced')
+    .whereRef('subscription.expiresAt', '>=', 'membership.createdAt')
+    .where((eb) =>
+      eb('chosenAt', 'is', null).or(
+        'chosenAt',
+        '<',
+        eb.ref('subscription.expiresAt'),
+      ),
+    )
+    .execute();
+  return rows.map((row) => getCurrentStatus(row, clock.now()));
+}
+
+export async function getPlanStatus(
+  context: Context,
+  companyId: string,
+): Promise<PlanStatus> {
+  return (
+    findPayerStatus(await listAdminStatuses(context, companyId)) ??
+    getStatusWithoutPayer(await countLimitedRows(context.db, companyId))
+  );
+}
+
+export async function isCompanyPaid(
+  context: Context,
+  companyId: string,
+): Promise<boolean> {
+  return (await listAdminStatuses(context, companyId)).some(isPaidStatus);
+}
+
+export async function requireSubscription(
+  context: Context,
+  { companyId }: CompanyScope,
+): Promise<void> {
+  if (!(await isCompanyPaid(context, companyId))) {
+    throw new ProblemError(
+      commonProblems.subscriptionRequired,
+      `Company ${companyId} has no subscribed admin`,
+    );
+  }
+}
+
+/** A sync write guard. It counts under the scope's lock, so concurrent creates cannot pass a limit. */
+export async function checkPlanLimits(
+  context: WriteContext,
+  { entity, op }: Pick<Write, 'entity' | 'op'>,
+): Promise<Refusal | undefined> {
+  const { db, scope } = context;
+  if (scope.kind !== 'company') return undefined;
+  return findPlanRefusal(await getPlanStatus(context, scope.id), {
+    entity: entity.name,
+    op,
+    rowCount: op === 'create' ? await countRows(db, scope.id, entity.name) : 0,
+  });
+}
+
+export async function chooseFreePlan(
+  { db, clock }: Context,
+  { companyId }: CompanyScope,
+): Promise<void> {
+  const rowCounts = await countLimitedRows(db, companyId);
+  if (!fitsFreeLimits(rowCounts)) {
+    throw new ProblemError(
+      billingProblems.overFreeLimits,
+      `Row counts ${JSON.stringify(rowCounts)} exceed the free limits`,
+    );
+  }
+  const chosenAt = clock.now();
+  await db
+    .insertInto('freePlanChoice')
+    .values({ companyId, chosenAt })
+    .onConflict((conflict) =>
+      conflict.column('companyId').doUpdateSet({ chosenAt }),
+    )
+    .execute();
+}
