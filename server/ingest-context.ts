@@ -1,4 +1,5 @@
 import type { ServerDependencies } from './dependencies';
+import { funnelIngestListener } from './features/funnel';
 import type { IngestContext } from './features/ingest';
 
 /** Hands ingest the features that follow it, so that it imports none of them. */
@@ -7,6 +8,6 @@ export function createIngestContext(
 ): IngestContext {
   return {
     ...dependencies,
-    ingestListeners: [],
+    ingestListeners: [funnelIngestListener],
   };
 }

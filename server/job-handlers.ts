@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
+import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
@@ -13,6 +14,7 @@ export function createJobHandlers(
 ): JobHandler[] {
   return [
     ...createAccountJobHandlers(dependencies),
+    ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createRateLimitJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),

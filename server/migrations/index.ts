@@ -11,6 +11,7 @@ import { searchSql } from './007-search';
 import { catalogSql } from './008-catalog';
 import { syncSql } from './010-sync';
 import { settingsSql } from './011-settings';
+import { funnelSql } from './012-funnel';
 import { teamsSql } from './017-teams';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -25,6 +26,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '008-catalog': catalogSql,
   '010-sync': syncSql,
   '011-settings': settingsSql,
+  '012-funnel': funnelSql,
   '017-teams': teamsSql,
 };
 

@@ -1,0 +1,9 @@
+export { cardHandler } from './card-handler';
+export { funnelIngestListener } from './ingest-listener';
+export { createFunnelJobHandlers } from './jobs';
+export {
+  listCompanyCards,
+  listTrackedTenderIds,
+  listTrackingCards,
+} from './queries';
+export type * from './tables';
