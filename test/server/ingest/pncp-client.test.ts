@@ -11,10 +11,12 @@ import {
   test,
   vi,
 } from 'vitest';
+import { readConfig } from '../../../server/config';
 import { createPncpClient } from '../../../server/features/ingest';
 import { createPace } from '../../../server/features/ingest/pace';
 import type { PncpOptions } from '../../../server/features/ingest/pncp-service';
 import { startSharedTestServer } from '../../support/server/test-server';
+import { buildTestSettings } from '../../support/server/test-settings';
 
 const CONTROL_NUMBER = '00000000000100-1-000012/2027';
 const call = { priority: 'ingest' } as const;
@@ -179,6 +181,15 @@ describe('a 429', () => {
 });
 
 describe('pace', () => {
+  test('by default, six list calls never fall within 15 seconds', () => {
+    const settings = buildTestSettings({
+      DATABASE_URL: dependencies.config.database.url,
+      PNCP_LIST_PAUSE_MS: '',
+    });
+
+    expect(5 * readConfig(settings).pncp.listPauseMs).toBeGreaterThan(15_000);
+  });
+
   test('gives one slot to concurrent callers', async () => {
     const waitsMs = await Promise.all(
       Array.from({ length: 6 }, () =>
