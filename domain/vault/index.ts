@@ -1,3 +1,4 @@
+export * from './api';
 export * from './checklist';
 export * from './checklist-items';
 export * from './checklist-switch';

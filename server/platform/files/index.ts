@@ -1,0 +1,4 @@
+export { createDiskFileStore } from './disk-file-store';
+export type { FileStore } from './file-store';
+export { createS3FileStore } from './s3-file-store';
+export { withTemporaryFile } from './temporary-file';
