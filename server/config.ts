@@ -26,6 +26,14 @@ const settingsSchema = z.object({
   SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
   MAIL_FROM: requiredText,
 
+  FILES_DIRECTORY: z.string().default('.data/files'),
+  // Setting S3_ENDPOINT moves the vault's files from FILES_DIRECTORY to S3.
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_BUCKET: z.string().default(''),
+  S3_ACCESS_KEY_ID: z.string().default(''),
+  S3_SECRET_ACCESS_KEY: z.string().default(''),
+
   PNCP_URL: z.url({ protocol: /^https?$/ }).default('https://pncp.gov.br'),
   // PNCP allows 5 list calls in 15 s, then blocks for 40 s, and asks for over
   // 1 s between any two calls.
@@ -37,7 +45,25 @@ const settingsSchema = z.object({
   INGEST_PARTITION_TIMEOUT_MS: durationMs.min(1).default(600_000),
 });
 
-const configSchema = settingsSchema.transform((settings) => ({
+/** Each group is set in full or not at all. */
+const SETTING_GROUPS: (keyof z.output<typeof settingsSchema>)[][] = [
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+];
+
+const groupedSchema = settingsSchema.superRefine((settings, context) => {
+  for (const names of SETTING_GROUPS) {
+    const presentName = names.find((name) => settings[name]);
+    if (!presentName) continue;
+    for (const name of names.filter((name) => !settings[name]))
+      context.addIssue({
+        code: 'custom',
+        path: [name],
+        message: `is required with ${presentName}`,
+      });
+  }
+});
+
+const configSchema = groupedSchema.transform((settings) => ({
   role: settings.ROLE,
   host: settings.HOST,
   port: settings.PORT,
@@ -52,6 +78,16 @@ const configSchema = settingsSchema.transform((settings) => ({
   workerConcurrency: settings.WORKER_CONCURRENCY,
   jwtSecret: settings.JWT_SECRET,
   smtp: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
+  filesDirectory: settings.FILES_DIRECTORY,
+  s3: settings.S3_ENDPOINT
+    ? {
+        endpoint: settings.S3_ENDPOINT,
+        region: settings.S3_REGION,
+        bucket: settings.S3_BUCKET,
+        accessKeyId: settings.S3_ACCESS_KEY_ID,
+        secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+      }
+    : undefined,
   pncp: {
     url: settings.PNCP_URL.replace(/\/$/, ''),
     listPauseMs: settings.PNCP_LIST_PAUSE_MS,

@@ -5,6 +5,11 @@ import { type AccessTokens, createAccessTokens } from './features/accounts';
 import { createPncpClient, type PncpClient } from './features/ingest';
 import type { Context } from './platform/context';
 import { createDatabase, createPool } from './platform/database';
+import {
+  createDiskFileStore,
+  createS3FileStore,
+  type FileStore,
+} from './platform/files';
 import { createLogger } from './platform/log';
 import { createSmtpMailer, type Mailer } from './platform/mail';
 
@@ -12,6 +17,7 @@ export interface ServerDependencies extends Context {
   config: Config;
   pool: pg.Pool;
   accessTokens: AccessTokens;
+  fileStore: FileStore;
   mailer: Mailer;
   pncp: PncpClient;
   /** The exported web app. Omit to serve the API alone. */
@@ -35,6 +41,9 @@ export function createDependencies(
     pool,
     db,
     accessTokens: createAccessTokens(config.jwtSecret, clock),
+    fileStore: config.s3
+      ? createS3FileStore(config.s3)
+      : createDiskFileStore(config.filesDirectory),
     mailer: createSmtpMailer(config.smtp),
     pncp: createPncpClient({ db, log }, config.pncp),
     async close() {

@@ -4,6 +4,7 @@ import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
+import { createVaultJobHandlers } from './features/vault';
 import { createIngestContext } from './ingest-context';
 import { createTeamJobHandlers } from './features/teams';
 import type { JobHandler } from './platform/jobs';
@@ -20,5 +21,6 @@ export function createJobHandlers(
     ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),
     ...createTeamJobHandlers(dependencies),
+    ...createVaultJobHandlers(dependencies),
   ];
 }

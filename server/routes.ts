@@ -8,6 +8,7 @@ import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
 import { createTeamRoutes } from './features/teams';
 import { createTenderRoutes } from './features/tenders';
+import { createVaultRoutes } from './features/vault';
 import type { Route } from './platform/http';
 import { createSyncRules } from './sync-rules';
 
@@ -24,5 +25,6 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
       requestTenderDetails(dependencies, tender),
     ),
     ...createIngestRoutes(dependencies, []),
+    ...createVaultRoutes(dependencies),
   ];
 }

@@ -7,10 +7,18 @@ import {
 import { cardHandler } from './features/funnel';
 import { userSettingsHandler } from './features/settings';
 import type { SyncRules } from './features/sync';
+import { checklistSwitchHandler, documentHandler } from './features/vault';
 
 export function createSyncRules(): SyncRules {
   return {
-    handlers: [cardHandler, companyHandler, memberHandler, userSettingsHandler],
+    handlers: [
+      checklistSwitchHandler,
+      documentHandler,
+      cardHandler,
+      companyHandler,
+      memberHandler,
+      userSettingsHandler,
+    ],
     requireMembership,
     writeGuards: [checkPlanLimits],
   };

@@ -12,6 +12,7 @@ import { catalogSql } from './008-catalog';
 import { syncSql } from './010-sync';
 import { settingsSql } from './011-settings';
 import { funnelSql } from './012-funnel';
+import { vaultSql } from './013-vault';
 import { teamsSql } from './017-teams';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -27,6 +28,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '010-sync': syncSql,
   '011-settings': settingsSql,
   '012-funnel': funnelSql,
+  '013-vault': vaultSql,
   '017-teams': teamsSql,
 };
 

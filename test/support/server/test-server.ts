@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { afterAll, inject } from 'vitest';
@@ -28,6 +31,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       databaseName,
       inject('templateDatabaseName'),
     ),
+    FILES_DIRECTORY: join(tmpdir(), databaseName),
     ...options.settings,
   });
   const clock = createTestClock();
@@ -66,6 +70,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     async stop() {
       await server.stop();
       await dropDatabase(databaseName);
+      await rm(join(tmpdir(), databaseName), { recursive: true, force: true });
     },
   };
 }
