@@ -62,6 +62,16 @@ export function createExpoConfig({
         },
       ],
       [
+        'expo-image-picker',
+        {
+          cameraPermission:
+            'Use a câmera para fotografar documentos e guardá-los no cofre.',
+          photosPermission:
+            'Escolha fotos de documentos para guardar no cofre.',
+          microphonePermission: false,
+        },
+      ],
+      [
         'expo-splash-screen',
         { image: markImage, imageWidth: 200, backgroundColor: BRAND_COLOR },
       ],

@@ -2,7 +2,9 @@ import './platform/api/abort-signal-polyfill';
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
 import { createStorageCache } from './platform/cache/storage-cache';
+import { phoneFilePicker } from './platform/files/phone-file-picker';
 import { phoneFileSharer } from './platform/files/phone-file-sharer';
+import { createPhoneLocalFiles } from './platform/files/phone-local-files';
 import { generateId } from './platform/generate-id';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
@@ -20,7 +22,9 @@ export function createDependencies(): AppDependencies {
     generateId,
     storage: openStorage('app'),
     cache: createStorageCache(openStorage('cache')),
+    filePicker: phoneFilePicker,
     fileSharer: phoneFileSharer,
+    localFiles: createPhoneLocalFiles(),
     locks: createProcessLocks(),
     network: deviceNetwork,
     secrets: keystoreSecrets,

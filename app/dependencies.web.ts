@@ -1,7 +1,9 @@
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
 import { createIndexedDbCache } from './platform/cache/indexed-db-cache';
+import { browserFilePicker } from './platform/files/browser-file-picker';
 import { browserFileSharer } from './platform/files/browser-file-sharer';
+import { createBrowserLocalFiles } from './platform/files/browser-local-files';
 import { generateId } from './platform/generate-id';
 import { createBrowserLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
@@ -16,7 +18,9 @@ export function createDependencies(): AppDependencies {
     generateId,
     storage: openStorage('app'),
     cache: createIndexedDbCache(),
+    filePicker: browserFilePicker,
     fileSharer: browserFileSharer,
+    localFiles: createBrowserLocalFiles(),
     locks: createBrowserLocks(),
     network: deviceNetwork,
   };

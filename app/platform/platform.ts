@@ -1,7 +1,9 @@
 import type { Clock } from '@tender-finder/domain/time';
 import { type ApiClient, createApiClient } from './api/api-client';
 import type { Cache } from './cache/cache';
+import type { FilePicker } from './files/file-picker';
 import type { FileSharer } from './files/file-sharer';
+import type { LocalFiles } from './files/local-files';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
@@ -17,7 +19,9 @@ export interface AppDependencies {
   generateId: () => string;
   storage: Storage;
   cache: Cache;
+  filePicker: FilePicker;
   fileSharer: FileSharer;
+  localFiles: LocalFiles;
   locks: Locks;
   network: Network;
   secrets?: Secrets;

@@ -64,7 +64,7 @@ export class SessionStore {
   /** Erases the user's data from the device, unsent edits included. */
   async signOut(): Promise<void> {
     if (!this.user) return;
-    const { storage, cache, locks } = this.platform;
+    const { storage, cache, localFiles, fileSharer, locks } = this.platform;
     const keyPrefix = getUserKeyPrefix(this.user.id);
     // The lock keeps a refresh in flight from restoring the user.
     await locks.runExclusively(SESSION_LOCK, async () => {
@@ -72,6 +72,8 @@ export class SessionStore {
       storage.set(PENDING_REVOCATION_KEY, true);
       this.setUser(null);
       await removeCachedKeys(cache, keyPrefix);
+      await removeCachedKeys(localFiles, keyPrefix);
+      fileSharer.eraseCopies?.();
     });
     await this.retryRevocation();
   }

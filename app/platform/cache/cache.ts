@@ -7,7 +7,7 @@ export interface Cache {
 }
 
 export async function removeCachedKeys(
-  cache: Cache,
+  cache: Pick<Cache, 'listKeys' | 'remove'>,
   prefix: string,
 ): Promise<void> {
   const keys = await cache.listKeys(prefix);

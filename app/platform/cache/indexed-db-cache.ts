@@ -1,8 +1,8 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { Cache } from './cache';
 
-export function createIndexedDbCache(): Cache {
-  const store = createStore('cache', 'values');
+export function createIndexedDbCache(databaseName = 'cache'): Cache {
+  const store = createStore(databaseName, 'values');
   return {
     get: (key) => get(key, store),
     set: (key, value) => set(key, value, store),

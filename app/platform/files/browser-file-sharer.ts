@@ -4,10 +4,7 @@ import type { FileDescription, FileSharer } from './file-sharer';
 // Browsers give no event for the end of a download or of a viewer tab.
 const OBJECT_URL_LIFETIME_MS = 10 * MINUTE_MS;
 
-export function createTemporaryUrl(
-  content: BlobPart,
-  contentType: string,
-): string {
+function createTemporaryUrl(content: BlobPart, contentType: string): string {
   const url = URL.createObjectURL(new Blob([content], { type: contentType }));
   setTimeout(() => URL.revokeObjectURL(url), OBJECT_URL_LIFETIME_MS);
   return url;
@@ -32,5 +29,11 @@ export const browserFileSharer: FileSharer = {
       writeContent(writable),
     ]);
     downloadFile(file, content);
+  },
+  viewFile(file, content) {
+    // After a slow download, the pop-up blocker refuses the tab.
+    const tab = window.open(createTemporaryUrl(content, file.contentType));
+    if (!tab) downloadFile(file, content);
+    return Promise.resolve();
   },
 };

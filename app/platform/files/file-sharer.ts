@@ -18,4 +18,11 @@ export interface FileSharer {
     file: FileDescription,
     writeContent: (destination: WritableStream<Uint8Array>) => Promise<unknown>,
   ): Promise<void>;
+  /** Opens a PDF or an image in the system's viewer or a new tab. */
+  viewFile(
+    file: FileDescription,
+    content: Uint8Array<ArrayBuffer>,
+  ): Promise<void>;
+  /** Deletes the copies that a phone wrote for other apps to read. */
+  eraseCopies?(): void;
 }

@@ -16,3 +16,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
   createURL: (path: string) => `editalavista://${path.replace(/^\//, '')}`,
 }));
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(),
+}));

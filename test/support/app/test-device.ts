@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { act } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createStorageCache } from '../../../app/platform/cache/storage-cache';
+import type { PickedFile } from '../../../app/platform/files/file-picker';
 import { createProcessLocks } from '../../../app/platform/locks';
 import type { AppDependencies } from '../../../app/platform/platform';
 import type { Secrets } from '../../../app/platform/secrets';
+import { createMemoryFiles } from '../memory-files';
 import { createMemoryStorage } from '../memory-storage';
 import { createTestClock } from '../test-clock';
 import { API_URL, apiServer } from './api-server';
-import { createRecordingFileSharer, type RecordedFile } from './test-files';
+import {
+  createRecordingFileSharer,
+  createScriptedFilePicker,
+  type RecordedFile,
+} from './test-files';
 
 function createMemorySecrets(): Secrets {
   const values = new Map<string, string>();
@@ -24,6 +30,8 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   const clock = createTestClock();
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const sharedFiles: RecordedFile[] = [];
+  const viewedFiles: RecordedFile[] = [];
+  const filesToPick: PickedFile[] = [];
   let isConnected = true;
 
   const dependencies: AppDependencies = {
@@ -32,7 +40,9 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     generateId: () => randomUUID(),
     storage: createMemoryStorage(),
     cache: createStorageCache(createMemoryStorage()),
-    fileSharer: createRecordingFileSharer(sharedFiles),
+    filePicker: createScriptedFilePicker(filesToPick),
+    fileSharer: createRecordingFileSharer(sharedFiles, viewedFiles),
+    localFiles: createMemoryFiles(),
     locks: createProcessLocks(),
     secrets: createMemorySecrets(),
     network: {
@@ -49,6 +59,8 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     clock,
     dependencies,
     sharedFiles,
+    viewedFiles,
+    filesToPick,
     async setConnected(value: boolean) {
       isConnected = value;
       apiServer.use(
