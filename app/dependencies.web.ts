@@ -8,6 +8,7 @@ import { generateId } from './platform/generate-id';
 import { createBrowserLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
 import type { AppDependencies } from './platform/platform';
+import { createBrowserShortcuts } from './platform/shortcuts/browser-shortcuts';
 import { openStorage } from './platform/storage/open-storage';
 
 /** The real adapters of the browser. */
@@ -23,5 +24,6 @@ export function createDependencies(): AppDependencies {
     localFiles: createBrowserLocalFiles(),
     locks: createBrowserLocks(),
     network: deviceNetwork,
+    shortcuts: createBrowserShortcuts(),
   };
 }

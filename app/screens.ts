@@ -2,12 +2,13 @@ import { accountScreens } from './features/accounts';
 import { billingScreens } from './features/billing';
 import { companyScreens } from './features/companies';
 import { moreTab } from './features/more';
+import { findTab } from './features/search';
 import { syncScreens } from './features/sync';
 import { teamScreens } from './features/teams';
 import { tenderDetailScreens } from './features/tender-detail';
 import type { ScreenDefinition, TabDefinition } from './platform/navigation';
 
-export const tabs: TabDefinition[] = [moreTab];
+export const tabs: TabDefinition[] = [findTab, moreTab];
 
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,

@@ -10,6 +10,7 @@ import type { Network } from './network/network';
 import { createRequiredContext } from './required-context';
 import type { Secrets } from './secrets';
 import { ServerClock } from './server-clock';
+import type { Shortcuts } from './shortcuts/shortcuts';
 import type { Storage } from './storage/storage';
 
 /** What an entry point hands to the app. A capability that a platform lacks is omitted. */
@@ -25,6 +26,7 @@ export interface AppDependencies {
   locks: Locks;
   network: Network;
   secrets?: Secrets;
+  shortcuts?: Shortcuts;
 }
 
 export interface Platform extends AppDependencies {

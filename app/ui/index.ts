@@ -9,6 +9,7 @@ export { Field, type FieldProps } from './field';
 export * from './font';
 export * from './form';
 export * from './icon';
+export * from './inline-button';
 export * from './layout';
 export * from './list-row';
 export * from './logo';

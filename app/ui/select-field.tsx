@@ -44,10 +44,43 @@ export function PickerField({
   );
 }
 
-interface SelectFieldProps<Value> extends FieldProps {
+interface ChoiceProps<Value> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+}
+
+/** A single choice in a sheet, which closes once an option is chosen. */
+export function OptionSheet<Value extends string | number>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChoiceProps<Value> & { title: string; onClose: () => void }): ReactElement {
+  const selectOption = (option: Option<Value>): void => {
+    onClose();
+    onChange(option.value);
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ListCard>
+        {options.map((option) => (
+          <CheckRow
+            key={option.value}
+            role="radio"
+            title={option.label}
+            description={option.description}
+            value={option.value === value}
+            onChange={() => selectOption(option)}
+          />
+        ))}
+      </ListCard>
+    </Sheet>
+  );
+}
+
+interface SelectFieldProps<Value> extends FieldProps, ChoiceProps<Value> {
   placeholder?: string;
 }
 
@@ -58,10 +91,6 @@ export function SelectField<Value extends string | number>({
   ...field
 }: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const selectOption = (option: Option<Value>): void => {
-    setIsOpen(false);
-    onChange(option.value);
-  };
   return (
     <>
       <PickerField
@@ -70,20 +99,13 @@ export function SelectField<Value extends string | number>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={field.label} onClose={() => setIsOpen(false)}>
-          <ListCard>
-            {options.map((option) => (
-              <CheckRow
-                key={option.value}
-                role="radio"
-                title={option.label}
-                description={option.description}
-                value={option.value === value}
-                onChange={() => selectOption(option)}
-              />
-            ))}
-          </ListCard>
-        </Sheet>
+        <OptionSheet
+          title={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

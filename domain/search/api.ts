@@ -143,3 +143,17 @@ export const getSuggestionsEndpoint = defineEndpoint({
   query: z.object({ q: createTextSchema(MAX_QUERY_LENGTH).default('') }),
   response: z.object({ items: z.array(z.string()) }),
 });
+
+const openBuyerSchema = tenderSchema
+  .pick({ buyerCnpj: true, buyerName: true, city: true, uf: true })
+  .extend({ tenderCount: z.int() });
+export type OpenBuyer = z.infer<typeof openBuyerSchema>;
+
+export const searchBuyersEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/search/buyers',
+  summary: 'Find the buyers that have open tenders, by name, city or CNPJ',
+  access: 'user',
+  query: z.object({ q: createTextSchema(100).default('') }),
+  response: z.object({ items: z.array(openBuyerSchema) }),
+});

@@ -2,6 +2,7 @@ import { formatMoney } from '../numbers';
 import {
   countDaysBetween,
   formatShortDate,
+  type Instant,
   toBrasiliaDate,
   toBrasiliaTime,
 } from '../time';
@@ -75,4 +76,12 @@ export function formatNoticeName(
   return [formatModality(tender), tender.noticeNumber]
     .filter(Boolean)
     .join(' ');
+}
+
+/** `atualizado às 09:30`, with the date when it is not today. */
+export function formatUpdateTime(updatedAt: Instant, now: Date): string {
+  const today = toBrasiliaDate(now);
+  const date = toBrasiliaDate(updatedAt);
+  const day = date === today ? '' : ` em ${formatShortDate(date, today)}`;
+  return `atualizado${day} às ${toBrasiliaTime(updatedAt)}`;
 }

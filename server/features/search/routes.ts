@@ -1,11 +1,13 @@
 import {
   getSearchFacetsEndpoint,
   getSuggestionsEndpoint,
+  searchBuyersEndpoint,
   searchTendersEndpoint,
 } from '@tender-finder/domain/search';
 import type { Context } from '../../platform/context';
 import { defineRoute, type Route } from '../../platform/http';
 import { countFacets } from './count-facets';
+import { searchBuyers } from './search-buyers';
 import { searchTenders } from './search-tenders';
 import { listSuggestions } from './suggestions';
 
@@ -19,6 +21,9 @@ export function createSearchRoutes(context: Context): Route[] {
     ),
     defineRoute(getSuggestionsEndpoint, async ({ query }) => ({
       items: await listSuggestions(context.db, query.q),
+    })),
+    defineRoute(searchBuyersEndpoint, async ({ query }) => ({
+      items: await searchBuyers(context, query.q),
     })),
   ];
 }

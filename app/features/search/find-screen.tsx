@@ -1,0 +1,133 @@
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import {
+  type TabParamList,
+  type TabRoute,
+  useAppNavigation,
+} from '../../platform/navigation';
+import { useNow } from '../../platform/use-now';
+import {
+  Column,
+  createStyles,
+  PAGE_PADDING,
+  Row,
+  Screen,
+  useIsWide,
+} from '../../ui';
+import { CompanySwitcher } from '../companies';
+import { TenderDetailPane } from '../tender-detail';
+import { AllFiltersButton } from './filters/filter-chips';
+import { ResultList } from './result-list';
+import { SearchBox } from './search-box';
+import {
+  formatSearchParams,
+  parseSearchParams,
+  type SearchState,
+  type SearchStateProps,
+} from './search-state';
+import { SearchSummary } from './search-summary';
+import { SearchToolbar } from './search-toolbar';
+import { useSearch } from './use-search';
+import { ViewContent } from './view-content';
+
+const WIDE_MAX_WIDTH = 1440;
+
+function SearchResults(props: SearchStateProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const now = useNow();
+  const search = useSearch(props.state);
+  const hasPane = isWide && props.state.view !== 'map';
+  const selectedNumber = hasPane
+    ? (props.state.selected ?? search.rows?.data?.items[0]?.controlNumber)
+    : undefined;
+
+  function openTender(controlNumber: string): void {
+    if (hasPane) props.onChange({ selected: controlNumber });
+    else navigation.navigate('TenderDetail', { controlNumber });
+  }
+
+  return (
+    <>
+      {isWide && (
+        <View style={styles.wideToolbar}>
+          <SearchToolbar {...props} />
+        </View>
+      )}
+      <Row gap={0} align="stretch" grow>
+        <View style={styles.list}>
+          <ResultList
+            search={search}
+            now={now}
+            selectedNumber={selectedNumber}
+            onSelect={openTender}
+            header={
+              <Column style={[styles.header, isWide && styles.wideHeader]}>
+                {!isWide && <SearchToolbar {...props} />}
+                <SearchSummary {...props} search={search} now={now} />
+                <ViewContent {...props} search={search} now={now} />
+              </Column>
+            }
+          />
+        </View>
+        {hasPane && (
+          <View style={styles.pane}>
+            {selectedNumber ? (
+              <TenderDetailPane controlNumber={selectedNumber} />
+            ) : null}
+          </View>
+        )}
+      </Row>
+    </>
+  );
+}
+
+export function FindScreen({
+  route,
+}: {
+  route: TabRoute<'Find'>;
+}): ReactElement {
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Find'>>();
+  const isWide = useIsWide();
+  const state = useMemo(() => parseSearchParams(route.params), [route.params]);
+
+  function changeState(changes: SearchState): void {
+    navigation.replaceParams(
+      formatSearchParams({ ...state, selected: undefined, ...changes }),
+    );
+  }
+
+  return (
+    <Screen
+      title="Buscar"
+      overline={<CompanySwitcher />}
+      isScrollable={false}
+      maxWidth={isWide ? WIDE_MAX_WIDTH : undefined}
+    >
+      <SearchBox
+        query={state.q ?? ''}
+        onSearch={(q) =>
+          changeState({ q, exactSpelling: false, includeMentions: false })
+        }
+        trailing={<AllFiltersButton state={state} onChange={changeState} />}
+      >
+        <SearchResults state={state} onChange={changeState} />
+      </SearchBox>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  wideToolbar: {
+    paddingHorizontal: PAGE_PADDING,
+    paddingBottom: 12,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  header: { paddingBottom: 12 },
+  wideHeader: { paddingTop: 12 },
+  list: { flex: 2 },
+  pane: { flex: 3, borderLeftWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,1 @@
+export { findTab } from './screens';

@@ -1,0 +1,88 @@
+import { formatCount } from '@tender-finder/domain/numbers';
+import { searchTendersEndpoint } from '@tender-finder/domain/search';
+import { formatUpdateTime } from '@tender-finder/domain/tenders';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useApiQuery } from '../../platform/api/use-api';
+import { Column, InlineButton, Notice, Row, Tag, Text } from '../../ui';
+import { listSearchNotes } from './search-notes';
+import type { SearchStateProps } from './search-state';
+import type { Search } from './use-search';
+import {
+  FIRST_LOAD_POLL_INTERVAL_MS,
+  useSourceStatus,
+} from './use-source-status';
+
+function FirstLoadNotice(): ReactElement {
+  const { data } = useApiQuery(
+    searchTendersEndpoint,
+    { query: { limit: 1 } },
+    { refetchInterval: FIRST_LOAD_POLL_INTERVAL_MS },
+  );
+  const progress = data
+    ? `: ${formatCount(data.total, 'licitação', 'licitações')} até agora`
+    : '';
+  return (
+    <Notice
+      tone="primary"
+      icon={RefreshCw}
+      message={`Primeira carga em andamento${progress}. Ainda podem faltar resultados.`}
+    />
+  );
+}
+
+interface SearchSummaryProps extends SearchStateProps {
+  search: Search;
+  now: Date;
+}
+
+/** The total, how fresh the data is, and what the search changed or left out. */
+export function SearchSummary({
+  state,
+  onChange,
+  search,
+  now,
+}: SearchSummaryProps): ReactElement {
+  const source = useSourceStatus();
+  const page = search.results.data;
+  return (
+    <Column gap={10}>
+      {source?.loading && <FirstLoadNotice />}
+      {search.criteria.simplified && page && (
+        <Notice
+          tone="warning"
+          message="Usamos a busca simplificada, que só lê o objeto, porque a completa demorou."
+          action={{ label: 'Repetir', onPress: search.retryFullSearch }}
+        />
+      )}
+      <Row justify="space-between" wrap>
+        <Text variant="label" aria-live="polite">
+          {page &&
+            formatCount(page.total, 'licitação aberta', 'licitações abertas')}
+        </Text>
+        {source?.updatedAt ? (
+          <Text variant="caption" color="muted">
+            {formatUpdateTime(source.updatedAt, now)}
+          </Text>
+        ) : null}
+      </Row>
+      {page &&
+        listSearchNotes(state, page).map(({ message, label, changes }) => (
+          <Row key={message} justify="space-between" wrap>
+            <Text variant="caption" color="muted">
+              {message}
+            </Text>
+            <InlineButton label={label} onPress={() => onChange(changes)} />
+          </Row>
+        ))}
+      {source?.isOfficial === false && (
+        <Tag
+          tone="warning"
+          icon={FlaskConical}
+          label="Dados de exemplo, não do PNCP ao vivo"
+        />
+      )}
+    </Column>
+  );
+}
