@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 import { UserContext, useSession } from './features/accounts';
-import { BillingContext } from './features/billing';
+import { BillingContext, ReadOnlyBanner } from './features/billing';
 import { CompaniesContext } from './features/companies';
 import { SyncBanner, SyncContext } from './features/sync';
 import { QueryProvider } from './platform/api/query-provider';
@@ -17,7 +17,12 @@ import { useResumeEffect } from './platform/use-resume-effect';
 import { ScreenBannerContext, useToast } from './ui';
 import { createUserStores } from './user-stores';
 
-const screenBanner = <SyncBanner />;
+const screenBanner = (
+  <>
+    <ReadOnlyBanner />
+    <SyncBanner />
+  </>
+);
 
 /** Mount it with the user's id as its key, so that no state passes between users. */
 export function SignedInProviders({

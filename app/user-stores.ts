@@ -38,6 +38,8 @@ export function createUserStores(
     api,
     userId,
     entities,
+    predictRefusal: (replica, mutation) =>
+      billing.predictRefusal(replica, mutation),
     onNotice: (notice) => showMessage(describeNotice(entities, notice)),
     onAccessLost(companyId, unsentCount) {
       const company = companies.companies.find(({ id }) => id === companyId);

@@ -11,6 +11,7 @@ import {
   useEffect,
 } from 'react';
 import { View } from 'react-native';
+import { usePaywallPrompt } from '../features/billing';
 import { CompanyGate, useFirstCompanyPrompt } from '../features/companies';
 import type { ScreenParamList } from '../platform/navigation';
 import { signedInScreens, tabs } from '../screens';
@@ -45,6 +46,7 @@ function StartupNavigation({
       linkTo(path.replace(/^\/?/, '/'));
   }, [linkTo, takeDeferredPath]);
   useFirstCompanyPrompt();
+  usePaywallPrompt();
   return null;
 }
 

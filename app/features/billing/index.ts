@@ -1,5 +1,7 @@
 export { BillingContext } from './billing-context';
 export { type BillingStores, createBillingStores } from './billing-stores';
 export { PaidGate } from './paid-gate';
+export { ReadOnlyBanner } from './read-only-banner';
 export { billingScreens } from './screens';
 export { useEntitlement } from './use-entitlement';
+export { usePaywallPrompt } from './use-paywall-prompt';

@@ -28,7 +28,7 @@ export function CompanyProfileScreen({
       company.id,
       pickChangedFields(profile, initialProfile),
     );
-    showToast('Perfil salvo');
+    if (!replica.isParked(company.id)) showToast('Perfil salvo');
     allowLeaving();
     navigation.goBack();
   });

@@ -1,4 +1,5 @@
 export { describeNotice } from './describe-edit';
+export type { OutboxEntry } from './outbox';
 export type { Replica } from './replica';
 export { syncScreens } from './screens';
 export { SyncBanner } from './sync-banner';

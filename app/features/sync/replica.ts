@@ -26,13 +26,18 @@ import { Outbox, type OutboxEntry } from './outbox';
 export type ReplicaDependencies = Pick<
   Platform,
   'storage' | 'clock' | 'generateId' | 'deviceId'
-> & { userId: string };
+> & {
+  userId: string;
+  /** A write that the server is known to refuse is parked without being sent. */
+  predictRefusal?: (
+    replica: Replica,
+    mutation: Mutation,
+  ) => Refusal | undefined;
+};
 
 export interface CreateOptions<E extends Entity> {
   /** What to show for the server's derived fields until it answers. */
   derivedFields?: DerivedFields<E> & FieldValues;
-  /** Parks the create at once, when the app can tell that it would be refused. */
-  predictedRefusal?: Refusal;
 }
 
 interface EntityView {
@@ -79,6 +84,15 @@ export class Replica {
       Row<E> | undefined;
   }
 
+  countRows(entityName: string): number {
+    return this.getView(entityName).rowsById.get().size;
+  }
+
+  /** A write to this row was refused, so a screen must not report it as saved. */
+  isParked(rowId: string): boolean {
+    return this.outbox.parked.some(({ mutation }) => mutation.rowId === rowId);
+  }
+
   getSingleton<E extends SingletonEntity>(entity: E): Fields<E> {
     return (
       this.findRow(entity, this.scope.id) ?? (entity.defaults as Fields<E>)
@@ -89,12 +103,12 @@ export class Replica {
   createRow<E extends Entity>(
     entity: E,
     fields: Fields<E>,
-    { derivedFields, predictedRefusal }: CreateOptions<E> = {},
+    { derivedFields }: CreateOptions<E> = {},
   ): string {
     const rowId = this.dependencies.generateId();
     this.enqueue(
       { op: 'create', entity: entity.name, rowId, fields },
-      { derivedFields, refusal: predictedRefusal },
+      { derivedFields },
     );
     return rowId;
   }
@@ -162,9 +176,9 @@ export class Replica {
 
   private enqueue(
     edit: Pick<Mutation, 'op' | 'entity' | 'rowId' | 'fields'>,
-    options: Pick<OutboxEntry, 'derivedFields' | 'refusal'> = {},
+    options: Pick<OutboxEntry, 'derivedFields'> = {},
   ): void {
-    const { generateId, deviceId, clock } = this.dependencies;
+    const { generateId, deviceId, clock, predictRefusal } = this.dependencies;
     const baseVersion =
       this.confirmed.rowsByEntity.get(edit.entity)?.get(edit.rowId)?.version ??
       0;
@@ -179,6 +193,7 @@ export class Replica {
       ...options,
       mutation,
       epoch: this.confirmed.cursor?.epoch,
+      refusal: predictRefusal?.(this, mutation),
     });
   }
 

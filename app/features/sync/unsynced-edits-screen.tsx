@@ -1,8 +1,10 @@
+import { isPaywallRefusal } from '@tender-finder/domain/billing';
 import { capitalize } from '@tender-finder/domain/text';
 import { formatDateTime } from '@tender-finder/domain/time';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../platform/navigation';
 import {
   Button,
   Card,
@@ -46,8 +48,10 @@ function groupParkedEntries(replicas: Replica[]): Map<string, ParkedRow> {
 
 function ParkedRowCard({ replica, entries }: ParkedRow): ReactElement {
   const { entities } = useSync();
+  const navigation = useAppNavigation();
   const confirm = useConfirm();
   const runAction = useActionRunner();
+  const refusal = entries[0]?.refusal ?? 'failed';
 
   async function discardEntries(): Promise<void> {
     const isConfirmed = await confirm({
@@ -76,7 +80,15 @@ function ParkedRowCard({ replica, entries }: ParkedRow): ReactElement {
       ))}
       <Notice
         tone="warning"
-        message={REFUSAL_MESSAGES[entries[0]?.refusal ?? 'failed']}
+        message={REFUSAL_MESSAGES[refusal]}
+        action={
+          isPaywallRefusal(refusal)
+            ? {
+                label: 'Ver planos',
+                onPress: () => navigation.navigate('Paywall'),
+              }
+            : undefined
+        }
       />
       <Row wrap justify="flex-end">
         <Button
