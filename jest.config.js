@@ -33,7 +33,6 @@ export default {
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-      '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
   })),
