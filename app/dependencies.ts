@@ -6,6 +6,7 @@ import { phoneFilePicker } from './platform/files/phone-file-picker';
 import { phoneFileSharer } from './platform/files/phone-file-sharer';
 import { createPhoneLocalFiles } from './platform/files/phone-local-files';
 import { generateId } from './platform/generate-id';
+import { phoneHaptics } from './platform/haptics/phone-haptics';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
 import type { AppDependencies } from './platform/platform';
@@ -25,6 +26,7 @@ export function createDependencies(): AppDependencies {
     filePicker: phoneFilePicker,
     fileSharer: phoneFileSharer,
     localFiles: createPhoneLocalFiles(),
+    haptics: phoneHaptics,
     locks: createProcessLocks(),
     network: deviceNetwork,
     secrets: keystoreSecrets,

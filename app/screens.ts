@@ -1,6 +1,7 @@
 import { accountScreens } from './features/accounts';
 import { billingScreens } from './features/billing';
 import { companyScreens } from './features/companies';
+import { funnelTab } from './features/funnel';
 import { moreTab } from './features/more';
 import { findTab } from './features/search';
 import { syncScreens } from './features/sync';
@@ -8,7 +9,7 @@ import { teamScreens } from './features/teams';
 import { tenderDetailScreens } from './features/tender-detail';
 import type { ScreenDefinition, TabDefinition } from './platform/navigation';
 
-export const tabs: TabDefinition[] = [findTab, moreTab];
+export const tabs: TabDefinition[] = [findTab, funnelTab, moreTab];
 
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,

@@ -9,6 +9,7 @@ import {
 import { UserContext, useSession } from './features/accounts';
 import { BillingContext, ReadOnlyBanner } from './features/billing';
 import { CompaniesContext } from './features/companies';
+import { TrackedTenderPrefetch } from './features/funnel';
 import { SyncBanner, SyncContext } from './features/sync';
 import { QueryProvider } from './platform/api/query-provider';
 import { ApiContext } from './platform/api/use-api';
@@ -52,6 +53,7 @@ export function SignedInProviders({
           <SyncContext value={stores.sync}>
             <CompaniesContext value={stores.companies}>
               <BillingContext value={stores.billing}>
+                <TrackedTenderPrefetch />
                 <ScreenBannerContext value={screenBanner}>
                   {children}
                 </ScreenBannerContext>

@@ -4,6 +4,7 @@ import type { Cache } from './cache/cache';
 import type { FilePicker } from './files/file-picker';
 import type { FileSharer } from './files/file-sharer';
 import type { LocalFiles } from './files/local-files';
+import type { Haptics } from './haptics/haptics';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
@@ -23,6 +24,7 @@ export interface AppDependencies {
   filePicker: FilePicker;
   fileSharer: FileSharer;
   localFiles: LocalFiles;
+  haptics?: Haptics;
   locks: Locks;
   network: Network;
   secrets?: Secrets;

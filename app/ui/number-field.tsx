@@ -3,6 +3,14 @@ import type { FieldValues } from 'react-hook-form';
 import { FormTextField, type FormTextFieldProps } from './form';
 import { Text } from './text';
 
+export function CurrencyPrefix(): ReactElement {
+  return (
+    <Text color="muted" style={{ flexShrink: 0 }}>
+      R$
+    </Text>
+  );
+}
+
 /** Pair it with `decimalInputSchema`. */
 export function FormMoneyField<Input extends FieldValues, Output>(
   props: FormTextFieldProps<Input, Output>,
@@ -10,11 +18,7 @@ export function FormMoneyField<Input extends FieldValues, Output>(
   return (
     <FormTextField
       inputMode="decimal"
-      leading={
-        <Text color="muted" style={{ flexShrink: 0 }}>
-          R$
-        </Text>
-      }
+      leading={<CurrencyPrefix />}
       {...props}
     />
   );

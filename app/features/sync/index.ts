@@ -1,4 +1,5 @@
 export { describeNotice } from './describe-edit';
+export { OfflineNotice } from './offline-notice';
 export type { OutboxEntry } from './outbox';
 export type { Replica } from './replica';
 export { syncScreens } from './screens';

@@ -14,8 +14,8 @@ import {
   Skeleton,
   Text,
 } from '../../ui';
+import { TrackButton } from '../funnel';
 import { type TenderQuery, useTender } from '../tenders';
-import { MainAction } from './main-action';
 import { TenderContent } from './tender-content';
 
 function TenderBody({ query }: { query: TenderQuery }): ReactElement {
@@ -42,7 +42,7 @@ export function TenderDetailScreen({
     <Screen
       title={getTitle(query)}
       isScrollable={false}
-      footer={query.data && <MainAction tender={query.data} />}
+      footer={query.data && <TrackButton tender={query.data} />}
     >
       <TenderBody query={query} />
     </Screen>
@@ -74,7 +74,7 @@ export function TenderDetailPane({
       <TenderBody query={query} />
       {query.data && (
         <Column gap={8} style={styles.paneFooter}>
-          <MainAction tender={query.data} />
+          <TrackButton tender={query.data} />
         </Column>
       )}
     </Column>

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { type ColorName, Icon, type IconSource, Row, Text } from '../../ui';
+
+interface CardLineProps {
+  icon: IconSource;
+  text: string;
+  color?: ColorName;
+}
+
+/** One fact on a card, between its buyer and its value. */
+export function CardLine({
+  icon,
+  text,
+  color = 'muted',
+}: CardLineProps): ReactElement {
+  return (
+    <Row gap={6}>
+      <Icon source={icon} size={14} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1}>
+        {text}
+      </Text>
+    </Row>
+  );
+}

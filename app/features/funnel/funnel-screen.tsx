@@ -1,0 +1,62 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import { observer } from 'mobx-react-lite';
+import { useCallback } from 'react';
+import type { TabParamList } from '../../platform/navigation';
+import { useNow } from '../../platform/use-now';
+import { EmptyState, Screen } from '../../ui';
+import { CompanySwitcher } from '../companies';
+import { Board } from './board';
+import { CardSheet } from './sheet/card-sheet';
+import { useFunnel } from './use-funnel';
+
+export const FunnelScreen = observer(function FunnelScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParamList, 'Funnel'>) {
+  const { cards } = useFunnel();
+  const now = useNow();
+  // The sheet would cover a screen opened from it, so it waits for the return.
+  const isFocused = useIsFocused();
+  const openCard = cards.find(({ id }) => id === route.params?.cardId);
+  const setOpenCardId = useCallback(
+    (cardId?: string) => navigation.setParams({ cardId }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      title="Funil"
+      overline={<CompanySwitcher />}
+      isScrollable={cards.length === 0}
+      maxWidth="100%"
+    >
+      {cards.length === 0 ? (
+        <EmptyState
+          icon={Columns3}
+          title="Seu funil está vazio"
+          message="Abra uma licitação e toque em Acompanhar. Ela aparece aqui, e você a leva da análise ao resultado."
+          action={{
+            label: 'Buscar licitações',
+            onPress: () => navigation.navigate('Find'),
+          }}
+        />
+      ) : (
+        <Board
+          now={now}
+          revealedColumn={openCard?.placement.column}
+          onOpenCard={setOpenCardId}
+        />
+      )}
+      {openCard && isFocused && (
+        <CardSheet
+          key={openCard.id}
+          card={openCard}
+          now={now}
+          onClose={() => setOpenCardId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+});

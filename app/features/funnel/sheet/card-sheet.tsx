@@ -1,0 +1,102 @@
+import { type Card, cardEntity } from '@tender-finder/domain/funnel';
+import {
+  decimalInputSchema,
+  formatNumber,
+} from '@tender-finder/domain/numbers';
+import { createOptionalInputSchema } from '@tender-finder/domain/text';
+import { observer } from 'mobx-react-lite';
+import {
+  Button,
+  CurrencyPrefix,
+  DISCARD_CONFIRMATION,
+  Sheet,
+  TextField,
+  useConfirm,
+} from '../../../ui';
+import { useEntitlement } from '../../billing';
+import { OfflineNotice } from '../../sync';
+import { useFunnel } from '../use-funnel';
+import { AssigneeField } from './assignee-field';
+import { CardActions } from './card-actions';
+import { CardLinks } from './card-links';
+import { ColumnField } from './column-field';
+import { LastChange } from './last-change';
+import { TenderSummary } from './tender-summary';
+import { useAutosavedField } from './use-autosaved-field';
+
+const bidInputSchema = createOptionalInputSchema(decimalInputSchema);
+
+interface CardSheetProps {
+  card: Card;
+  now: Date;
+  onClose: () => void;
+}
+
+/** Every field saves itself, so leaving the sheet in any way loses nothing. */
+export const CardSheet = observer(function CardSheet({
+  card,
+  now,
+  onClose,
+}: CardSheetProps) {
+  const funnel = useFunnel();
+  const { isReadOnly } = useEntitlement();
+  const confirm = useConfirm();
+  const notesField = useAutosavedField({
+    storedText: card.notes,
+    schema: cardEntity.fieldsSchema.shape.notes,
+    onSave: (notes) => funnel.updateCard(card.id, { notes }),
+  });
+  const bidField = useAutosavedField({
+    storedText:
+      card.bidValue === null
+        ? ''
+        : formatNumber(card.bidValue, { minPlaces: 2 }),
+    schema: bidInputSchema,
+    onSave: (bidValue) => funnel.updateCard(card.id, { bidValue }),
+  });
+
+  function saveDrafts(): boolean {
+    return [notesField.saveDraft(), bidField.saveDraft()].every(Boolean);
+  }
+
+  async function saveAndClose(): Promise<void> {
+    if (saveDrafts() || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  function deleteCard(): void {
+    // A draft saved after the delete would be refused and parked.
+    saveDrafts();
+    funnel.deleteCard(card.id);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Cartão do funil"
+      onClose={() => void saveAndClose()}
+      footer={<Button label="Concluir" onPress={() => void saveAndClose()} />}
+    >
+      <OfflineNotice />
+      <TenderSummary tender={card.tender} now={now} />
+      <ColumnField card={card} />
+      <TextField
+        label="Valor da proposta"
+        inputMode="decimal"
+        leading={<CurrencyPrefix />}
+        editable={!isReadOnly}
+        {...bidField.props}
+      />
+      <TextField
+        label="Anotações"
+        hint="Salvas automaticamente, para toda a equipe."
+        multiline
+        editable={!isReadOnly}
+        {...notesField.props}
+      />
+      <AssigneeField card={card} />
+      <CardLinks card={card} />
+      <CardActions card={card} onDelete={deleteCard} />
+      <LastChange card={card} />
+    </Sheet>
+  );
+});

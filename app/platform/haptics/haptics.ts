@@ -1,0 +1,6 @@
+export interface Haptics {
+  /** An object was picked up. */
+  playImpact(): void;
+  /** The choice under the finger changed. */
+  playSelection(): void;
+}
