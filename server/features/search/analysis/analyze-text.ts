@@ -14,6 +14,9 @@ const MAX_SERVICE_ATTRIBUTE_OFFSET = 16;
 // Bidding portals prefix the object with their own name.
 const PORTAL_TAG = /^\s*\[[^\]]*\]/;
 
+// Some portals join an item's name to a description that repeats it, with no space.
+const REPEATED_NAME = /^(\p{L}{3}.{0,80}?)(?=\1)/u;
+
 function addToken(text: AnalyzedText, token: Token, role: Role): void {
   addRole(text, token.term, role);
   // "dipirona 500" finds "dipirona 500 mg".
@@ -42,7 +45,7 @@ export function analyzeText(
   source: string,
   textKind: TextKind = 'item',
 ): AnalyzedText {
-  const tokens = readTokens(source.replace(PORTAL_TAG, ''));
+  const tokens = readTokens(source.replace(PORTAL_TAG, '').replace(REPEATED_NAME, ''));
   const subject = findSubject(tokens, textKind);
   const isServiceItem =
     textKind === 'item' &&

@@ -31,12 +31,12 @@ export const NOTICE_TERMS = parseTerms(`
   demanda despesa solicitacao pedido abertura reabertura estabelecer condicao
   interessada prestadora prestador fornecedora fornecedor qualificada habilitada
   capacitada apta diversos diversas novo nova outros outras demais seguintes
-  tais entrega imediata consignacao contrato disponibilizacao dois duas tres
+  tais bem contempla estimada entrega imediata consignacao contrato disponibilizacao dois duas tres
   quatro cinco seis sete oito nove dez`);
 
 /** Supplies for an activity: material de limpeza, equipamentos de cozinha. */
 export const GOODS_CLASSIFIER_TERMS = parseTerms(
-  'material equipamento genero utensilio bem kit',
+  'material equipamento genero utensilio kit',
 );
 
 /** Indexed for a text that buys such supplies. No word has this spelling. */
@@ -46,7 +46,7 @@ export const SUPPLIES_TERM = '+supplies';
 export const APPOSITIVE_TERMS = parseTerms(`
   veiculo maquina instrumento instrumental ferramenta mobiliario movel
   eletrodomestico fruta legume verdura hortalica leguminosa condimento tempero
-  alimento embutido frios anestesico`);
+  alimento embutido frios anestesico dispositivo conexao`);
 
 /**
  * Classes, packs and drug salts. The word after one of these is still what is
@@ -72,7 +72,8 @@ export const SERVICE_TERMS = parseTerms(`
   locacao aluguel seguro limpeza lavagem higienizacao desinfeccao calibracao
   afericao transporte coleta destinacao gerenciamento gestao rastreamento
   recapagem recauchutagem pintura construcao ampliacao demolicao assentamento
-  elaboracao fiscalizacao treinamento operacao assistencia`);
+  elaboracao fiscalizacao treinamento operacao assistencia hospedagem fretamento
+  sonorizacao dedetizacao`);
 
 /** Services that come with a sale: fornecimento e instalação de portas. */
 export const DELIVERY_TERMS = parseTerms(`
@@ -84,7 +85,7 @@ export const CLAUSE_TERMS = parseTerms(`
   destinado visando objetivando conforme fim afim atender atendendo atraves
   mediante incluindo incluso inclusive contendo referente durante
   utilizado necessario pertencente localizado situado compativel junto
-  municipio acordo sabor`);
+  municipio acordo sabor buscando acompanhado acondicionado voltado`);
 
 /** Cited with a number, these are regulations. */
 export const LEGAL_ACT_TERMS = parseTerms(

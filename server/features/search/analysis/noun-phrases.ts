@@ -27,6 +27,14 @@ interface ReaderState {
   isInServiceComplement: boolean;
 }
 
+const INITIAL_STATE: Readonly<ReaderState> = {
+  expectsHead: true,
+  head: '',
+  isGoodsClass: false,
+  hasServiceHead: false,
+  isInServiceComplement: false,
+};
+
 const CLAUSE_PREPOSITIONS = parseWords(
   'para pra com sem por pelo pela sob que',
 );
@@ -72,25 +80,24 @@ function readHead(state: ReaderState, term: string, isListed: boolean): void {
 export function readNounPhrases(tokens: Token[], isNotice: boolean): Subject {
   const isPreamble = isNotice ? isNoticeWording : isLabel;
   const subject: Subject = new Map();
-  const state: ReaderState = {
-    expectsHead: true,
-    head: '',
-    isGoodsClass: false,
-    hasServiceHead: false,
-    isInServiceComplement: false,
-  };
+  let state = { ...INITIAL_STATE };
 
   for (const [index, token] of tokens.entries()) {
     const { kind, term } = token;
+    const previousTerm = tokens[index - 1]?.term ?? '';
     const isWording = isPreamble(token, index, tokens);
     if (subject.size === 0 && isWording) continue;
     const allowsList =
-      isNotice || state.hasServiceHead || (term === '/' && subject.size === 1);
+      isNotice || state.hasServiceHead || (term === '/' && previousTerm === state.head);
     if (endsSubject(token, allowsList || state.expectsHead)) break;
+    if (previousTerm === 'em' && term === 'atendimento') break;
 
     if (LIST_SEPARATORS.has(term)) {
       state.expectsHead ||= allowsList;
       state.isInServiceComplement ||= state.hasServiceHead && term === '-';
+    } else if (state.expectsHead && PURCHASE_TERMS.has(term)) {
+      // "Gerenciamento e fornecimento de" starts a purchase of its own.
+      state = { ...INITIAL_STATE };
     } else if (kind === 'stopWord') {
       readPreposition(state, term);
     } else if (!state.expectsHead || isWording) {
@@ -100,7 +107,7 @@ export function readNounPhrases(tokens: Token[], isNotice: boolean): Subject {
       state.expectsHead = false;
     } else {
       subject.set(token, ROLES.head);
-      readHead(state, term, LIST_SEPARATORS.has(tokens[index - 1]?.term ?? ''));
+      readHead(state, term, LIST_SEPARATORS.has(previousTerm));
     }
   }
   return subject;

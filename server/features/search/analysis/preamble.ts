@@ -30,9 +30,10 @@ export function isNoticeWording(
   tokens: Token[],
 ): boolean {
   const { term } = token;
-  if (term === 'registro') {
-    const following = tokens.slice(index + 1, index + 3);
-    return following.some((next) => ['preco', 'para'].includes(next.term));
+  // Elsewhere these two name products.
+  if (term === 'registro' || term === 'sistema') {
+    const following = tokens.slice(index + 1, index + 5);
+    return following.some((next) => next.term === 'preco' || PURCHASE_TERMS.has(next.term));
   }
   // "Aquisição fracionada de"
   const qualifiesPurchase =
@@ -73,12 +74,18 @@ export function listNoticeStarts(tokens: Token[]): number[] {
   return starts;
 }
 
-/** An item may give its class first: "Materiais para radiologia - avental". */
+/**
+ * An item may give its class or its code first: "Materiais para radiologia -
+ * avental", "Código GHC: 32204 Especificação: cateter".
+ */
 export function listItemStarts(tokens: Token[]): number[] {
   const headIndex = tokens.findIndex((token) => !isLabel(token));
-  if (!ITEM_CLASS_TERMS.has(tokens[headIndex]?.term ?? '')) return [0];
   const separatorIndex = tokens.findIndex(
     ({ kind }, index) => index > headIndex && kind === 'punctuation',
   );
-  return tokens[separatorIndex]?.term === '-' ? [0, separatorIndex] : [0];
+  const isClass =
+    ITEM_CLASS_TERMS.has(tokens[headIndex]?.term ?? '') &&
+    tokens[separatorIndex]?.term === '-';
+  const isCode = tokens[headIndex - 1]?.term === 'codigo';
+  return separatorIndex > 0 && (isClass || isCode) ? [0, separatorIndex] : [0];
 }
