@@ -32,13 +32,17 @@ CREATE TABLE search_posting (
   tender_id integer NOT NULL,
   ${FILTER_COLUMN_DEFINITIONS},
   term text COLLATE "C" NOT NULL,
+  tier smallint NOT NULL,
   occurs varbit NOT NULL,
   describes varbit NOT NULL,
   names varbit NOT NULL,
   heads varbit NOT NULL
 );
 CREATE INDEX search_posting_term ON search_posting (term, proposal_close_at, tender_id)
-  INCLUDE (${INCLUDED_COLUMNS}, occurs, describes, names, heads);
+  INCLUDE (tier, ${INCLUDED_COLUMNS}, occurs, describes, names, heads);
+-- The postings that are more than mentions, in order of relevance.
+CREATE INDEX search_posting_bought ON search_posting (term, tier, proposal_close_at, tender_id)
+  INCLUDE (${INCLUDED_COLUMNS}, heads) WHERE tier < 4;
 CREATE INDEX search_posting_tender ON search_posting (tender_id);
 
 -- In place of a cascading foreign key, whose check would run for every posting.

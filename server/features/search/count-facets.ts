@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
 import { buildValueRangeSql, joinConditions } from './querying/filter-sql';
-import { TIERS } from './querying/match-sql';
+import { IS_BOUGHT_SQL } from './querying/match-sql';
 import { runSearch } from './querying/resolve-search';
 
 interface FacetRow {
@@ -39,7 +39,7 @@ export function countFacets(
 ): Promise<SearchFacets> {
   const isListed = joinConditions([
     buildValueRangeSql(criteria),
-    !criteria.includeMentions && sql`tier < ${sql.lit(TIERS.mention)}`,
+    !criteria.includeMentions && IS_BOUGHT_SQL,
   ]);
   return runSearch(context, { caller, criteria }, async ({ db, matches }) => {
     const { rows } = await sql<FacetRow>`

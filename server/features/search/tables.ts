@@ -16,6 +16,8 @@ interface FilterColumns {
 /** Bit strings with one bit per unit: where the term has each role flag. */
 export interface Posting {
   term: string;
+  /** The relevance of the tender for this term alone. */
+  tier: number;
   occurs: string;
   describes: string;
   names: string;

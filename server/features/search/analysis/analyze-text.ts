@@ -45,7 +45,9 @@ export function analyzeText(
   source: string,
   textKind: TextKind = 'item',
 ): AnalyzedText {
-  const tokens = readTokens(source.replace(PORTAL_TAG, '').replace(REPEATED_NAME, ''));
+  const tokens = readTokens(
+    source.replace(PORTAL_TAG, '').replace(REPEATED_NAME, ''),
+  );
   const subject = findSubject(tokens, textKind);
   const isServiceItem =
     textKind === 'item' &&

@@ -6,6 +6,7 @@ import {
   GOODS_CLASSIFIER_TERMS,
   isQualifier,
   NAME_FIELD_TERMS,
+  PURCHASE_TERMS,
   SERVICE_TERMS,
 } from './lexicon';
 import { parseWords } from './parse-words';
@@ -88,7 +89,9 @@ export function readNounPhrases(tokens: Token[], isNotice: boolean): Subject {
     const isWording = isPreamble(token, index, tokens);
     if (subject.size === 0 && isWording) continue;
     const allowsList =
-      isNotice || state.hasServiceHead || (term === '/' && previousTerm === state.head);
+      isNotice ||
+      state.hasServiceHead ||
+      (term === '/' && previousTerm === state.head);
     if (endsSubject(token, allowsList || state.expectsHead)) break;
     if (previousTerm === 'em' && term === 'atendimento') break;
 

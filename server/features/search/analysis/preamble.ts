@@ -33,7 +33,9 @@ export function isNoticeWording(
   // Elsewhere these two name products.
   if (term === 'registro' || term === 'sistema') {
     const following = tokens.slice(index + 1, index + 5);
-    return following.some((next) => next.term === 'preco' || PURCHASE_TERMS.has(next.term));
+    return following.some(
+      (next) => next.term === 'preco' || PURCHASE_TERMS.has(next.term),
+    );
   }
   // "Aquisição fracionada de"
   const qualifiesPurchase =

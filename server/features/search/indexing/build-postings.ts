@@ -1,35 +1,61 @@
-import { DESCRIBES, HEADS, NAMES, ROLES } from '../analysis/roles';
-import type { AnalyzedTender } from '../matching/analyze-tender';
+import { DESCRIBES, HEADS, NAMES, type Role, ROLES } from '../analysis/roles';
+import {
+  type AnalyzedTender,
+  OBJECT_UNIT_INDEX,
+} from '../matching/analyze-tender';
+import { TIERS } from '../matching/tiers';
 import type { Posting } from '../tables';
 
-/** `setIndexes` is ascending. */
-function formatBits(setIndexes: number[], length: number): string {
+interface Occurrence {
+  unitIndex: number;
+  role: Role;
+}
+
+function getTier({ unitIndex, role }: Occurrence): number {
+  if (!(role & HEADS)) return TIERS.mention;
+  if (unitIndex === OBJECT_UNIT_INDEX) {
+    return role & NAMES ? TIERS.objectNamed : TIERS.objectDescribed;
+  }
+  return role & NAMES ? TIERS.itemNamed : TIERS.itemDescribed;
+}
+
+/** `occurrences` are in unit order. */
+function formatBits(occurrences: Occurrence[], unitCount: number): string {
   let bits = '';
-  for (const index of setIndexes) bits = `${bits.padEnd(index, '0')}1`;
-  return bits.padEnd(length, '0');
+  for (const { unitIndex } of occurrences)
+    bits = `${bits.padEnd(unitIndex, '0')}1`;
+  return bits.padEnd(unitCount, '0');
+}
+
+function buildPosting(
+  { units, unitIndexesByTerm }: AnalyzedTender,
+  term: string,
+): Posting {
+  const occurrences = (unitIndexesByTerm.get(term) ?? []).map((unitIndex) => ({
+    unitIndex,
+    role: units[unitIndex]?.text.get(term) ?? ROLES.mention,
+  }));
+  const formatFlag = (flag: Role): string =>
+    formatBits(
+      occurrences.filter(({ role }) => role & flag),
+      units.length,
+    );
+  return {
+    term,
+    tier: Math.min(TIERS.mention, ...occurrences.map(getTier)),
+    occurs: formatBits(occurrences, units.length),
+    describes: formatFlag(DESCRIBES),
+    names: formatFlag(NAMES),
+    heads: formatFlag(HEADS),
+  };
 }
 
 /** `placeTerms` belong to the tender as a whole, so they set no bit. */
 export function buildPostings(
-  { units, unitIndexesByTerm }: AnalyzedTender,
+  tender: AnalyzedTender,
   placeTerms: string[],
 ): Posting[] {
-  function buildPosting(term: string): Posting {
-    const unitIndexes = unitIndexesByTerm.get(term) ?? [];
-    const formatFlag = (flag: number): string =>
-      formatBits(
-        unitIndexes.filter(
-          (index) => (units[index]?.text.get(term) ?? ROLES.mention) & flag,
-        ),
-        units.length,
-      );
-    return {
-      term,
-      occurs: formatBits(unitIndexes, units.length),
-      describes: formatFlag(DESCRIBES),
-      names: formatFlag(NAMES),
-      heads: formatFlag(HEADS),
-    };
-  }
-  return [...unitIndexesByTerm.keys(), ...placeTerms].map(buildPosting);
+  return [...tender.unitIndexesByTerm.keys(), ...placeTerms].map((term) =>
+    buildPosting(tender, term),
+  );
 }

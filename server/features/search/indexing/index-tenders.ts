@@ -76,10 +76,11 @@ async function insertEntries(
     postings.map((posting) => ({ id: row.tenderId, ...posting })),
   );
   await sql`
-    INSERT INTO search_posting (${FILTER_COLUMNS}, term, occurs, describes, names, heads)
-    SELECT ${FILTER_COLUMNS}, term, occurs, describes, names, heads
+    INSERT INTO search_posting (${FILTER_COLUMNS}, term, tier, occurs, describes, names, heads)
+    SELECT ${FILTER_COLUMNS}, term, tier, occurs, describes, names, heads
     FROM json_to_recordset(${JSON.stringify(postings)}) AS posting (
-      id integer, term text, occurs varbit, describes varbit, names varbit, heads varbit
+      id integer, term text, tier smallint,
+      occurs varbit, describes varbit, names varbit, heads varbit
     )
     JOIN search_tender ON tender_id = posting.id
     WHERE tender_id = ANY(${entries.map(({ row }) => row.tenderId)})`.execute(

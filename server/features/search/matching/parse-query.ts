@@ -24,6 +24,7 @@ export interface Clause {
 export interface ParsedQuery extends Clause {
   /** Every word but the excluded ones, with offsets in the query. */
   words: Token[];
+  hasQuotes: boolean;
 }
 
 const EXCLUSION = /(?<=^|\s)-(?:["“”][^"“”]*["“”]|[\p{L}\d]\S*)/gu;
@@ -83,9 +84,9 @@ export function parseQuery(query: string): ParsedQuery {
     ' '.repeat(length),
   );
   const words = readTokens(includedText).filter(isContentToken);
-  const phrases = [...includedText.matchAll(QUOTED_PHRASE)]
-    .map(([, phrase = '']) => phrase)
-    .filter((phrase) => readTerms(phrase).length > 0);
+  const phrases = [...includedText.matchAll(QUOTED_PHRASE)].map(
+    ([, phrase = '']) => phrase,
+  );
   const productTerms = selectProductTerms(words);
   return {
     words,
@@ -94,6 +95,9 @@ export function parseQuery(query: string): ParsedQuery {
       ...parseExclusions(query.match(EXCLUSION) ?? []),
       ...listImpliedExclusions(words),
     ],
-    phrasePatterns: phrases.map(buildPhrasePattern),
+    phrasePatterns: phrases
+      .filter((phrase) => readTerms(phrase).length > 1)
+      .map(buildPhrasePattern),
+    hasQuotes: phrases.length > 0,
   };
 }

@@ -1,16 +1,8 @@
 import { sql } from 'kysely';
+import { TIERS } from '../matching/tiers';
 import type { Keyword } from '../matching/keyword';
 import type { Clause } from '../matching/parse-query';
 import { FILTER_COLUMNS, type Sql } from './filter-sql';
-
-/** Relevance, best first. */
-export const TIERS = {
-  objectNamed: 0,
-  objectDescribed: 1,
-  itemNamed: 2,
-  itemDescribed: 3,
-  mention: 4,
-} as const;
 
 const TIER_SQL = sql.raw(`CASE
   WHEN bit_count(named | described) = 0 THEN ${TIERS.mention}
@@ -18,7 +10,10 @@ const TIER_SQL = sql.raw(`CASE
   WHEN get_bit(described, 0) = 1 THEN ${TIERS.objectDescribed}
   WHEN bit_count(named) > 0 THEN ${TIERS.itemNamed}
   ELSE ${TIERS.itemDescribed}
-END`);
+END::smallint`);
+
+/** True of a match that is more than a mention. Selects the partial index. */
+export const IS_BOUGHT_SQL = sql.raw(`tier < ${TIERS.mention}`);
 
 /** `matchTerms` of `analysis/roles.ts`, for all the units of a tender at once. */
 function buildTermJoinSql(terms: string[], filter: Sql): Sql {
@@ -92,6 +87,11 @@ export function buildClauseMatchesSql(clause: Clause, filter: Sql): Sql {
   if (clause.phrasePatterns.length > 0) {
     masks.push(buildPhraseMaskSql(clause.phrasePatterns));
   }
+  if (clause.terms.length === 1 && masks.length === 0) {
+    return sql`
+      SELECT ${FILTER_COLUMNS}, tier, heads AS matched, occurs
+      FROM search_posting WHERE term = ${clause.terms[0]} AND ${filter}`;
+  }
   const candidates = masks.reduce(
     buildMaskedSql,
     buildTermJoinSql(clause.terms, filter),
@@ -125,7 +125,7 @@ export function buildKeywordMatchesSql(keywords: Keyword[], filter: Sql): Sql {
       (clause) => sql`
         SELECT ${sql.lit(keywordIndex)} AS keyword_index, *
         FROM (${buildClauseMatchesSql(clause, filter)}) clause_match
-        WHERE bit_count(matched) > 0`,
+        WHERE ${IS_BOUGHT_SQL}`,
     ),
   );
   if (branches.length > 0) return sql.join(branches, sql` UNION ALL `);

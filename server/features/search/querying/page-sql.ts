@@ -5,7 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { ProblemError } from '../../../platform/http';
 import { buildValueRangeSql, type Sql } from './filter-sql';
-import { TIERS } from './match-sql';
+import { IS_BOUGHT_SQL } from './match-sql';
 import type { ResolvedText } from './resolve-text';
 
 export type PageQuery = SearchCriteria & { limit: number; cursor?: string };
@@ -56,33 +56,38 @@ function buildAfterCursorSql(cursor: string | undefined): Sql {
 
 /** Selects the exact counts and one hit more than the page holds. */
 export function buildPageSql(
-  { matches, terms }: ResolvedText,
+  { matches, isSingleScan }: ResolvedText,
   query: PageQuery,
   sortKey: Sql,
 ): RawBuilder<PageRow> {
-  const isListed = query.includeMentions ? sql`true` : sql`NOT is_mention`;
-  // Without text, two scans of an index cost less than storing every tender.
-  const strategy = terms.length > 0 ? sql`MATERIALIZED` : sql`NOT MATERIALIZED`;
+  const isListed = query.includeMentions ? sql`true` : IS_BOUGHT_SQL;
+  // Without this key, an index gives the page in order.
+  const mentionsLast = query.includeMentions ? sql`is_mention,` : sql``;
+  const unitBits = query.includeMentions
+    ? sql`CASE WHEN ${IS_BOUGHT_SQL} THEN matched ELSE occurs END`
+    : sql`matched`;
+  // OFFSET 0 has a computed tier evaluated once, and not at each use.
+  const [strategy, fence] = isSingleScan
+    ? [sql`NOT MATERIALIZED`, sql``]
+    : [sql`MATERIALIZED`, sql`OFFSET 0`];
   return sql`
     WITH hit AS ${strategy} (
-      SELECT tender_id, proposal_close_at, tier, matched, occurs,
-        ${sortKey} AS sort_key, ${buildValueRangeSql(query)} AS is_in_range
-      FROM (${matches}) search_match
-    ), flagged_hit AS NOT MATERIALIZED (
-      SELECT *, tier = ${sql.lit(TIERS.mention)} AS is_mention FROM hit
+      SELECT tender_id, proposal_close_at, tier, ${unitBits} AS unit_bits,
+        NOT ${IS_BOUGHT_SQL} AS is_mention, ${sortKey} AS sort_key,
+        ${buildValueRangeSql(query)} AS is_in_range
+      FROM (${matches} ${fence}) search_match
     )
-    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at,
-      CASE WHEN is_mention THEN occurs ELSE matched END AS unit_bits
+    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at, unit_bits
     FROM (
       SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
         count(*) FILTER (WHERE is_mention AND is_in_range) AS mention_count,
         count(*) FILTER (WHERE ${isListed} AND is_in_range IS NULL) AS unknown_value_count
-      FROM flagged_hit
+      FROM hit
     ) counts
     LEFT JOIN (
-      SELECT * FROM flagged_hit
+      SELECT * FROM hit
       WHERE ${isListed} AND is_in_range AND ${buildAfterCursorSql(query.cursor)}
-      ORDER BY is_mention, sort_key, proposal_close_at, tender_id
+      ORDER BY ${mentionsLast} sort_key, proposal_close_at, tender_id
       LIMIT ${query.limit + 1}
     ) page ON true
     ORDER BY is_mention, page.sort_key, proposal_close_at, tender_id`;

@@ -12,6 +12,7 @@ import { getCompanyProfile, requireMembership } from '../../companies';
 import { readTerms } from '../analysis/thesaurus';
 import { loadKeywords } from '../load-keywords';
 import type { Keyword } from '../matching/keyword';
+import { TIERS } from '../matching/tiers';
 import {
   buildBuyerSql,
   buildFilterSql,
@@ -24,7 +25,6 @@ import {
   buildKeywordMatchesSql,
   buildMergedMatchesSql,
   buildUnmatchedSql,
-  TIERS,
 } from './match-sql';
 import { parseBuyerCnpj, parseControlNumber } from './parse-reference';
 import {
@@ -115,7 +115,7 @@ async function resolveCriteria(
     const matches = sql`
       SELECT * FROM (${text.matches}) text_match
       WHERE tender_id IN (SELECT tender_id FROM (${keywordMatches}) keyword_match)`;
-    return { ...text, matches };
+    return { ...text, matches, isSingleScan: false };
   }
   if (keywords.length === 0)
     return resolveWithoutText(buildUnmatchedSql(filter));

@@ -8,6 +8,7 @@ import {
   parseQuery,
   selectProductTerms,
 } from '../matching/parse-query';
+import { TIERS } from '../matching/tiers';
 import { correctQuery } from '../spelling/correct-query';
 import { listHomophoneTerms } from '../spelling/correct-word';
 import { joinConditions, type Sql } from './filter-sql';
@@ -20,7 +21,6 @@ import {
   buildClauseMatchesSql,
   buildMergedMatchesSql,
   buildUnmatchedSql,
-  TIERS,
 } from './match-sql';
 import {
   countTenders,
@@ -31,6 +31,8 @@ import {
 export interface ResolvedText {
   /** One row per tender, in the shape of `buildClauseMatchesSql`. */
   matches: Sql;
+  /** `matches` is one index scan, cheaper to repeat than to store. */
+  isSingleScan?: boolean;
   /** The terms to highlight. */
   terms: string[];
   correctedQuery: string | null;
@@ -40,7 +42,7 @@ const MAX_QUERY_WORDS = 16;
 const MAX_EXCLUSIONS = 8;
 
 export function resolveWithoutText(matches: Sql): ResolvedText {
-  return { matches, terms: [], correctedQuery: null };
+  return { matches, isSingleScan: true, terms: [], correctedQuery: null };
 }
 
 function parseBoundedQuery(query: string): ParsedQuery {
@@ -139,7 +141,7 @@ export async function resolveText(
   const place = await findPlace(reader, words, counts);
   const readings = listReadings(parsed, { place, counts }, filter);
   const correctedQuery =
-    exactSpelling || phrasePatterns.length > 0
+    exactSpelling || parsed.hasQuotes
       ? undefined
       : await correctQuery(
           reader,
@@ -147,7 +149,15 @@ export async function resolveText(
           counts,
         );
   if (!correctedQuery) {
-    return { matches: mergeReadings(readings), terms, correctedQuery: null };
+    const isSingleScan =
+      readings.length === 1 &&
+      [...parsed.terms, ...exclusions, ...phrasePatterns].length <= 1;
+    return {
+      matches: mergeReadings(readings),
+      isSingleScan,
+      terms,
+      correctedQuery: null,
+    };
   }
 
   const corrected = await resolveText(

@@ -4,7 +4,7 @@ import { readTokens } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';
 import { selectProductTerms } from '../matching/parse-query';
 import { buildFilterSql } from '../querying/filter-sql';
-import { buildClauseMatchesSql } from '../querying/match-sql';
+import { buildClauseMatchesSql, IS_BOUGHT_SQL } from '../querying/match-sql';
 import type { IndexReader, TenderCounts } from '../querying/vocabulary';
 import { correctWord } from './correct-word';
 
@@ -46,8 +46,8 @@ async function isBought(reader: IndexReader, words: Token[]): Promise<boolean> {
   );
   const { rows } = await sql`
     SELECT tender_id FROM (${matches}) clause_match
-    WHERE bit_count(matched) > 0
-    ORDER BY proposal_close_at LIMIT 1`.execute(reader.db);
+    WHERE ${IS_BOUGHT_SQL}
+    ORDER BY tier LIMIT 1`.execute(reader.db);
   return rows.length > 0;
 }
 
