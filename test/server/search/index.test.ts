@@ -14,7 +14,8 @@ import { createTender } from '../../support/server/tenders';
 import { TEST_NOW } from '../../support/test-clock';
 import { startSearchClient } from './search-client';
 
-const { server, user, searchObjects, createTenders } = await startSearchClient();
+const { server, user, searchObjects, createTenders } =
+  await startSearchClient();
 
 const SEED = 20270108;
 
@@ -24,27 +25,61 @@ async function runMaintenance() {
 }
 
 function listPostingVersions() {
-  return server.db.selectFrom('searchPosting').select(sql`xmin`.as('version')).execute();
+  return server.db
+    .selectFrom('searchPosting')
+    .select(sql`xmin`.as('version'))
+    .execute();
 }
 
 describe('agreement with the in-memory matcher', () => {
-  const word = fc.constantFrom('cadeira', 'rodas', 'água', 'papel', 'limpeza', 'material', 'serviço', 'porta', '10 ml', 'notebook', 'laptop');
-  const separator = fc.constantFrom(' ', ' de ', ' para ', ', ', ' e ', ' sem ', ' - ');
+  const word = fc.constantFrom(
+    'cadeira',
+    'rodas',
+    'água',
+    'papel',
+    'limpeza',
+    'material',
+    'serviço',
+    'porta',
+    '10 ml',
+    'notebook',
+    'laptop',
+  );
+  const separator = fc.constantFrom(
+    ' ',
+    ' de ',
+    ' para ',
+    ', ',
+    ' e ',
+    ' sem ',
+    ' - ',
+  );
   const text = fc
     .array(fc.tuple(word, separator), { minLength: 1, maxLength: 5 })
     .map((pairs) => pairs.flat().join(''));
-  const phrase = fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
+  const phrase = fc
+    .array(word, { minLength: 1, maxLength: 3 })
+    .map((words) => words.join(' '));
   const query = fc.oneof(
     phrase,
     phrase.map((words) => `"${words}"`),
-    fc.tuple(phrase, phrase).map(([words, excluded]) => `${words} -"${excluded}"`),
+    fc
+      .tuple(phrase, phrase)
+      .map(([words, excluded]) => `${words} -"${excluded}"`),
   );
 
   async function createRandomTenders() {
-    const samples = fc.sample(fc.record({ object: text, items: fc.array(text, { maxLength: 10 }) }), { seed: SEED, numRuns: 40 });
+    const samples = fc.sample(
+      fc.record({ object: text, items: fc.array(text, { maxLength: 10 }) }),
+      { seed: SEED, numRuns: 40 },
+    );
     const tenders = [];
-    for (const sample of samples) tenders.push(await createTender(server, sample));
-    return tenders.map((tender) => ({ ...tender, analyzed: analyzeTender(tender) }));
+    for (const sample of samples)
+      tenders.push(await createTender(server, sample));
+    return tenders.map((tender) => ({
+      ...tender,
+      analyzed: analyzeTender(tender),
+    }));
   }
 
   it('marks the same objects and items', async () => {
@@ -55,7 +90,10 @@ describe('agreement with the in-memory matcher', () => {
       const expectedRows = tenders.flatMap(({ id, items, analyzed }) => {
         const match = matchKeyword(keyword, analyzed);
         if (!match) return [];
-        const bits = [match.isObjectMatch, ...items.map((_, index) => match.itemIndexes.includes(index))];
+        const bits = [
+          match.isObjectMatch,
+          ...items.map((_, index) => match.itemIndexes.includes(index)),
+        ];
         return { tenderId: id, matched: bits.map(Number).join('') };
       });
       const { rows } = await sql`
@@ -93,7 +131,10 @@ describe('updates', () => {
 
   it('removes a tender that is suspended', async () => {
     const { id } = await createTender(server);
-    await server.db.updateTable('tender').set({ status: 'suspended' }).execute();
+    await server.db
+      .updateTable('tender')
+      .set({ status: 'suspended' })
+      .execute();
 
     await indexTenders(server, [id]);
 
@@ -111,8 +152,14 @@ describe('updates', () => {
 
   it('rewrites what another version of the analyser indexed', async () => {
     await createTenders({ object: 'Pneus' });
-    await server.db.updateTable('searchPosting').set({ term: 'outdated' }).execute();
-    await server.db.updateTable('searchTender').set({ digest: 'outdated' }).execute();
+    await server.db
+      .updateTable('searchPosting')
+      .set({ term: 'outdated' })
+      .execute();
+    await server.db
+      .updateTable('searchTender')
+      .set({ digest: 'outdated' })
+      .execute();
 
     await requestReindex(server.db);
     await server.runJobs();
@@ -144,7 +191,10 @@ describe('suggestions', () => {
     );
     await runMaintenance();
 
-    const { body } = await server.call(getSuggestionsEndpoint, { user, query: { q } });
+    const { body } = await server.call(getSuggestionsEndpoint, {
+      user,
+      query: { q },
+    });
 
     expect(body.items).toEqual(expectedItems);
   });

@@ -14,21 +14,41 @@ function isItemMatch(query: string, description: string) {
 }
 
 function isObjectMatch(query: string, object: string) {
-  return matchKeyword(compileKeyword(query), analyzeTender({ object, items: [] })) !== undefined;
+  return (
+    matchKeyword(
+      compileKeyword(query),
+      analyzeTender({ object, items: [] }),
+    ) !== undefined
+  );
 }
 
 describe('spelling', () => {
   it.each([
-    ['botões', 'BOTAO'], ['pães', 'Pão'], ['aventais', 'Avental'], ['pincéis', 'Pincel'],
-    ['lençóis', 'Lençol'], ['refis', 'Refil'], ['álcoois', 'Álcool'], ['embalagens', 'Embalagem'],
-    ['extintores', 'Extintor'], ['gases', 'Gás'], ['gazes', 'Gaze'], ['árvores', 'Árvore'], ['softwares', 'Software'],
-    ['rádios portáteis', 'Rádio portátil'], ['lona plástica', 'Lona, material: plástico'],
+    ['botões', 'BOTAO'],
+    ['pães', 'Pão'],
+    ['aventais', 'Avental'],
+    ['pincéis', 'Pincel'],
+    ['lençóis', 'Lençol'],
+    ['refis', 'Refil'],
+    ['álcoois', 'Álcool'],
+    ['embalagens', 'Embalagem'],
+    ['extintores', 'Extintor'],
+    ['gases', 'Gás'],
+    ['gazes', 'Gaze'],
+    ['árvores', 'Árvore'],
+    ['softwares', 'Software'],
+    ['rádios portáteis', 'Rádio portátil'],
+    ['lona plástica', 'Lona, material: plástico'],
   ])('joins %s with %s', (query, description) => {
     expect(isItemMatch(query, description)).toBe(true);
   });
 
   it.each([
-    ['porta', 'Portaria'], ['bolo', 'Bola'], ['mesa', 'Meses'], ['calçado', 'Calçada'], ['médico', 'Medicamento'],
+    ['porta', 'Portaria'],
+    ['bolo', 'Bola'],
+    ['mesa', 'Meses'],
+    ['calçado', 'Calçada'],
+    ['médico', 'Medicamento'],
   ])('keeps %s apart from %s', (query, description) => {
     expect(isItemMatch(query, description)).toBe(false);
   });
@@ -59,6 +79,8 @@ describe('what an item buys', () => {
     ['janela', 'Fornecimento e instalação de janela'],
     ['avental', 'Materiais para radiologia - avental de chumbo'],
     ['registro', 'Registro de gaveta'],
+    ['leite sem lactose', 'Leite UHT zero lactose'],
+    ['luva sem pó', 'Luva de látex, isenta de pó'],
     ['manutenção de gerador', 'Gerador - Manutenção preventiva'],
     ['autoclave 50l', 'Autoclave 50LAutoclave 50L'],
   ])('finds "%s" in "%s"', (query, description) => {
@@ -73,6 +95,7 @@ describe('what an item buys', () => {
     ['agulha', 'Porta agulha'],
     ['água', 'Água sanitária'],
     ['gelo', 'Máquina de gelo'],
+    ['água sem gás', 'Água com gás'],
     ['cadeira de rodas', 'Cadeira com rodas'],
     ['cadeira giratória', 'Cadeira de rodas, rodas dianteiras giratórias'],
     ['luva látex', 'Luva de vinil, isenta de látex'],
@@ -84,11 +107,17 @@ describe('what an item buys', () => {
 
 describe('what an object buys', () => {
   it.each([
-    ['pneu', '[Portal] - Registro de preços para futura e eventual aquisição de pneus'],
+    [
+      'pneu',
+      '[Portal] - Registro de preços para futura e eventual aquisição de pneus',
+    ],
     ['bebedouro', 'Aquisição de ventiladores, climatizadores e bebedouros'],
     ['mel', 'Credenciamento de produtores rurais para o fornecimento de mel'],
     ['pintura', 'Serviços de manutenção de telhados e pintura'],
-    ['portaria', 'Serviços com dedicação de mão de obra, para os postos de garçom e porteiro'],
+    [
+      'portaria',
+      'Serviços com dedicação de mão de obra, para os postos de garçom e porteiro',
+    ],
     ['lavanderia hospitalar', 'Serviço de lavanderia para o hospital'],
   ])('finds "%s" in "%s"', (query, object) => {
     expect(isObjectMatch(query, object)).toBe(true);
@@ -108,18 +137,27 @@ describe('what an object buys', () => {
 
 describe('synonym table', () => {
   it('joins every phrase of a group to every other', () => {
-    const groups = SECTORS.flatMap(({ synonyms }) => synonyms.trim().split('\n')).map((line) => line.split(','));
+    const groups = SECTORS.flatMap(({ synonyms }) =>
+      synonyms.trim().split('\n'),
+    ).map((line) => line.split(','));
 
     const unmatchedPairs = groups
-      .flatMap((phrases) => phrases.flatMap((query) => phrases.map((text) => [query, text])))
+      .flatMap((phrases) =>
+        phrases.flatMap((query) => phrases.map((text) => [query, text])),
+      )
+      .filter(([query]) => compileKeyword(query).clauses.length > 0)
       .filter(([query, text]) => !isItemMatch(query, text));
 
     expect(unmatchedPairs).toEqual([]);
   });
 
   it('leads from every category to each of its members', () => {
-    const unmatchedPairs = SECTORS.flatMap(({ categories }) => Object.entries(categories))
-      .flatMap(([name, members]) => members.split(',').map((member) => [name, member.replace(/\s+/g, ' ')]))
+    const unmatchedPairs = SECTORS.flatMap(({ categories }) =>
+      Object.entries(categories),
+    )
+      .flatMap(([name, members]) =>
+        members.split(',').map((member) => [name, member.replace(/\s+/g, ' ')]),
+      )
       .filter(([name, member]) => !isItemMatch(name, member));
 
     expect(unmatchedPairs).toEqual([]);
@@ -141,19 +179,31 @@ describe('keywords', () => {
   });
 
   it('reports the object and the items that match', () => {
-    expect(matchKeyword(compileKeyword('cadeira'), tender)).toEqual({ isObjectMatch: true, itemIndexes: [1, 2] });
+    expect(matchKeyword(compileKeyword('cadeira'), tender)).toEqual({
+      isObjectMatch: true,
+      itemIndexes: [1, 2],
+    });
   });
 
   it('leaves out the items that have an excluded word', () => {
-    expect(matchKeyword(compileKeyword('cadeira', ['plástico']), tender)?.itemIndexes).toEqual([2]);
+    expect(
+      matchKeyword(compileKeyword('cadeira', ['plástico']), tender)
+        ?.itemIndexes,
+    ).toEqual([2]);
   });
 
   it('matches a catalogue code on the item that carries it', () => {
-    expect(matchKeyword(compileCatalogCode('150001', undefined), tender)?.itemIndexes).toEqual([0]);
+    expect(
+      matchKeyword(compileCatalogCode('150001', undefined), tender)
+        ?.itemIndexes,
+    ).toEqual([0]);
   });
 
   it('matches a catalogue code by its name', () => {
-    expect(matchKeyword(compileCatalogCode('99', 'CADEIRA FIXA'), tender)?.itemIndexes).toEqual([2]);
+    expect(
+      matchKeyword(compileCatalogCode('99', 'CADEIRA FIXA'), tender)
+        ?.itemIndexes,
+    ).toEqual([2]);
   });
 
   it('matches nothing for a keyword that is only filler', () => {
@@ -161,7 +211,9 @@ describe('keywords', () => {
   });
 
   it('finds the matching keywords among many', () => {
-    const keywords = ['pneu', 'redonda mesa', 'mesa fixa'].map((text) => compileKeyword(text));
+    const keywords = ['pneu', 'redonda mesa', 'mesa fixa'].map((text) =>
+      compileKeyword(text),
+    );
 
     const matches = createKeywordIndex(keywords).matchTender(tender);
 

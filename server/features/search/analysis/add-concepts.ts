@@ -46,17 +46,22 @@ function markSupplies({ text, sequence }: Passage): void {
 }
 
 function buysPhrase(passage: Passage, terms: string[]): boolean {
-  const { text, textKind } = passage;
+  const { text, textKind, sequence } = passage;
   const [head = ''] = terms;
   if (!(getRole(text, head) & HEADS)) return false;
   // "Aparelho" and a "pressão" somewhere in its specification say nothing.
   const isVague = textKind === 'item' && CLASSIFIER_TERMS.has(head);
   // Nor is a "cadeira" with "rodas" a "cadeira de rodas".
   const isCompound = findRuleAt(COMPOUND_RULES, terms, 0) !== undefined;
+  const start = sequence.indexOf(head);
+  const isInSequence = terms.every(
+    (term, offset) => sequence[start + offset] === term,
+  );
+  const requiredFlag =
+    (isVague || isCompound) && !isInSequence ? NAMES : DESCRIBES;
   return (
-    Boolean(
-      getSharedRole(text, terms) & (isVague || isCompound ? NAMES : DESCRIBES),
-    ) && !(SERVICE_TERMS.has(head) && text.has(SUPPLIES_TERM))
+    Boolean(getSharedRole(text, terms) & requiredFlag) &&
+    !(SERVICE_TERMS.has(head) && text.has(SUPPLIES_TERM))
   );
 }
 

@@ -1,7 +1,7 @@
 import { addConcepts } from './add-concepts';
 import { WORD_JOINER } from './compounds';
 import { findSubject, type TextKind } from './find-subject';
-import { ADJECTIVES_BY_NOUN, NEGATION_TERMS, SERVICE_TERMS } from './lexicon';
+import { ADJECTIVES_BY_NOUN, SERVICE_TERMS } from './lexicon';
 import { addRole, type AnalyzedText, HEADS, type Role, ROLES } from './roles';
 import { readTokens } from './thesaurus';
 import { isContentToken, type Token } from './tokenize';
@@ -59,17 +59,14 @@ export function analyzeText(
     : MAX_ATTRIBUTE_OFFSET;
   const text: AnalyzedText = new Map();
   const sequence: string[] = [];
-  let isNegated = false;
 
   for (const token of tokens) {
     if (isContentToken(token)) {
-      const isMention = isNegated || sequence.length > maxOffset;
+      const isMention = sequence.length > maxOffset;
       const role = isMention ? ROLES.mention : ROLES.attribute;
       addToken(text, token, subject.get(token) ?? role);
     }
     if (isInSequence(token)) sequence.push(token.term);
-    if (token.kind !== 'stopWord') isNegated = false;
-    isNegated ||= NEGATION_TERMS.has(token.term);
   }
   addConcepts({ text, textKind, sequence });
   addRelationalAdjectives(text);

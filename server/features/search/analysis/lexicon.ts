@@ -102,8 +102,6 @@ export const OCCUPATION_TERMS = parseTerms(`
   merendeira garcom zeladoria jardinagem motorista almoxarife brigadista
   eletricista encanador pedreiro cuidador maqueiro ascensorista`);
 
-export const NEGATION_TERMS = parseTerms('sem nao isento isenta livre exceto');
-
 /** In a catalogue description, the value of these fields names the product. */
 export const NAME_FIELD_TERMS = parseTerms('tipo nome ativo especie');
 

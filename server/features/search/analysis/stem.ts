@@ -21,6 +21,7 @@ const PLURAL_RULES: [RegExp, string][] = [
   [/zuis$/, 'zul'],
   [/(barr|fun|cant|ref|perf|infant|civ|juven|estudant|fuz|grad)is$/, '$1il'],
   [/ns$/, 'm'],
+  [/(^gaze|arvore|marmore|hectare|micropore|ware)s$/, '$1'],
   [/([aeiou][rz]|^gas|^mes)es$/, '$1'],
   [/(?<=..[^s])s$/, ''],
 ];
@@ -30,7 +31,7 @@ const FEMININE_ADJECTIVE =
 
 function removePlural(word: string): string {
   if (!word.endsWith('s') || INVARIABLE_WORDS.has(word)) return word;
-  if (word === 'gazes') return 'gaze';
+
   const rule = PLURAL_RULES.find(([suffix]) => suffix.test(word));
   return rule ? word.replace(...rule) : word;
 }

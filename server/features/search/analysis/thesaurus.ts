@@ -1,5 +1,6 @@
 import { SECTORS } from '../synonyms';
 import { joinCompounds, WORD_JOINER } from './compounds';
+import { markNegations } from './negations';
 import { stemWord } from './stem';
 import { isContentToken, type Token, tokenize } from './tokenize';
 
@@ -64,13 +65,13 @@ const CANONICAL_TERMS = new Map(
   }),
 );
 
-/** Tokenizes `text`, joins its compounds and gives synonymous words one term. */
+/** Tokenizes `text`, with one term for a compound, a negation or a set of synonyms. */
 export function readTokens(text: string): Token[] {
   const tokens = joinCompounds(tokenize(text));
   for (const token of tokens) {
     token.term = CANONICAL_TERMS.get(token.term) ?? token.term;
   }
-  return tokens;
+  return markNegations(tokens);
 }
 
 export function readWordTerm(foldedWord: string): string {

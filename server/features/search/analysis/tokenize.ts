@@ -25,8 +25,8 @@ const MAX_TERM_LENGTH = 40;
 
 const TOKEN = new RegExp(
   [
-    // A number, a fraction or a tyre size.
-    String.raw`(\d+(?:[.,]\d+)*(?:/\d+)?)`,
+    // A fraction or a number. The tyre size 175/70 is two numbers.
+    String.raw`(\d{1,2}/\d+|\d+(?:[.,]\d+)*)`,
     // A4, PFF-2, m³. In 25x7 and R16 the letter is a separator.
     String.raw`((?:mm|pff-?|[a-qs-wyz]-?)[\d²³]{1,3}(?![\d\p{L}]))`,
     // The abbreviations of para, com and sem.

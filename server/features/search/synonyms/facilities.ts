@@ -9,7 +9,7 @@ export const FACILITIES: Sector = {
     vigilante, vigia
     vigilância patrimonial, segurança patrimonial, segurança privada
     vigilância armada, segurança armada
-    vigilância desarmada, segurança desarmada, segurança não armada
+    vigilância desarmada, segurança desarmada
     CFTV, videomonitoramento, circuito fechado, vídeo monitoramento, videovigilância
     vigilância eletrônica, segurança eletrônica, monitoramento eletrônico
     câmera de segurança, câmera de vigilância, câmera de monitoramento, câmera IP

@@ -18,6 +18,7 @@ export const TRANSPORT: Sector = {
     cortador de grama, máquina de cortar grama, aparador de grama
     locação, aluguel, alugar
     recapagem, recauchutagem, ressolagem, reforma de pneu
+    aro, R
     diesel, óleo diesel
     etanol, álcool combustível
     lubrificante automotivo, óleo de motor
