@@ -10,8 +10,14 @@ import {
   relinkSampleAttachments,
   requireMatchingSource,
 } from './database';
+import { importPastAwards } from './past-awards';
 import { seedDatabase } from './seed';
-import { type DevSource, loadSourceTenders } from './source';
+import { type DevSource, loadSourceData, type SourceData } from './source';
+import {
+  buildPriceArchive,
+  formatPriceCsv,
+  startComprasgovStandIn,
+} from './stand-ins/comprasgov';
 import { type ReceivedMail, startMailStandIn } from './stand-ins/mail';
 import { startPncpStandIn } from './stand-ins/pncp';
 import { LOOPBACK_ADDRESS, type StandIn } from './stand-ins/stand-in';
@@ -42,12 +48,16 @@ function createClock(startInstant?: Date): Clock {
 
 /** Stand-ins for the public data that `--live` reads from the real services. */
 async function startSourceStandIns(
-  { source, lanAddress }: DevServerOptions,
+  { lanAddress }: DevServerOptions,
+  { tenders, listPrices }: SourceData,
   clock: Clock,
 ) {
-  const tenders = await loadSourceTenders(source, clock.now());
   return {
     pncp: await startPncpStandIn({ clock, tenders, host: lanAddress }),
+    comprasgov: await startComprasgovStandIn((key) => {
+      const records = listPrices(key);
+      return records[0] && buildPriceArchive(formatPriceCsv(records));
+    }),
   };
 }
 
@@ -75,7 +85,8 @@ export async function startDevServer(options: DevServerOptions) {
   const appUrl = `http://${hostName}:${options.appPort ?? port}`;
 
   const clock = createClock(options.startInstant);
-  const sourceStandIns = await startSourceStandIns(options, clock);
+  const sourceData = await loadSourceData(source, clock.now());
+  const sourceStandIns = await startSourceStandIns(options, sourceData, clock);
   const serviceStandIns = await startServiceStandIns(options);
   const standIns = { ...sourceStandIns, ...serviceStandIns };
   const config = readConfig({
@@ -95,6 +106,7 @@ export async function startDevServer(options: DevServerOptions) {
   await requireMatchingSource(dependencies.db, source);
   await relinkSampleAttachments(dependencies.db, standIns.pncp.url);
   await seedDatabase(dependencies);
+  await importPastAwards(dependencies, sourceData.awardedTenders);
   const server = await createServer({ ...dependencies, webAppDirectory });
   await server.start();
   const control = await startControlServer(dependencies.db, standIns.pncp);

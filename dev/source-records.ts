@@ -48,6 +48,11 @@ export interface ResultRecord extends SourceRecord {
   dataResultado?: string;
 }
 
+/** A row of a Compras.gov.br price file, under its column names. */
+export interface PriceRecord extends SourceRecord {
+  data_resultado: string;
+}
+
 export interface SourceTender {
   header: TenderRecord;
   items: ItemRecord[];

@@ -43,6 +43,9 @@ const settingsSchema = z.object({
   PNCP_RETRY_PAUSE_MS: durationMs.default(5000),
   PNCP_TIMEOUT_MS: durationMs.min(1).default(75_000),
   INGEST_PARTITION_TIMEOUT_MS: durationMs.min(1).default(600_000),
+  COMPRASGOV_URL: z
+    .url({ protocol: /^https?$/ })
+    .default('https://repositorio.dados.gov.br/seges/comprasgov'),
 });
 
 /** Each group is set in full or not at all. */
@@ -97,6 +100,7 @@ const configSchema = groupedSchema.transform((settings) => ({
     timeoutMs: settings.PNCP_TIMEOUT_MS,
   },
   ingestPartitionTimeoutMs: settings.INGEST_PARTITION_TIMEOUT_MS,
+  comprasgovUrl: settings.COMPRASGOV_URL.replace(/\/$/, ''),
 }));
 
 export type Config = z.output<typeof configSchema>;

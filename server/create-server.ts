@@ -4,6 +4,7 @@ import { authenticate } from './features/accounts';
 import { requireSubscription } from './features/billing';
 import { requireMembership } from './features/companies';
 import { enqueueIngestRun, recordFirstStart } from './features/ingest';
+import { startMarketJobs } from './features/market';
 import { requestReindex } from './features/search';
 import { createJobHandlers } from './job-handlers';
 import {
@@ -59,6 +60,7 @@ export async function createServer(
       if (config.role !== 'api') {
         await enqueueIngestRun(dependencies.db);
         await requestReindex(dependencies.db);
+        await startMarketJobs(dependencies);
         worker = await startWorker(
           dependencies,
           jobHandlers,

@@ -1,6 +1,7 @@
 import type { ServerDependencies } from './dependencies';
 import { funnelIngestListener } from './features/funnel';
 import type { IngestContext } from './features/ingest';
+import { marketIngestListener } from './features/market';
 
 /** Hands ingest the features that follow it, so that it imports none of them. */
 export function createIngestContext(
@@ -8,6 +9,6 @@ export function createIngestContext(
 ): IngestContext {
   return {
     ...dependencies,
-    ingestListeners: [funnelIngestListener],
+    ingestListeners: [marketIngestListener, funnelIngestListener],
   };
 }

@@ -2,11 +2,13 @@ import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
+import { createMarketJobHandlers } from './features/market';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createVaultJobHandlers } from './features/vault';
 import { createIngestContext } from './ingest-context';
 import { createTeamJobHandlers } from './features/teams';
+import { createMarketContext } from './market-context';
 import type { JobHandler } from './platform/jobs';
 import { createRateLimitJobHandlers } from './platform/rate-limit';
 
@@ -17,6 +19,7 @@ export function createJobHandlers(
     ...createAccountJobHandlers(dependencies),
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
+    ...createMarketJobHandlers(createMarketContext(dependencies)),
     ...createRateLimitJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),

@@ -1,8 +1,10 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
 import { createBillingRoutes } from './features/billing';
+import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
+import { createMarketRoutes, isHistoryLoading } from './features/market';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
@@ -24,7 +26,11 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createTenderRoutes(dependencies, (tender) =>
       requestTenderDetails(dependencies, tender),
     ),
-    ...createIngestRoutes(dependencies, []),
+    ...createIngestRoutes(dependencies, [
+      () => isHistoryLoading(dependencies.db),
+    ]),
+    ...createCatalogRoutes(dependencies),
+    ...createMarketRoutes(dependencies),
     ...createVaultRoutes(dependencies),
   ];
 }

@@ -1,2 +1,3 @@
 export { loadCorpusTenders, loadOpenCorpusTenders } from './load-tenders';
 export { readCorpusFile } from './read-file';
+export { loadCorpusPrices } from './load-prices';

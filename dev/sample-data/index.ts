@@ -1,3 +1,4 @@
+export { addSampleResults, generateMonthPrices } from './awards';
 export { completeCnpj, pickBuyer, type SampleBuyer } from './buyers';
 export * from './catalog';
 export { roundToCents } from './items';

@@ -9,6 +9,7 @@ import { billingSql } from './005-billing';
 import { ingestSql } from './006-ingest';
 import { searchSql } from './007-search';
 import { catalogSql } from './008-catalog';
+import { marketSql } from './009-market';
 import { syncSql } from './010-sync';
 import { settingsSql } from './011-settings';
 import { funnelSql } from './012-funnel';
@@ -25,6 +26,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '006-ingest': ingestSql,
   '007-search': searchSql,
   '008-catalog': catalogSql,
+  '009-market': marketSql,
   '010-sync': syncSql,
   '011-settings': settingsSql,
   '012-funnel': funnelSql,

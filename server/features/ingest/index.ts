@@ -7,9 +7,13 @@ export type { IngestListener, IngestRun, TenderChange } from './listeners';
 export { parseTenderAttachment, parseTenderItem } from './parse-details';
 export { isValueAbsurd, parseTenderHeader } from './parse-header';
 export { createPncpClient, type PncpClient } from './pncp';
-export { type PncpCall, PncpError } from './pncp-service';
+export { OUTAGE_FAILURE_COUNT, type PncpCall, PncpError } from './pncp-service';
 export { createIngestRoutes } from './routes';
 export * from './source-fields';
-export { getFirstStartInstant, recordFirstStart } from './state';
+export {
+  getFirstStartInstant,
+  getIngestState,
+  recordFirstStart,
+} from './state';
 export { storeTenderRecords } from './store-headers';
 export type * from './tables';

@@ -13,6 +13,7 @@ export function buildTestSettings(overrides: Settings): Settings {
     MAIL_FROM: 'avisos@exemplo.test',
     // Port 1 is one that fetch refuses to call.
     ...buildPncpSettings('http://127.0.0.1:1'),
+    COMPRASGOV_URL: 'http://127.0.0.1:1',
     ...overrides,
   };
 }

@@ -1,0 +1,75 @@
+import { toBrasiliaDate } from '@tender-finder/domain/time';
+import { sql } from 'kysely';
+import { buildInsertSql } from '../../../platform/bulk-insert';
+import type { Database } from '../../../platform/database';
+import { analyzeStoredTenders } from '../analyze-stored-tenders';
+import { buildTenderPurchase } from '../history/award-record';
+import { storePurchases } from '../history/store-purchases';
+import { runHistoryTransaction } from '../history/transaction';
+import { buildTermVector } from '../term-vector';
+
+const BATCH_SIZE = 200;
+
+/** Cheap enough for ingest's transaction: the analysis is left to a job. */
+export async function queueTendersForRanking(
+  tx: Database,
+  tenderIds: number[],
+): Promise<void> {
+  // The update locks a queued row, so that the job cannot take it before `tx` commits.
+  await sql`
+    INSERT INTO ranking_queue SELECT DISTINCT unnest(${tenderIds}::integer[])
+    ON CONFLICT (tender_id) DO UPDATE SET tender_id = excluded.tender_id`.execute(
+    tx,
+  );
+}
+
+export async function queueAllRankedTenders(db: Database): Promise<void> {
+  await sql`
+    INSERT INTO ranking_queue SELECT tender_id FROM ranked_tender
+    ON CONFLICT DO NOTHING`.execute(db);
+}
+
+/** Returns how many tenders it took from the queue. */
+async function processBatch(tx: Database): Promise<number> {
+  const { rows: queued } = await sql<{ tenderId: number }>`
+    DELETE FROM ranking_queue WHERE tender_id = ANY(ARRAY(
+      SELECT tender_id FROM ranking_queue LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+    )) RETURNING tender_id`.execute(tx);
+  const entries = await analyzeStoredTenders(
+    tx,
+    queued.map(({ tenderId }) => tenderId),
+  );
+  if (entries.length === 0) return 0;
+
+  const rows = entries.map(({ tender, analysis }) => ({
+    tenderId: tender.id,
+    publishedOn: toBrasiliaDate(tender.publishedAt),
+    buyerCnpj: tender.buyerCnpj,
+    uf: tender.uf,
+    value: tender.isValueAbsurd ? null : tender.estimatedValue,
+    terms: buildTermVector(analysis.units.map(({ text }) => text)),
+  }));
+  await sql`
+    ${buildInsertSql('rankedTender', rows)}
+    ON CONFLICT (tender_id) DO UPDATE SET (published_on, uf, value, terms) =
+      (excluded.published_on, excluded.uf, excluded.value, excluded.terms)`.execute(
+    tx,
+  );
+  // The price files name no buyer's CNPJ. This gives it to their purchases.
+  await storePurchases(
+    tx,
+    entries
+      .map(({ tender }) => buildTenderPurchase(tender))
+      .filter(({ key, controlNumber }) => key !== controlNumber),
+  );
+  return entries.length;
+}
+
+export async function processRankingQueue(
+  db: Database,
+  signal: AbortSignal,
+): Promise<void> {
+  while ((await runHistoryTransaction(db, processBatch)) === BATCH_SIZE) {
+    signal.throwIfAborted();
+  }
+}

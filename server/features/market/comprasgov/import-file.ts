@@ -1,0 +1,106 @@
+import type { CatalogEntry } from '@tender-finder/domain/catalog';
+import { sql } from 'kysely';
+import type { Database } from '../../../platform/database';
+import { type CountedCatalogEntry, storeCatalogEntries } from '../../catalog';
+import type { AwardRecord } from '../history/award-record';
+import { storeAwards } from '../history/store-awards';
+import { buildCatalogName, createRowParser, type PriceRow } from './parse-row';
+import { readCsvArchive } from './read-archive';
+
+const BATCH_SIZE = 4000;
+/** A few broken rows are normal. More mean that the format has changed. */
+const MAX_UNREADABLE_SHARE = 0.02;
+
+interface ImportCounts {
+  awardCount: number;
+  /** Rows that are unreadable, or have a zero price or quantity. */
+  skippedRowCount: number;
+}
+
+/** A refreshed file replaces its earlier copy, whose awards may have been cancelled. */
+async function removeFileAwards(tx: Database, fileId: number): Promise<void> {
+  await tx
+    .updateTable('award')
+    .set({ priceFileId: null })
+    .where('priceFileId', '=', fileId)
+    .where('isInPncp', '=', true)
+    .execute();
+  await tx.deleteFrom('award').where('priceFileId', '=', fileId).execute();
+}
+
+/** The files lag PNCP, so where PNCP names an item's winners, only those stand. */
+async function removeSupersededAwards(
+  tx: Database,
+  fileId: number,
+): Promise<void> {
+  await sql`
+    DELETE FROM award WHERE price_file_id = ${fileId} AND NOT is_in_pncp AND (
+      SELECT bool_or(is_in_pncp) FROM award AS other
+      WHERE (other.purchase_id, other.item_number) = (award.purchase_id, award.item_number)
+    )`.execute(tx);
+}
+
+async function* parseRows(
+  rows: AsyncIterable<string[]>,
+): AsyncGenerator<PriceRow | undefined> {
+  let parseRow;
+  for await (const fields of rows) {
+    if (parseRow) yield parseRow(fields);
+    else parseRow = createRowParser(fields);
+  }
+}
+
+function countCatalogEntry(
+  entries: Map<string, CountedCatalogEntry>,
+  { award, catalogName }: PriceRow,
+  kind: CatalogEntry['kind'],
+): void {
+  if (!award?.product.catalogCode) return;
+  const { catalogCode: code, description } = award.product;
+  const entry = entries.get(code) ?? {
+    code,
+    name: buildCatalogName(catalogName, description),
+    description,
+    kind,
+    monthlyAwardCount: 0,
+  };
+  entry.monthlyAwardCount++;
+  entries.set(code, entry);
+}
+
+/** Throws when the file is malformed, so that rolling `tx` back undoes all of it. */
+export async function importPriceFile(
+  tx: Database,
+  { id, kind, path }: { id: number; kind: CatalogEntry['kind']; path: string },
+  signal: AbortSignal,
+): Promise<ImportCounts> {
+  const catalogEntries = new Map<string, CountedCatalogEntry>();
+  const batch: AwardRecord[] = [];
+  let rowCount = 0;
+  let unreadableCount = 0;
+  let awardCount = 0;
+
+  async function storeBatch(): Promise<void> {
+    signal.throwIfAborted();
+    awardCount += batch.length;
+    await storeAwards(tx, batch.splice(0), { priceFileId: id });
+  }
+
+  await removeFileAwards(tx, id);
+  await readCsvArchive(path, async (rows) => {
+    for await (const row of parseRows(rows)) {
+      rowCount++;
+      if (!row) unreadableCount++;
+      if (!row?.award) continue;
+      countCatalogEntry(catalogEntries, row, kind);
+      if (batch.push(row.award) === BATCH_SIZE) await storeBatch();
+    }
+  });
+  if (rowCount === 0) throw new Error('The file has no rows');
+  if (unreadableCount > rowCount * MAX_UNREADABLE_SHARE)
+    throw new Error(`${unreadableCount} of ${rowCount} rows are unreadable`);
+  await storeBatch();
+  await removeSupersededAwards(tx, id);
+  await storeCatalogEntries(tx, [...catalogEntries.values()]);
+  return { awardCount, skippedRowCount: rowCount - awardCount };
+}

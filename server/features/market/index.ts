@@ -1,0 +1,19 @@
+export { isHistoryLoading } from './comprasgov/check-files';
+export {
+  buildPriceFilePath,
+  type PriceFileKey,
+} from './comprasgov/download-file';
+export type { MarketContext, ResultChange, ResultListener } from './context';
+export { type AwardRecord, buildTenderPurchase } from './history/award-record';
+export { listTenderAwards } from './history/list-awards';
+export { storeAwards } from './history/store-awards';
+export { runHistoryTransaction, vacuumHistory } from './history/transaction';
+export {
+  createMarketJobHandlers,
+  marketIngestListener,
+  marketJobs,
+  startMarketJobs,
+} from './jobs';
+export { parseItemResults } from './results/parse-results';
+export { createMarketRoutes } from './routes';
+export type * from './tables';

@@ -1,0 +1,125 @@
+import { SECOND_MS } from '@tender-finder/domain/time';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database';
+import {
+  createJobHandler,
+  defineJob,
+  enqueueJob,
+  type Job,
+  type JobHandler,
+} from '../../platform/jobs';
+import { getIngestState, type IngestListener } from '../ingest';
+import { backfillHeaderWindow } from './buyers/backfill-headers';
+import {
+  queueAllRankedTenders,
+  queueTendersForRanking,
+} from './buyers/ranking-queue';
+import { refreshRanking } from './buyers/refresh-ranking';
+import { checkNextPriceFile, planPriceFiles } from './comprasgov/check-files';
+import type { MarketContext } from './context';
+import { pruneHistory } from './history/prune-history';
+import { reanalyzeProducts } from './history/reanalyze-products';
+import { vacuumHistory } from './history/transaction';
+import {
+  loadProductResults,
+  loadTrackedResults,
+} from './results/result-batches';
+import { deleteSkippedChecks } from './results/result-checks';
+
+const FIRST_LOAD_POLL_MS = 3 * SECOND_MS;
+
+/** At most one run of such a job is in progress, and one pending. */
+function defineSerialJob(name: string, schedule: string): Job<object> {
+  const payloadSchema = z.object({});
+  return defineJob({ name, schedule, payloadSchema, queueName: name });
+}
+
+export const marketJobs = {
+  priceFiles: defineSerialJob('market_price_files', '10 * * * *'),
+  trackedResults: defineSerialJob('market_tracked_results', '*/5 * * * *'),
+  productResults: defineSerialJob('market_product_results', '25,55 * * * *'),
+  backfill: defineSerialJob('market_backfill', '50 * * * *'),
+  ranking: defineSerialJob('market_ranking', '20,50 * * * *'),
+  // At each start, and weekly for what an old worker wrote during a deploy.
+  reanalysis: defineSerialJob('market_reanalysis', '0 5 * * 0'),
+  prune: defineSerialJob('market_prune', '0 7 * * *'),
+};
+
+function enqueueRun(db: Database, job: Job<object>, delayMs = 0) {
+  return enqueueJob(db, job, {}, { key: 'scheduled', delayMs });
+}
+
+/** Starts the history loading without waiting for the schedule. */
+export async function startMarketJobs(context: Context): Promise<void> {
+  await planPriceFiles(context);
+  const { priceFiles, backfill, ranking, reanalysis } = marketJobs;
+  for (const job of [priceFiles, backfill, ranking, reanalysis])
+    await enqueueRun(context.db, job);
+}
+
+export const marketIngestListener: IngestListener = {
+  onTendersStored: (tx, tenders) =>
+    queueTendersForRanking(
+      tx,
+      tenders.map(({ id }) => id),
+    ),
+  async onTendersChanged(tx, changes) {
+    await queueTendersForRanking(
+      tx,
+      changes.map(({ after }) => after.id),
+    );
+    if (changes.some(({ items }) => items.updated.length > 0))
+      await enqueueRun(tx, marketJobs.trackedResults);
+  },
+};
+
+export function createMarketJobHandlers(context: MarketContext): JobHandler[] {
+  const { db, listTrackedTenderIds } = context;
+
+  /** Each step is a job of its own, since the queue frees a lock after four hours. */
+  function createStepHandler(
+    job: Job<object>,
+    runStep: (signal: AbortSignal) => Promise<boolean>,
+  ): JobHandler {
+    return createJobHandler(job, async (_payload, { signal }) => {
+      if (await runStep(signal)) await enqueueRun(db, job);
+    });
+  }
+
+  return [
+    createStepHandler(marketJobs.priceFiles, async (signal) => {
+      await planPriceFiles(context);
+      return checkNextPriceFile(context, signal);
+    }),
+    createStepHandler(marketJobs.trackedResults, (signal) =>
+      loadTrackedResults(context, signal),
+    ),
+    createStepHandler(marketJobs.productResults, (signal) =>
+      loadProductResults(context, signal),
+    ),
+    createStepHandler(marketJobs.backfill, async (signal) => {
+      if (!(await getIngestState(db)).isFirstLoadDone) {
+        await enqueueRun(db, marketJobs.backfill, FIRST_LOAD_POLL_MS);
+        return false;
+      }
+      if (!(await backfillHeaderWindow(context, signal))) return false;
+      await enqueueRun(db, marketJobs.ranking);
+      await enqueueRun(db, marketJobs.productResults);
+      return true;
+    }),
+    createJobHandler(marketJobs.ranking, (_payload, { signal }) =>
+      refreshRanking(context, signal),
+    ),
+    createJobHandler(marketJobs.reanalysis, async (_payload, { signal }) => {
+      // The products are a large enough sample to tell that the analyser has changed.
+      if ((await reanalyzeProducts(db, signal)) > 0)
+        await queueAllRankedTenders(db);
+    }),
+    createJobHandler(marketJobs.prune, async () => {
+      await pruneHistory(context, await listTrackedTenderIds(db));
+      await deleteSkippedChecks(db);
+      await vacuumHistory(db);
+    }),
+  ];
+}

@@ -1,0 +1,73 @@
+import type { Token } from '../../search';
+
+/**
+ * A dose, a dimension or a size. A bare number has an empty unit. It is a
+ * tuple because a large request reads tens of thousands of them as JSON.
+ */
+export type Measure = [unit: string, baseAmount: string, writtenAmount: string];
+
+/** Units that the analyser keeps apart although they measure the same thing. */
+const BASE_UNITS: Record<string, [unit: string, factor: number]> = {
+  mcg: ['mg', 0.001],
+  g: ['mg', 1000],
+  cm: ['mm', 10],
+  m: ['mm', 1000],
+};
+
+// The denominator of a concentration: the `/ml` of `50 mg/ml`, the `/5 ml` of `250 mg/5 ml`.
+const DENOMINATOR = /^\s*\/?\s*(ml|g)\b|^\s*\/\s*([\d,.]+)\s*(ml)\b/i;
+
+function formatAmount(amount: number, writtenAmount: string): string {
+  // A fraction such as 3/4 is not a JavaScript number.
+  return Number.isFinite(amount)
+    ? String(Number(amount.toPrecision(5)))
+    : writtenAmount;
+}
+
+/** Reads a number token of `text`. `1 g/2 ml` has the base amount of `500 mg/ml`. */
+export function readMeasure(text: string, token: Token): Measure {
+  if (!token.measure) return ['', token.term, token.term];
+  const { number, unit } = token.measure;
+  const [baseUnit, factor] = BASE_UNITS[unit] ?? [unit, 1];
+  const baseAmount = Number(number) * factor;
+  const denominator =
+    ['mg', 'ui'].includes(baseUnit) && DENOMINATOR.exec(text.slice(token.end));
+  if (!denominator) return [baseUnit, formatAmount(baseAmount, number), number];
+
+  const [, plainUnit, divisor = '1', countedUnit = ''] = denominator;
+  return [
+    `${baseUnit}/${(plainUnit ?? countedUnit).toLowerCase()}`,
+    formatAmount(baseAmount / Number(divisor.replace(',', '.')), number),
+    number,
+  ];
+}
+
+/** Buyers drop a unit or a denominator: `500`, `500 mg` and `500 mg/ml` agree. */
+export function isSameMeasure(
+  [leftUnit, leftAmount, leftWritten]: Measure,
+  [rightUnit, rightAmount, rightWritten]: Measure,
+): boolean {
+  if (leftUnit === rightUnit) return leftAmount === rightAmount;
+  return (
+    leftWritten === rightWritten &&
+    (leftUnit === '' ||
+      rightUnit === '' ||
+      leftUnit.startsWith(`${rightUnit}/`) ||
+      rightUnit.startsWith(`${leftUnit}/`))
+  );
+}
+
+/** The elements of `measures` that `otherMeasures` does not state. */
+export function listUnsharedMeasures(
+  measures: Measure[],
+  otherMeasures: Measure[],
+): Measure[] {
+  return measures.filter(
+    (measure) => !otherMeasures.some((other) => isSameMeasure(measure, other)),
+  );
+}
+
+/** A mass or a concentration. */
+export function isDose([unit]: Measure): boolean {
+  return unit.startsWith('mg') || unit.startsWith('ui');
+}

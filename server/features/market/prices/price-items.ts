@@ -1,0 +1,88 @@
+import type { PricedItem, ReferencePrice } from '@tender-finder/domain/market';
+import type { Context } from '../../../platform/context';
+import { cleanSourceText } from '../../ingest';
+import { getCoverage } from '../history/period';
+import { estimateWinningPrice } from './expected-price';
+import { findCandidates } from './find-candidates';
+import { listPurchaseUnits } from './list-units';
+import { buildProductProfile, type ProductProfile } from './product-profile';
+import { selectVotes, toUnitPrice, type Vote } from './select-votes';
+import { type PriceSummary, summarizeVotes } from './summarize-votes';
+
+interface ItemPricing {
+  price: ReferencePrice;
+  votes: Vote[];
+}
+
+export function buildItemProfile(item: PricedItem): ProductProfile {
+  return buildProductProfile({
+    description: cleanSourceText(item.description),
+    unit: item.unit ?? '',
+    catalogCode: item.catalogCode ?? null,
+  });
+}
+
+function formatSummary(
+  summary: PriceSummary | undefined,
+): Pick<ReferencePrice, 'status' | 'median' | 'q1' | 'q3'> {
+  if (!summary)
+    return { status: 'not_enough_data', median: null, q1: null, q3: null };
+  return {
+    status: summary.isFirm ? 'ok' : 'too_varied',
+    median: toUnitPrice(summary.median),
+    q1: toUnitPrice(summary.q1),
+    q3: toUnitPrice(summary.q3),
+  };
+}
+
+/** Gives an item without a unit the one in which it is most often bought. */
+async function fillMissingUnits(
+  context: Context,
+  items: PricedItem[],
+  uf: string | undefined,
+): Promise<PricedItem[]> {
+  const unitlessItems = items.filter(({ unit }) => !unit);
+  if (unitlessItems.length === 0) return items;
+  const unitsByItem = await listPurchaseUnits(
+    context,
+    unitlessItems.map(buildItemProfile),
+    uf,
+  );
+  return items.map((item) => ({
+    ...item,
+    unit: item.unit || unitsByItem[unitlessItems.indexOf(item)]?.[0],
+  }));
+}
+
+export async function priceItems(
+  context: Context,
+  requestedItems: PricedItem[],
+  uf?: string,
+): Promise<ItemPricing[]> {
+  const items = (await fillMissingUnits(context, requestedItems, uf)).map(
+    (item) => ({ ...item, profile: buildItemProfile(item) }),
+  );
+  const candidatesByItem = await findCandidates(
+    context,
+    items.map(({ profile }) => profile),
+    uf,
+  );
+  return items.map(({ profile, ...item }, index) => {
+    const quantity = Number(item.quantity ?? 0);
+    const estimate = Number(item.estUnitValue ?? 0);
+    const votes = selectVotes(candidatesByItem[index] ?? [], profile, quantity);
+    const summary = summarizeVotes(votes, profile);
+    const price = {
+      ...formatSummary(summary),
+      unit: item.unit ?? '',
+      purchaseCount: votes.length,
+      coverage: getCoverage(votes),
+      expectedPrice: estimateWinningPrice(
+        { estimate, quantity },
+        votes,
+        summary,
+      ),
+    };
+    return { price, votes };
+  });
+}

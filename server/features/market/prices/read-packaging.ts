@@ -1,0 +1,63 @@
+import { readTokens, type Token } from '../../search';
+import { COUNTED_TERMS, UNIT_CLASSES } from './lexicon';
+import { type Measure, readMeasure } from './measures';
+
+export interface SupplyUnit {
+  /** A name in `UNIT_CLASSES`, else the unit's own words. Empty when unknown. */
+  unitClass: string;
+  /** The content: the 2 ml of `Ampola 2,00 ML`. */
+  measures: Measure[];
+  packSize: number | undefined;
+}
+
+const CONTENT_PREPOSITIONS = ['com', 'c', 'contendo'];
+// As a whole unit, the preposition "com" abbreviates "comprimido".
+const TABLET_ABBREVIATION = /^com?\.?$/i;
+
+/** The number in `100 unidades` or `caixa com 100`. */
+export function findPackSizeToken(tokens: Token[]): Token | undefined {
+  return tokens.find((token, index) => {
+    if (token.kind !== 'number' || !/^\d{1,6}$/.test(token.term)) return false;
+    const getTerm = (offset: number): string =>
+      tokens[index + offset]?.term ?? '';
+    return (
+      COUNTED_TERMS.has(getTerm(1)) ||
+      (UNIT_CLASSES.get(getTerm(-2)) === 'pack' &&
+        CONTENT_PREPOSITIONS.includes(getTerm(-1)))
+    );
+  });
+}
+
+export function toPackSize(token: Token | undefined): number | undefined {
+  const packSize = Number(token?.term);
+  return packSize > 1 ? packSize : undefined;
+}
+
+/** The most specific word wins: `Frasco-Ampola`, `Unidade 1.0 Comprimido`. */
+function classifyUnit(words: string[]): string {
+  const classes = words.flatMap((word) => UNIT_CLASSES.get(word) ?? []);
+  if (classes[0] !== 'pack' && classes.includes('ampoule')) return 'ampoule';
+  return (
+    classes.find((unitClass) => unitClass !== 'piece') ??
+    classes[0] ??
+    words.join(' ')
+  );
+}
+
+export function readSupplyUnit(unit: string): SupplyUnit {
+  const tokens = readTokens(
+    unit
+      .replace(/metros?\s*quadrados?/i, 'm2')
+      .replace(/metros?\s*c[uú]bicos?/i, 'm3'),
+  );
+  const words = tokens
+    .filter(({ kind }) => kind === 'word')
+    .map(({ term }) => term);
+  return {
+    unitClass: TABLET_ABBREVIATION.test(unit) ? 'tablet' : classifyUnit(words),
+    measures: tokens
+      .filter((token) => token.measure)
+      .map((token) => readMeasure(unit, token)),
+    packSize: toPackSize(findPackSizeToken(tokens)),
+  };
+}
