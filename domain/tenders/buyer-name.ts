@@ -20,12 +20,17 @@ const ACCENTED_WORDS = new Map(
 
 const TRAILING_ACRONYM = /\s[-–]\s?[A-Z/-]{2,10}$/;
 
+function includesCity(name: string, city: string): boolean {
+  const foldName = (text: string): string => foldText(text).replace(/\W/g, '');
+  return foldName(name).includes(foldName(city));
+}
+
 function restoreAccents(name: string, city: string): string {
-  const cityWords = foldText(name).includes(foldText(city))
+  const cityWords = includesCity(name, city)
     ? city.toUpperCase().split(/[\s'-]/)
     : [];
   return name
-    .replace(/\p{Lu}{2,}/gu, (word) => {
+    .replace(/[A-ZÀ-Ü]{2,}/g, (word) => {
       const folded = foldText(word);
       return (
         cityWords.find((cityWord) => foldText(cityWord) === folded) ??
@@ -33,7 +38,7 @@ function restoreAccents(name: string, city: string): string {
         word.replace(/CAO$/, 'ÇÃO').replace(/COES$/, 'ÇÕES')
       );
     })
-    .replace(/ DO PARA(?!\p{L})/u, ' DO PARÁ');
+    .replace(/(?<= DO )PARA(?= )|\bPARA$/, 'PARÁ');
 }
 
 /** `MUNICIPIO DE ARAXA` becomes `Município de Araxá`, given the `city` of `Araxá`. */
@@ -49,7 +54,7 @@ export function formatBuyerAndPlace({
   city,
   uf,
 }: Pick<Tender, 'buyerName' | 'city' | 'uf'>): string {
-  const isCityNamed = foldText(buyerName).includes(foldText(city));
+  const isCityNamed = includesCity(buyerName, city);
   const place = isCityNamed ? uf : formatCity({ name: city, uf });
   return [formatBuyerName(buyerName, city), place].filter(Boolean).join(' · ');
 }

@@ -1,5 +1,5 @@
 import { formatNumber, formatUnitPrice } from '@tender-finder/domain/numbers';
-import type { TenderItem } from '@tender-finder/domain/tenders';
+import { type TenderItem, toSentenceCase } from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
@@ -41,7 +41,9 @@ export function ItemCard({ item, children }: ItemCardProps): ReactElement {
     <Card testID="tender-item">
       <Text variant={isExpanded ? 'body' : 'strong'} selectable>
         {item.number} ·{' '}
-        {isExpanded ? description : truncateText(description, COLLAPSED_LENGTH)}
+        {isExpanded
+          ? description
+          : toSentenceCase(truncateText(description, COLLAPSED_LENGTH))}
       </Text>
       {description.length > COLLAPSED_LENGTH && (
         <ExpandButton
