@@ -1,5 +1,5 @@
 import { UFS } from '../places';
-import { capitalize, foldText } from '../text';
+import { capitalize } from '../text';
 
 const WORD = /[\wÀ-ÿ]+/g;
 const CAPITAL_RUN = /(?:^|[^\wÀ-ÿ])[A-ZÀ-Ü\d][^a-zà-ÿ]*(?![\wÀ-ÿ])/g;
@@ -28,7 +28,7 @@ const ABBREVIATIONS = new Set([
   'DR',
 ]);
 const CONNECTIVES = new Set(
-  'a ao aos as com da das de do dos e em na nas no nos o os para por'.split(
+  'a à ao aos as com da das de do dos e em na nas no nos o os para por'.split(
     ' ',
   ),
 );
@@ -93,7 +93,7 @@ export function toSentenceCase(text: string): string {
 export function toTitleCase(text: string): string {
   return capitalize(
     convertCapitalWords(text, (word) =>
-      CONNECTIVES.has(foldText(word))
+      CONNECTIVES.has(word.toLowerCase())
         ? word.toLowerCase()
         : capitalize(word.toLowerCase()),
     ),
