@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'pt-BR',
     // Deadlines must read in Brasília time whatever the device's zone.
     timezoneId: 'Asia/Tokyo',
+    // Precaching costs time in every test, so only the offline tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,3 +1,4 @@
+import './platform/register-service-worker';
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
 import { createIndexedDbCache } from './platform/cache/indexed-db-cache';
