@@ -4,6 +4,9 @@ import { defineJob, enqueueJob, type Job } from '../../platform/jobs';
 
 const emptyPayloadSchema = z.object({});
 
+/** A job without a payload: it finds its work in the database. */
+export type SingletonJob = Job<z.infer<typeof emptyPayloadSchema>>;
+
 export const ingestJob = defineJob({
   name: 'ingest_lists',
   payloadSchema: emptyPayloadSchema,
@@ -42,7 +45,7 @@ export const pruneJob = defineJob({
 /** Uses the key of scheduled runs, so that a job is never pending twice. */
 export function enqueueSingleRun(
   db: Database,
-  job: Job<z.infer<typeof emptyPayloadSchema>>,
+  job: SingletonJob,
 ): Promise<void> {
   return enqueueJob(db, job, {}, { key: 'scheduled' });
 }

@@ -1,6 +1,7 @@
 import { MODALITIES } from '@tender-finder/domain/tenders';
 import { DAY_MS, MINUTE_MS } from '@tender-finder/domain/time';
 import { describe, expect, test } from 'vitest';
+import { createIngestJobHandlers } from '../../../server/features/ingest';
 import { runIngest } from '../../../server/features/ingest/run-ingest';
 import { startSharedTestServer } from '../../support/server/test-server';
 import { TEST_NOW } from '../../support/test-clock';
@@ -82,6 +83,17 @@ describe('checkpoints', () => {
 
     expect(ingest.listRequests(/proposta/).map(getPageNumber)).toEqual([3, 4]);
     expect(await ingest.listStoredNumbers()).toHaveLength(151);
+  });
+
+  test('a run stopped by a shutdown is left for the next worker', async () => {
+    const ingest = await createIngestFixture(server);
+    const controlNumber = ingest.pncp.publishTender();
+    const [listHandler] = createIngestJobHandlers(ingest.context);
+    await listHandler.run({}, { attempt: 1, signal: AbortSignal.abort() });
+
+    await ingest.runJobs();
+
+    expect(await ingest.listStoredNumbers()).toEqual([controlNumber]);
   });
 
   test('a day is read whole once after it ends, and never again', async () => {
