@@ -1,3 +1,4 @@
+import type { NavigationState } from '@react-navigation/native';
 import { when } from 'mobx';
 import { useEffect } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
@@ -12,8 +13,10 @@ export function useFirstCompanyPrompt(): void {
       when(
         () => companies.isLoaded,
         () => {
+          // The container has no state before a link or a first navigation.
+          const state = navigation.getState() as NavigationState | undefined;
           // A link, such as an invitation's, takes precedence.
-          const isAtHome = navigation.getState().routes.length === 1;
+          const isAtHome = !state || state.routes.length === 1;
           if (!companies.current && isAtHome)
             navigation.navigate('CompanySetup');
         },
