@@ -13,3 +13,11 @@ export function filterItems<Item extends TenderItem>(
     return words.every((word) => itemText.includes(word));
   });
 }
+
+export function moveItemFirst<Item extends TenderItem>(
+  items: Item[],
+  itemNumber: string | undefined,
+): Item[] {
+  const item = items.find(({ number }) => String(number) === itemNumber);
+  return item ? [item, ...items.filter((other) => other !== item)] : items;
+}

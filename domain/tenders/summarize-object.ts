@@ -5,7 +5,7 @@ import { PREFIX_PATTERNS, SUFFIX_PATTERN } from './object-boilerplate';
 const MAX_READ_LENGTH = 800;
 const MAX_SUMMARY_LENGTH = 140;
 const MIN_SUBJECT_LENGTH = 3;
-const TRAILING_PUNCTUATION = /[\s,.:;–—-]+$/;
+const TRAILING_SEPARATORS = /(?:[\s,.:;–—-]| (?:e|para|de)$)+$/i;
 const UNOPENED_BRACKET = /^([^("“]*)[)"”]$/;
 
 function findSubjectStart(folded: string, startIndex = 0): number {
@@ -34,7 +34,7 @@ export function summarizeObject(object: string): string {
       startIndex,
       subjectLength > 0 ? startIndex + subjectLength : undefined,
     )
-    .replace(TRAILING_PUNCTUATION, '')
+    .replace(TRAILING_SEPARATORS, '')
     .replace(UNOPENED_BRACKET, '$1');
   return toSentenceCase(truncateText(subject || text, MAX_SUMMARY_LENGTH));
 }

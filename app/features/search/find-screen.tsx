@@ -2,6 +2,7 @@ import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import {
+  type ScreenParams,
   type TabParamList,
   type TabRoute,
   useAppNavigation,
@@ -26,7 +27,7 @@ import {
   type SearchState,
   type SearchStateProps,
 } from './search-state';
-import { SearchSummary } from './search-summary';
+import { SampleDataTag, SearchSummary } from './search-summary';
 import { SearchToolbar } from './search-toolbar';
 import { useSearch } from './use-search';
 import { ViewContent } from './view-content';
@@ -40,13 +41,23 @@ function SearchResults(props: SearchStateProps): ReactElement {
   const now = useNow();
   const search = useSearch(props.state);
   const hasPane = isWide && props.state.view !== 'map';
+  const tenders = search.rows?.data?.items ?? [];
   const selectedNumber = hasPane
-    ? (props.state.selected ?? search.rows?.data?.items[0]?.controlNumber)
+    ? (props.state.selected ?? tenders[0]?.controlNumber)
     : undefined;
+
+  function buildDetailParams(
+    controlNumber: string,
+  ): ScreenParams['TenderDetail'] {
+    const item = tenders.find(
+      (tender) => tender.controlNumber === controlNumber,
+    )?.matchedItem;
+    return { controlNumber, itemNumber: item?.number.toString() };
+  }
 
   function openTender(controlNumber: string): void {
     if (hasPane) props.onChange({ selected: controlNumber });
-    else navigation.navigate('TenderDetail', { controlNumber });
+    else navigation.navigate('TenderDetail', buildDetailParams(controlNumber));
   }
 
   return (
@@ -59,6 +70,7 @@ function SearchResults(props: SearchStateProps): ReactElement {
       <Row gap={0} align="stretch" grow>
         <View style={styles.list}>
           <ResultList
+            state={props.state}
             search={search}
             now={now}
             selectedNumber={selectedNumber}
@@ -75,8 +87,12 @@ function SearchResults(props: SearchStateProps): ReactElement {
         {hasPane && (
           <View style={styles.pane}>
             {selectedNumber ? (
-              <TenderDetailPane controlNumber={selectedNumber} />
-            ) : null}
+              <TenderDetailPane {...buildDetailParams(selectedNumber)} />
+            ) : (
+              <Text color="muted" align="center">
+                A licitação escolhida aparece aqui.
+              </Text>
+            )}
           </View>
         )}
       </Row>
@@ -103,6 +119,7 @@ export function FindScreen({
     <Screen
       title="Buscar"
       overline={<CompanySwitcher />}
+      actions={<SampleDataTag />}
       isScrollable={false}
       maxWidth={isWide ? WIDE_MAX_WIDTH : undefined}
     >
@@ -129,5 +146,10 @@ const useStyles = createStyles((colors) => ({
   header: { paddingBottom: 12 },
   wideHeader: { paddingTop: 12 },
   list: { flex: 2 },
-  pane: { flex: 3, borderLeftWidth: 1, borderColor: colors.border },
+  pane: {
+    flex: 3,
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -7,6 +7,7 @@ import { getUserMessage } from '../../platform/api/errors';
 import { useShortcuts } from '../../platform/shortcuts/use-shortcuts';
 import { Notice, PAGE_PADDING, Skeleton, Text } from '../../ui';
 import { TenderRow } from '../tenders';
+import type { SearchState } from './search-state';
 import type { PagesQuery, Search } from './use-search';
 
 function ListFooter({ rows }: { rows: PagesQuery }): ReactElement | null {
@@ -25,7 +26,15 @@ function ListFooter({ rows }: { rows: PagesQuery }): ReactElement | null {
   );
 }
 
+function scrollToRow(
+  list: FlashListRef<SearchResult> | null,
+  index: number,
+): void {
+  void list?.scrollToIndex({ index, viewPosition: 0.8, animated: true });
+}
+
 interface ResultListProps {
+  state: SearchState;
   search: Search;
   header: ReactElement;
   now: Date;
@@ -35,6 +44,7 @@ interface ResultListProps {
 }
 
 export function ResultList({
+  state: { view, sort, day },
   search: { criteria, results, rows },
   header,
   now,
@@ -51,8 +61,14 @@ export function ResultList({
   const criteriaKey = JSON.stringify(criteria);
   useEffect(
     () => listRef.current?.scrollToTop({ animated: false }),
-    [criteriaKey],
+    [criteriaKey, view, sort],
   );
+
+  // On a phone, the calendar pushes the chosen day's rows off the screen.
+  const listedDay = view === 'calendar' && tenders.length > 0 && day;
+  useEffect(() => {
+    if (listedDay) scrollToRow(listRef.current, 0);
+  }, [listedDay]);
 
   function moveSelection(step: number): void {
     const index =
@@ -61,7 +77,7 @@ export function ResultList({
     const tender = tenders[index];
     if (!tender) return;
     onSelect(tender.controlNumber);
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    scrollToRow(listRef.current, index);
   }
 
   useShortcuts(
@@ -71,7 +87,11 @@ export function ResultList({
   );
 
   function loadNextPage(): void {
-    if (rows?.hasNextPage && !rows.isFetchingNextPage)
+    if (
+      rows?.hasNextPage &&
+      !rows.isFetchingNextPage &&
+      !rows.isFetchNextPageError
+    )
       void rows.fetchNextPage();
   }
 

@@ -84,7 +84,7 @@ export function SearchBox({
           ref={inputRef}
           label="Buscar licitações"
           isLabelHidden
-          placeholder="Produto, serviço, órgão ou cidade"
+          placeholder="Produto, serviço ou órgão"
           value={text}
           maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="none"

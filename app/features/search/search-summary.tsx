@@ -32,6 +32,15 @@ function FirstLoadNotice(): ReactElement {
   );
 }
 
+export function SampleDataTag(): ReactElement | null {
+  if (useSourceStatus()?.isOfficial !== false) return null;
+  return (
+    <Row style={{ paddingRight: 10, paddingBottom: 4 }}>
+      <Tag tone="warning" icon={FlaskConical} label="Dados de exemplo" />
+    </Row>
+  );
+}
+
 interface SearchSummaryProps extends SearchStateProps {
   search: Search;
   now: Date;
@@ -47,7 +56,7 @@ export function SearchSummary({
   const source = useSourceStatus();
   const page = search.results.data;
   return (
-    <Column gap={10}>
+    <Column gap={8}>
       {source?.loading && <FirstLoadNotice />}
       {search.criteria.simplified && page && (
         <Notice
@@ -69,20 +78,13 @@ export function SearchSummary({
       </Row>
       {page &&
         listSearchNotes(state, page).map(({ message, label, changes }) => (
-          <Row key={message} justify="space-between" wrap>
+          <Row key={message} gap={0} justify="space-between" wrap>
             <Text variant="caption" color="muted">
               {message}
             </Text>
             <InlineButton label={label} onPress={() => onChange(changes)} />
           </Row>
         ))}
-      {source?.isOfficial === false && (
-        <Tag
-          tone="warning"
-          icon={FlaskConical}
-          label="Dados de exemplo, não do PNCP ao vivo"
-        />
-      )}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import {
   Chip,
   Column,
+  IconButton,
   type Option,
   OptionSheet,
   Row,
@@ -21,36 +22,30 @@ const VIEW_OPTIONS = [
 ] as const;
 
 const SORT_OPTIONS: Option<SearchSort>[] = [
-  {
-    value: 'relevance',
-    label: 'Relevância',
-    description: 'As que mais correspondem à busca',
-  },
-  {
-    value: 'deadline',
-    label: 'Urgência',
-    description: 'As que encerram primeiro',
-  },
-  {
-    value: 'value',
-    label: 'Maiores',
-    description: 'As de maior valor estimado',
-  },
-  { value: 'newest', label: 'Novas', description: 'As últimas publicadas' },
+  { value: 'relevance', label: 'Relevância' },
+  { value: 'deadline', label: 'Prazo mais próximo' },
+  { value: 'value', label: 'Maior valor' },
+  { value: 'newest', label: 'Mais recentes' },
 ];
 
-function SortChip({ state, onChange }: SearchStateProps): ReactElement {
+function SortButton({ state, onChange }: SearchStateProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = useIsWide();
   const { sort = 'relevance' } = state;
   const label = SORT_OPTIONS.find(({ value }) => value === sort)?.label ?? '';
+  const accessibilityLabel = `Ordenar por: ${label}`;
+  const buttonProps = { icon: ArrowUpDown, onPress: () => setIsOpen(true) };
   return (
     <>
-      <Chip
-        icon={ArrowUpDown}
-        label={label}
-        accessibilityLabel={`Ordenar por: ${label}`}
-        onPress={() => setIsOpen(true)}
-      />
+      {isWide ? (
+        <Chip
+          {...buttonProps}
+          label={label}
+          accessibilityLabel={accessibilityLabel}
+        />
+      ) : (
+        <IconButton {...buttonProps} label={accessibilityLabel} />
+      )}
       {isOpen && (
         <OptionSheet
           title="Ordenar por"
@@ -70,15 +65,15 @@ export function SearchToolbar(props: SearchStateProps): ReactElement {
   return (
     <Column gap={8} style={isWide && styles.wideToolbar}>
       <FilterChips {...props} />
-      <Row style={isWide && styles.wideViewRow}>
-        <Column grow>
+      <Row>
+        <Column grow={!isWide} style={isWide && styles.wideViewSwitch}>
           <SegmentedControl
             options={VIEW_OPTIONS}
             value={props.state.view ?? 'list'}
             onChange={(view) => props.onChange({ view })}
           />
         </Column>
-        <SortChip {...props} />
+        <SortButton {...props} />
       </Row>
     </Column>
   );
@@ -86,5 +81,5 @@ export function SearchToolbar(props: SearchStateProps): ReactElement {
 
 const styles = StyleSheet.create({
   wideToolbar: { flexDirection: 'row', alignItems: 'flex-start' },
-  wideViewRow: { width: 400 },
+  wideViewSwitch: { width: 288 },
 });

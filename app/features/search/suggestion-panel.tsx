@@ -61,7 +61,7 @@ export function SuggestionPanel({
 }
 
 const useStyles = createStyles((colors) => ({
-  backdrop: { backgroundColor: colors.page, opacity: 0.85 },
+  backdrop: { backgroundColor: colors.page, opacity: 0.94 },
   panel: { flexGrow: 0, marginHorizontal: PAGE_PADDING },
   row: {
     minHeight: MIN_TARGET_SIZE,

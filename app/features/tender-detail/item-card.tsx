@@ -22,6 +22,11 @@ const STATUS_LABELS: Record<TenderItem['status'], string | null> = {
   failed: 'Fracassado',
 };
 
+function formatQuantity({ quantity, unit }: TenderItem): string {
+  const count = formatNumber(quantity);
+  return unit ? `${count} × ${unit.toLowerCase()}` : `quantidade ${count}`;
+}
+
 function formatEstimate({ estUnitValue, isValueSecret }: TenderItem): string {
   if (estUnitValue) return `estimado ${formatUnitPrice(estUnitValue)}`;
   return isValueSecret ? 'valor sigiloso' : 'valor não informado';
@@ -54,8 +59,7 @@ export function ItemCard({ item, children }: ItemCardProps): ReactElement {
       )}
       <Row justify="space-between" wrap>
         <Text variant="caption" color="muted">
-          {formatNumber(item.quantity)} ×{' '}
-          {item.unit.toLowerCase() || 'unidade não informada'}
+          {formatQuantity(item)}
         </Text>
         <Text variant="caption" color="muted">
           {formatEstimate(item)}

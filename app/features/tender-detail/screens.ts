@@ -3,7 +3,8 @@ import { TenderDetailScreen } from './tender-detail-screen';
 
 declare module '../../platform/navigation' {
   interface ScreenParams {
-    TenderDetail: { controlNumber: string };
+    /** `itemNumber` is the item that matched a search. It is listed first. */
+    TenderDetail: { controlNumber: string; itemNumber?: string };
   }
 }
 

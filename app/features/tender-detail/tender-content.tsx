@@ -1,5 +1,9 @@
 import { formatNumber } from '@tender-finder/domain/numbers';
-import { filterItems, type TenderDetail } from '@tender-finder/domain/tenders';
+import {
+  filterItems,
+  moveItemFirst,
+  type TenderDetail,
+} from '@tender-finder/domain/tenders';
 import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
@@ -34,16 +38,22 @@ function listSections(tender: TenderDetail): Option<Section>[] {
 
 export function TenderContent({
   tender,
+  firstItemNumber,
 }: {
   tender: TenderDetail;
+  firstItemNumber: string | undefined;
 }): ReactElement {
   const now = useNow();
   const [section, setSection] = useState<Section>('items');
   const [filterText, setFilterText] = useState('');
   const deferredFilterText = useDeferredValue(filterText);
   const items = useMemo(
-    () => filterItems(tender.items, deferredFilterText),
-    [tender.items, deferredFilterText],
+    () =>
+      moveItemFirst(
+        filterItems(tender.items, deferredFilterText),
+        firstItemNumber,
+      ),
+    [tender.items, deferredFilterText, firstItemNumber],
   );
   const areItemsLoaded = tender.itemCount !== null;
   const isItemSection = section !== 'attachments';

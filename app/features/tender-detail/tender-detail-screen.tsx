@@ -2,7 +2,11 @@ import { formatNoticeName } from '@tender-finder/domain/tenders';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { type ScreenProps, useAppNavigation } from '../../platform/navigation';
+import {
+  type ScreenParams,
+  type ScreenProps,
+  useAppNavigation,
+} from '../../platform/navigation';
 import {
   Column,
   createStyles,
@@ -18,11 +22,23 @@ import { TrackButton } from '../funnel';
 import { type TenderQuery, useTender } from '../tenders';
 import { TenderContent } from './tender-content';
 
-function TenderBody({ query }: { query: TenderQuery }): ReactElement {
+function TenderBody({
+  query,
+  itemNumber,
+}: {
+  query: TenderQuery;
+  itemNumber: string | undefined;
+}): ReactElement {
   const styles = useStyles();
   const { data: tender, error, refetch } = query;
   if (tender)
-    return <TenderContent key={tender.controlNumber} tender={tender} />;
+    return (
+      <TenderContent
+        key={tender.controlNumber}
+        tender={tender}
+        firstItemNumber={itemNumber}
+      />
+    );
   return (
     <View style={styles.placeholder}>
       {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
@@ -44,7 +60,7 @@ export function TenderDetailScreen({
       isScrollable={false}
       footer={query.data && <TrackButton tender={query.data} />}
     >
-      <TenderBody query={query} />
+      <TenderBody query={query} itemNumber={route.params.itemNumber} />
     </Screen>
   );
 }
@@ -52,9 +68,8 @@ export function TenderDetailScreen({
 /** The detail beside a list, on wide screens. */
 export function TenderDetailPane({
   controlNumber,
-}: {
-  controlNumber: string;
-}): ReactElement {
+  itemNumber,
+}: ScreenParams['TenderDetail']): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const query = useTender(controlNumber);
@@ -71,7 +86,7 @@ export function TenderDetailPane({
           onPress={() => navigation.navigate('TenderDetail', { controlNumber })}
         />
       </Row>
-      <TenderBody query={query} />
+      <TenderBody query={query} itemNumber={itemNumber} />
       {query.data && (
         <Column gap={8} style={styles.paneFooter}>
           <TrackButton tender={query.data} />

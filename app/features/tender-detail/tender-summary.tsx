@@ -1,7 +1,7 @@
+import { formatMoney } from '@tender-finder/domain/numbers';
 import {
   describeDeadline,
   formatBuyerAndPlace,
-  formatTenderValue,
   isTenderOpen,
   summarizeObject,
   type Tender,
@@ -34,6 +34,11 @@ function Tile({ label, value, caption, color }: TileProps): ReactElement {
       ) : null}
     </Card>
   );
+}
+
+function formatEstimate({ estimatedValue, isValueSecret }: Tender): string {
+  if (estimatedValue) return formatMoney(estimatedValue);
+  return isValueSecret ? 'Valor sigiloso' : 'Não informado';
 }
 
 interface TenderSummaryProps {
@@ -76,7 +81,7 @@ export function TenderSummary({
       <Row align="stretch" wrap>
         <Tile
           label="Valor estimado"
-          value={formatTenderValue(tender)}
+          value={formatEstimate(tender)}
           caption={tender.hasExclusiveItems ? 'Tem itens só ME/EPP' : undefined}
         />
         <DeadlineTile tender={tender} now={now} />

@@ -3,6 +3,7 @@ import {
   filterItems,
   formatTenderValue,
   formatUpdateTime,
+  moveItemFirst,
 } from '@tender-finder/domain/tenders';
 import { describe, expect, it } from 'vitest';
 import { buildTender, buildTenderItem } from '../../support/builders/tenders';
@@ -56,4 +57,10 @@ it('filters items by every word, ignoring accents and order', () => {
   const bleach = buildTenderItem({ description: 'ÁGUA SANITÁRIA' });
   const water = buildTenderItem({ description: 'Água mineral' });
   expect(filterItems([bleach, water], 'sanit agua')).toEqual([bleach]);
+});
+
+it('moves the item that matched a search to the front', () => {
+  const items = [1, 2, 3].map((number) => buildTenderItem({ number }));
+  const numbers = moveItemFirst(items, '3').map(({ number }) => number);
+  expect(numbers).toEqual([3, 1, 2]);
 });
