@@ -95,6 +95,9 @@ export async function startWorker(
   return {
     async stop() {
       await runner.stop();
+      // The runner does not await the writes of its last jobs' outcomes. Queue
+      // behind them, so that they hold a connection before the pool is closed.
+      await Promise.allSettled([dependencies.pool.query('SELECT 1')]);
       stopHeartbeat?.();
     },
   };

@@ -3,7 +3,6 @@ import {
   getStatusEndpoint,
   getTenderEndpoint,
 } from '@tender-finder/domain/tenders';
-import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import {
@@ -18,8 +17,8 @@ import {
   type IngestListener,
   recordFirstStart,
 } from '../../../server/features/ingest';
-import { createRunnerOptions } from '../../../server/platform/jobs';
 import { createUser } from '../../support/server/accounts';
+import { runDueJobs } from '../../support/server/run-due-jobs';
 import type { TestServer } from '../../support/server/test-server';
 import { TEST_NOW } from '../../support/test-clock';
 
@@ -75,9 +74,7 @@ export async function createIngestFixture(
     ingestListeners: [listener],
   };
   const runJobs = () =>
-    runOnce(
-      createRunnerOptions(dependencies, createIngestJobHandlers(context)),
-    );
+    runDueJobs(dependencies, createIngestJobHandlers(context));
 
   return {
     pncp,

@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import { afterAll, inject } from 'vitest';
 import { createDatabaseIfAbsent, dropDatabase } from '../../../dev/postgres';
@@ -12,9 +11,9 @@ import {
   createDependencies,
   type ServerDependencies,
 } from '../../../server/dependencies';
-import { createRunnerOptions } from '../../../server/platform/jobs';
 import type { MailMessage } from '../../../server/platform/mail';
 import { createTestClock } from '../test-clock';
+import { runDueJobs } from './run-due-jobs';
 import { createServerFixture } from './server-fixture';
 import { buildTestSettings } from './test-settings';
 
@@ -57,7 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
     /** Runs the jobs that are due, and those that they enqueue. */
     async runJobs() {
-      await runOnce(createRunnerOptions(dependencies, server.jobHandlers));
+      await runDueJobs(dependencies, server.jobHandlers);
     },
 
     /** Makes delayed jobs and retries due now. The queue uses PostgreSQL's clock. */
