@@ -1,3 +1,4 @@
 export * from './api';
 export * from './entitlement';
+export * from './purchase-rules';
 export * from './subscription';

@@ -1,5 +1,7 @@
 export const billingSql = `
--- purchase_id is Apple's originalTransactionId or Google's purchaseToken.
+-- Orders the reads of a store, so that a slow reply never replaces a later one.
+CREATE SEQUENCE store_read_number;
+
 CREATE TABLE subscription (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES user_account ON DELETE CASCADE,
@@ -9,6 +11,7 @@ CREATE TABLE subscription (
   status text NOT NULL CHECK (status IN ('active', 'grace', 'expired', 'replaced')),
   expires_at timestamptz NOT NULL,
   will_renew boolean NOT NULL,
+  read_number bigint NOT NULL DEFAULT 0,
   UNIQUE (store, purchase_id)
 );
 CREATE INDEX ON subscription (user_id);
@@ -21,6 +24,7 @@ CREATE TABLE free_plan_choice (
 CREATE TABLE store_notification (
   store text NOT NULL,
   id text NOT NULL,
+  purchase_id text,
   received_at timestamptz NOT NULL,
   PRIMARY KEY (store, id)
 );

@@ -58,20 +58,24 @@ async function listAdminStatuses(
       'freePlanChoice.companyId',
       'membership.companyId',
     )
-    .select(['subscription.status', 'subscription.expiresAt'])
+    .select([
+      'subscription.status',
+      'expiresAt',
+      'willRenew',
+      'membership.createdAt as joinedAt',
+      'chosenAt',
+    ])
     .where('membership.companyId', '=', companyId)
     .where('membership.role', '=', 'admin')
     .where('subscription.status', '!=', 'replaced')
-    .whereRef('subscription.expiresAt', '>=', 'membership.createdAt')
-    .where((eb) =>
-      eb('chosenAt', 'is', null).or(
-        'chosenAt',
-        '<',
-        eb.ref('subscription.expiresAt'),
-      ),
-    )
     .execute();
-  return rows.map((row) => getCurrentStatus(row, clock.now()));
+  return rows.flatMap(({ joinedAt, chosenAt, ...subscription }) => {
+    const status = getCurrentStatus(subscription, clock.now());
+    const { expiresAt } = subscription;
+    const isSettled =
+      expiresAt < joinedAt || (chosenAt !== null && expiresAt <= chosenAt);
+    return status === 'expired' && isSettled ? [] : status;
+  });
 }
 
 export async function getPlanStatus(

@@ -4,6 +4,9 @@ export {
   isCompanyPaid,
   requireSubscription,
 } from './company-plan';
+export { createBillingJobHandlers } from './jobs';
 export { createBillingRoutes } from './routes';
+export { storeConfigSchema } from './store-settings';
+export { createStores, type Stores } from './stores';
 export { findSubscription } from './subscription-queries';
 export type * from './tables';

@@ -1,15 +1,21 @@
 import {
+  appStoreNotificationEndpoint,
   chooseFreePlanEndpoint,
   type Entitlements,
   getEntitlementsEndpoint,
+  googlePlayNotificationEndpoint,
+  storeNameSchema,
+  verifyPurchaseEndpoint,
 } from '@tender-finder/domain/billing';
-import type { Context } from '../../platform/context';
 import { defineRoute, type Route } from '../../platform/http';
 import { chooseFreePlan, getPlanStatus } from './company-plan';
+import { receiveNotification } from './notifications';
+import { type BillingContext, callStore } from './stores';
 import { findSubscription } from './subscription-queries';
+import { verifyPurchase } from './verify-purchase';
 
 async function getEntitlements(
-  context: Context,
+  context: BillingContext,
   userId: string,
 ): Promise<Entitlements> {
   const memberships = await context.db
@@ -26,11 +32,14 @@ async function getEntitlements(
   return {
     subscription: (await findSubscription(context, userId)) ?? null,
     companies,
-    availableStores: [],
+    availableStores: storeNameSchema.options.flatMap((name) => {
+      const store = context.stores[name];
+      return store ? { name, listingUrl: store.listingUrl } : [];
+    }),
   };
 }
 
-export function createBillingRoutes(context: Context): Route[] {
+export function createBillingRoutes(context: BillingContext): Route[] {
   return [
     defineRoute(getEntitlementsEndpoint, ({ caller }) =>
       getEntitlements(context, caller.userId),
@@ -38,5 +47,20 @@ export function createBillingRoutes(context: Context): Route[] {
     defineRoute(chooseFreePlanEndpoint, ({ scope }) =>
       chooseFreePlan(context, scope),
     ),
+    defineRoute(verifyPurchaseEndpoint, async ({ caller, body }) => ({
+      status: await verifyPurchase(context, caller.userId, body),
+    })),
+    defineRoute(appStoreNotificationEndpoint, async ({ body }) => {
+      const notification = await callStore(context, 'app_store', (store) =>
+        store.verifyNotification(body.signedPayload),
+      );
+      await receiveNotification(context, 'app_store', notification);
+    }),
+    defineRoute(googlePlayNotificationEndpoint, async ({ request, body }) => {
+      const notification = await callStore(context, 'google_play', (store) =>
+        store.verifyNotification(request.headers.authorization, body.message),
+      );
+      await receiveNotification(context, 'google_play', notification);
+    }),
   ];
 }

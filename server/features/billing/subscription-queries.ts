@@ -1,18 +1,26 @@
 import { isPaidStatus, type Subscription } from '@tender-finder/domain/billing';
+import { DAY_MS } from '@tender-finder/domain/time';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Tables } from '../../platform/database';
 
 type SubscriptionRow = Selectable<Tables['subscription']>;
 
-/** Access ends at `expiresAt` even if the store's notification never arrives. */
+// Covers a renewal whose notification is late or lost, until the daily refresh finds it.
+const RENEWAL_LEEWAY_MS = 2 * DAY_MS;
+
+/** Access ends with time, even if the store is never heard from again. */
 export function getCurrentStatus(
-  { status, expiresAt }: Pick<SubscriptionRow, 'status' | 'expiresAt'>,
+  {
+    status,
+    expiresAt,
+    willRenew,
+  }: Pick<SubscriptionRow, 'status' | 'expiresAt' | 'willRenew'>,
   now: Date,
 ): Subscription['status'] {
-  return status === 'replaced' || new Date(expiresAt) <= now
-    ? 'expired'
-    : status;
+  const leewayMs = status === 'active' && willRenew ? RENEWAL_LEEWAY_MS : 0;
+  const hasEnded = Date.parse(expiresAt) + leewayMs <= now.getTime();
+  return status === 'replaced' || hasEnded ? 'expired' : status;
 }
 
 /** The user's paid subscription that lasts longest, or else the last to expire. */

@@ -19,8 +19,15 @@ declare module '../../platform/database' {
       status: Subscription['status'] | 'replaced';
       expiresAt: Timestamp;
       willRenew: boolean;
+      readNumber: Generated<number>;
     };
     freePlanChoice: { companyId: string; chosenAt: Timestamp };
-    storeNotification: { store: StoreName; id: string; receivedAt: Timestamp };
+    storeNotification: {
+      store: StoreName;
+      id: string;
+      /** Null once the purchase has been read again. */
+      purchaseId: string | null;
+      receivedAt: Timestamp;
+    };
   }
 }

@@ -17,6 +17,9 @@ export function buildEntitlements(
             willRenew: status !== 'expired',
           },
     companies: companies.map(({ id }) => ({ id, status })),
-    availableStores: ['app_store', 'google_play'],
+    availableStores: [
+      { name: 'app_store', listingUrl: 'https://apple.test/app' },
+      { name: 'google_play', listingUrl: 'https://google.test/app' },
+    ],
   };
 }

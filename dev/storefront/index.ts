@@ -1,0 +1,2 @@
+export { restoreLedger } from './restore-ledger';
+export { registerStorefront } from './routes';
