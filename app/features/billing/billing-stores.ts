@@ -9,6 +9,7 @@ import {
   predictPlanRefusal,
   retryAllowedWrites,
 } from './parked-writes';
+import { PurchaseStore } from './purchase-store';
 
 interface BillingDependencies extends Platform {
   api: ApiClient;
@@ -18,6 +19,8 @@ interface BillingDependencies extends Platform {
 
 export interface BillingStores {
   entitlementStore: EntitlementStore;
+  /** Undefined where the platform has no store. */
+  purchaseStore: PurchaseStore | undefined;
   predictRefusal(replica: Replica, mutation: Mutation): Refusal | undefined;
   start(): void;
   /** Never rejects. */
@@ -28,8 +31,11 @@ export interface BillingStores {
 export function createBillingStores(
   dependencies: BillingDependencies,
 ): BillingStores {
-  const { sync } = dependencies;
+  const { billing, sync } = dependencies;
   const entitlementStore = new EntitlementStore(dependencies);
+  const purchaseStore =
+    billing &&
+    new PurchaseStore({ ...dependencies, billing, entitlementStore });
   let disposers: (() => void)[] = [];
 
   function refreshOnIncrease(count: number, previousCount: number): void {
@@ -38,10 +44,12 @@ export function createBillingStores(
 
   return {
     entitlementStore,
+    purchaseStore,
     predictRefusal: (replica, mutation) =>
       predictPlanRefusal(entitlementStore, replica, mutation),
     start() {
       entitlementStore.start();
+      purchaseStore?.start();
       disposers = [
         // A company that the user creates or joins has a plan of its own.
         reaction(() => sync.replicas.length, refreshOnIncrease),
@@ -59,9 +67,15 @@ export function createBillingStores(
         ),
       ];
     },
-    refresh: () => entitlementStore.refresh(),
+    async refresh() {
+      await Promise.all([
+        entitlementStore.refresh(),
+        purchaseStore?.submitUnfinishedPurchases(),
+      ]);
+    },
     stop() {
       for (const dispose of disposers) dispose();
+      purchaseStore?.stop();
       entitlementStore.stop();
     },
   };

@@ -6,10 +6,17 @@ import {
 
 export type PaywallReason = PaidFeature | LimitedEntityName | 'expired';
 
-export const PAYWALL_REASONS: Record<
-  PaywallReason,
-  { title: string; message: string }
-> = {
+interface Headline {
+  title: string;
+  message: string;
+}
+
+const DEFAULT_HEADLINE: Headline = {
+  title: 'Venda mais ao governo',
+  message: 'Tudo para achar, precificar e ganhar licitações.',
+};
+
+export const PAYWALL_REASONS: Record<PaywallReason, Headline> = {
   fit: {
     title: 'Nota de aderência',
     message: 'Veja de 0 a 100 quanto cada licitação combina com a sua empresa.',
@@ -53,3 +60,12 @@ export const PAYWALL_REASONS: Record<
       'Seus dados continuam aqui, somente para leitura. Renove para voltar a editar.',
   },
 };
+
+/** `reason` comes from the URL, so it may be any text. */
+export function getPaywallHeadline(
+  reason: PaywallReason | undefined,
+): Headline {
+  return reason && Object.hasOwn(PAYWALL_REASONS, reason)
+    ? PAYWALL_REASONS[reason]
+    : DEFAULT_HEADLINE;
+}
