@@ -61,6 +61,7 @@ export function createExpoConfig({
           android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: FONTS }] },
         },
       ],
+      'expo-iap',
       [
         'expo-image-picker',
         {

@@ -10,6 +10,7 @@ import { phoneHaptics } from './platform/haptics/phone-haptics';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
 import type { AppDependencies } from './platform/platform';
+import { storeBilling } from './platform/purchases/store-billing';
 import { keystoreSecrets } from './platform/secrets';
 import { openStorage } from './platform/storage/open-storage';
 
@@ -30,5 +31,6 @@ export function createDependencies(): AppDependencies {
     locks: createProcessLocks(),
     network: deviceNetwork,
     secrets: keystoreSecrets,
+    billing: storeBilling,
   };
 }

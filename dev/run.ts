@@ -8,6 +8,7 @@ import { type DevServer, startDevServer } from './server';
 import type { ReceivedMail } from './stand-ins/mail';
 import { LOOPBACK_ADDRESS } from './stand-ins/stand-in';
 import { StartupError } from './startup-error';
+import { STOREFRONT_PATH } from './storefront/protocol';
 
 const PREFERRED_EXPO_PORT = 8081;
 const PROGRESS_INTERVAL_MS = 5000;
@@ -21,6 +22,7 @@ function printAddresses(server: DevServer, hasApp: boolean): void {
     ...(hasApp ? [`App      ${server.appUrl}`] : []),
     `API      ${server.apiUrl}`,
     `Mail     ${server.standIns.mail.url}`,
+    `Store    ${server.apiUrl}${STOREFRONT_PATH}`,
     `Control  ${server.controlUrl}`,
     `Sign in  ${SAMPLE_ACCOUNT.email} / ${SAMPLE_ACCOUNT.password}`,
   ];

@@ -21,6 +21,8 @@ import {
 import { type ReceivedMail, startMailStandIn } from './stand-ins/mail';
 import { startPncpStandIn } from './stand-ins/pncp';
 import { LOOPBACK_ADDRESS, type StandIn } from './stand-ins/stand-in';
+import { startStoresStandIn } from './stand-ins/stores';
+import { registerStorefront, restoreLedger } from './storefront';
 
 export interface DevServerOptions {
   /** Created, if absent, on the PostgreSQL server at `DATABASE_URL`. */
@@ -61,9 +63,13 @@ async function startSourceStandIns(
   };
 }
 
-async function startServiceStandIns({ onMail }: DevServerOptions) {
+async function startServiceStandIns(
+  { onMail }: DevServerOptions,
+  clock: Clock,
+) {
   return {
     mail: await startMailStandIn(onMail),
+    stores: await startStoresStandIn(clock),
   };
 }
 
@@ -87,7 +93,7 @@ export async function startDevServer(options: DevServerOptions) {
   const clock = createClock(options.startInstant);
   const sourceData = await loadSourceData(source, clock.now());
   const sourceStandIns = await startSourceStandIns(options, sourceData, clock);
-  const serviceStandIns = await startServiceStandIns(options);
+  const serviceStandIns = await startServiceStandIns(options, clock);
   const standIns = { ...sourceStandIns, ...serviceStandIns };
   const config = readConfig({
     DATABASE_URL: databaseUrl,
@@ -108,6 +114,12 @@ export async function startDevServer(options: DevServerOptions) {
   await seedDatabase(dependencies);
   await importPastAwards(dependencies, sourceData.awardedTenders);
   const server = await createServer({ ...dependencies, webAppDirectory });
+  await restoreLedger(dependencies.db, standIns.stores.ledger);
+  registerStorefront(server.http, {
+    db: dependencies.db,
+    stores: standIns.stores,
+    apiUrl,
+  });
   await server.start();
   const control = await startControlServer(dependencies.db, standIns.pncp);
 

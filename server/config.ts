@@ -1,6 +1,6 @@
 import { z } from 'zod';
-
-const requiredText = z.string('is required');
+import { storeConfigSchema } from './features/billing';
+import { requiredText } from './platform/setting-schemas';
 
 const durationMs = z.coerce.number().int().min(0);
 
@@ -66,7 +66,7 @@ const groupedSchema = settingsSchema.superRefine((settings, context) => {
   }
 });
 
-const configSchema = groupedSchema.transform((settings) => ({
+const coreConfigSchema = groupedSchema.transform((settings) => ({
   role: settings.ROLE,
   host: settings.HOST,
   port: settings.PORT,
@@ -102,6 +102,8 @@ const configSchema = groupedSchema.transform((settings) => ({
   ingestPartitionTimeoutMs: settings.INGEST_PARTITION_TIMEOUT_MS,
   comprasgovUrl: settings.COMPRASGOV_URL.replace(/\/$/, ''),
 }));
+
+const configSchema = coreConfigSchema.and(storeConfigSchema);
 
 export type Config = z.output<typeof configSchema>;
 

@@ -2,6 +2,7 @@ import type { Clock } from '@tender-finder/domain/time';
 import type pg from 'pg';
 import type { Config } from './config';
 import { type AccessTokens, createAccessTokens } from './features/accounts';
+import { createStores, type Stores } from './features/billing';
 import { createPncpClient, type PncpClient } from './features/ingest';
 import type { Context } from './platform/context';
 import { createDatabase, createPool } from './platform/database';
@@ -20,6 +21,7 @@ export interface ServerDependencies extends Context {
   fileStore: FileStore;
   mailer: Mailer;
   pncp: PncpClient;
+  stores: Stores;
   /** The exported web app. Omit to serve the API alone. */
   webAppDirectory?: string;
   /** Releases the connections that the adapters hold. */
@@ -46,6 +48,7 @@ export function createDependencies(
       : createDiskFileStore(config.filesDirectory),
     mailer: createSmtpMailer(config.smtp),
     pncp: createPncpClient({ db, log }, config.pncp),
+    stores: createStores(config, clock),
     async close() {
       await pool.end();
     },

@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
+import { createBillingJobHandlers } from './features/billing';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
@@ -17,6 +18,7 @@ export function createJobHandlers(
 ): JobHandler[] {
   return [
     ...createAccountJobHandlers(dependencies),
+    ...createBillingJobHandlers(dependencies),
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),

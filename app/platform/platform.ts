@@ -8,6 +8,7 @@ import type { Haptics } from './haptics/haptics';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
+import type { Billing } from './purchases/billing';
 import { createRequiredContext } from './required-context';
 import type { Secrets } from './secrets';
 import { ServerClock } from './server-clock';
@@ -28,6 +29,7 @@ export interface AppDependencies {
   locks: Locks;
   network: Network;
   secrets?: Secrets;
+  billing?: Billing;
   shortcuts?: Shortcuts;
 }
 

@@ -29,3 +29,4 @@ export * from './theme-provider';
 export * from './toast';
 export * from './touchable';
 export * from './use-discard-guard';
+export * from './use-open-url';

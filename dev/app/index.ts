@@ -1,5 +1,10 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../../app/create-app';
 import { createDependencies } from '../../app/dependencies';
+import { createLocalBilling } from './local-billing';
 
-registerRootComponent(createApp(createDependencies()));
+const dependencies = createDependencies();
+
+registerRootComponent(
+  createApp({ ...dependencies, billing: createLocalBilling(dependencies) }),
+);

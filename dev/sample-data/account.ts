@@ -3,6 +3,7 @@ import { DAY_MS } from '@tender-finder/domain/time';
 import type { ServerDependencies } from '../../server/dependencies';
 import { hashNewPassword } from '../../server/features/accounts';
 import { createCompany } from '../../server/features/companies';
+import { APP_STORE_ENVIRONMENT } from '../stand-ins/stores';
 
 export const SAMPLE_ACCOUNT = {
   email: 'demo@exemplo.test',
@@ -60,7 +61,7 @@ export async function createSampleAccount(
     .insertInto('subscription')
     .values({
       store: 'app_store',
-      purchaseId: 'sample',
+      purchaseId: `${APP_STORE_ENVIRONMENT}/1`,
       plan: 'm12',
       status: 'active',
       willRenew: true,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
 import { ListCard, ListRow, Screen, Section, useActionRunner } from '../../ui';
 import { EmailConfirmationNotice, useSignOut, useUser } from '../accounts';
+import { SubscriptionRow } from '../billing';
 import { CompanySwitcher } from '../companies';
 import { InvitationsNotice } from '../teams';
 
@@ -35,6 +36,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="Conta">
         <ListCard>
+          <SubscriptionRow />
           <ListRow
             icon={LogOut}
             title="Sair"

@@ -1,8 +1,7 @@
 import type { TenderDetail } from '@tender-finder/domain/tenders';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { Chip, Row } from '../../ui';
-import { useOpenUrl } from './use-open-url';
+import { Chip, Row, useOpenUrl } from '../../ui';
 
 export function ActionChips({
   tender,

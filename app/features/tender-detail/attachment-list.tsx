@@ -3,8 +3,7 @@ import { formatDate, toBrasiliaDate } from '@tender-finder/domain/time';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { Icon, ListCard, ListRow, Notice } from '../../ui';
-import { useOpenUrl } from './use-open-url';
+import { Icon, ListCard, ListRow, Notice, useOpenUrl } from '../../ui';
 
 function describeAttachment({
   typeName,

@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { useActionRunner } from '../../ui';
+import { useActionRunner } from './toast';
 
 /** Opens a page in the browser, and reports a failure in a toast. */
 export function useOpenUrl(): (url: string) => void {
