@@ -14,6 +14,7 @@ import {
   PAGE_PADDING,
   Row,
   Screen,
+  Text,
   useIsWide,
 } from '../../ui';
 import { CompanySwitcher } from '../companies';

@@ -19,3 +19,12 @@ jest.mock('expo-linking', () => ({
 jest.mock('@react-native-documents/viewer', () => ({
   viewDocument: jest.fn(),
 }));
+// Without sizes, FlashList renders every row. Its own jestSetup.js is broken in 2.0.2.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>(
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
