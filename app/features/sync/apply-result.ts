@@ -1,4 +1,5 @@
 import type {
+  Entity,
   Mutation,
   MutationResult,
   Refusal,
@@ -12,20 +13,29 @@ export type SyncNotice =
   | { kind: 'merged'; mutation: Mutation }
   | { kind: 'overwritten'; mutation: Mutation; lostFields: string[] };
 
+/** The queued entries of the same row that follow `entry`. */
+function listLaterEntries(outbox: Outbox, entry: OutboxEntry): OutboxEntry[] {
+  const { entity, rowId } = entry.mutation;
+  return outbox.queued.filter(
+    ({ sequence, mutation }) =>
+      sequence > entry.sequence &&
+      mutation.entity === entity &&
+      mutation.rowId === rowId,
+  );
+}
+
 /** Parks the entry and the row's later ones, which build on it. */
 function parkEntry(outbox: Outbox, entry: OutboxEntry, refusal: Refusal): void {
-  const { entity, rowId, op } = entry.mutation;
-  for (const queued of outbox.queued) {
-    const isSameRow =
-      queued.mutation.entity === entity && queued.mutation.rowId === rowId;
+  outbox.save({ ...entry, refusal });
+  for (const later of listLaterEntries(outbox, entry)) {
     // Deleting an existing row works whatever became of its edits.
-    const isIndependent = op === 'update' && queued.mutation.op === 'delete';
-    if (isSameRow && queued.sequence >= entry.sequence && !isIndependent)
-      outbox.save({ ...queued, refusal });
+    const isIndependent =
+      entry.mutation.op === 'update' && later.mutation.op === 'delete';
+    if (!isIndependent) outbox.save({ ...later, refusal });
   }
 }
 
-/** Parks the fields that did not reach the surviving row, addressed to that row. */
+/** Parks the fields that lost, addressed to the surviving row after a merge. */
 function parkConflict(
   outbox: Outbox,
   entry: OutboxEntry,
@@ -42,10 +52,29 @@ function parkConflict(
   });
 }
 
+/** The lost fields whose typed text would otherwise exist nowhere. */
+function listLostTypedFields(
+  outbox: Outbox,
+  entry: OutboxEntry,
+  { lostFields = [] }: MutationResult,
+  entities: readonly Entity[],
+): string[] {
+  const entity = entities.find(({ name }) => name === entry.mutation.entity);
+  return lostFields.filter(
+    (name) =>
+      entity?.typedFields?.includes(name) &&
+      Boolean(entry.mutation.fields[name]) &&
+      !listLaterEntries(outbox, entry).some(
+        ({ mutation }) => mutation.op === 'delete' || name in mutation.fields,
+      ),
+  );
+}
+
 /** Updates the outbox with the server's answer to one mutation. */
 export function applyResult(
   outbox: Outbox,
   result: MutationResult,
+  entities: readonly Entity[],
 ): SyncNotice | undefined {
   const entry = outbox.entries.find(
     ({ mutation }) => mutation.id === result.id,
@@ -54,8 +83,19 @@ export function applyResult(
   const { mutation } = entry;
   const { status, lostFields } = result;
 
+  // After a refused create, the delete found no row. It stays parked, or a
+  // retry of the create would bring back what the user deleted.
+  if (
+    entry.refusal &&
+    mutation.op === 'delete' &&
+    outbox.findParkedCreate(mutation)
+  )
+    return undefined;
+
   if (status === 'applied' || status === 'merged') {
-    outbox.remove(entry);
+    const typedFields = listLostTypedFields(outbox, entry, result, entities);
+    if (typedFields.length === 0) outbox.remove(entry);
+    else parkConflict(outbox, entry, { ...result, lostFields: typedFields });
     if (status === 'merged') return { kind: 'merged', mutation };
     return lostFields && { kind: 'overwritten', mutation, lostFields };
   }

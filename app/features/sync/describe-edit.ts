@@ -7,7 +7,7 @@ export const REFUSAL_MESSAGES: Record<Refusal, string> = {
   forbidden: 'Você não tem permissão para esta alteração.',
   gone: 'O registro foi excluído em outro aparelho.',
   conflict:
-    'Outra pessoa já preencheu estes campos. Tentar de novo substitui o que ela escreveu.',
+    'Estes campos foram alterados em outro aparelho. Tentar de novo substitui o que foi escrito lá.',
   limit_reached: 'O limite do plano gratuito foi atingido.',
   subscription_required: 'Este recurso faz parte da assinatura.',
   read_only: 'A assinatura venceu e os dados estão somente para leitura.',

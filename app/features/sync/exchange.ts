@@ -1,4 +1,5 @@
 import {
+  type Entity,
   MAX_MUTATIONS_PER_EXCHANGE,
   type Mutation,
   type Scope,
@@ -22,6 +23,7 @@ export interface ExchangeDependencies extends Pick<
   'clock' | 'locks'
 > {
   api: ApiClient;
+  entities: readonly Entity[];
   onNotice: (notice: SyncNotice) => void;
 }
 
@@ -79,7 +81,7 @@ async function pullRemainingPages(
 
 /** Sends one batch and pulls every change. Rejects when the caller should back off. */
 async function exchangeBatch(
-  { api, clock, onNotice }: ExchangeDependencies,
+  { api, clock, entities, onNotice }: ExchangeDependencies,
   replica: Replica,
   signal: AbortSignal,
 ): Promise<void> {
@@ -96,7 +98,7 @@ async function exchangeBatch(
   const notices = runInAction(() => {
     confirmed.applyPull(pull);
     return response.results.flatMap(
-      (result) => applyResult(outbox, result) ?? [],
+      (result) => applyResult(outbox, result, entities) ?? [],
     );
   });
   notices.forEach(onNotice);

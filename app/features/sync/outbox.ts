@@ -30,6 +30,7 @@ function compareEntries(left: OutboxEntry, right: OutboxEntry): number {
 /** One scope's unsent mutations. Each has its own key, so tabs never overwrite each other. */
 export class Outbox {
   entries: readonly OutboxEntry[] = [];
+  private isErased = false;
 
   constructor(
     private readonly storage: Storage,
@@ -40,6 +41,7 @@ export class Outbox {
       queued: computed,
       parked: computed,
       reload: action,
+      reloadEntry: action,
       save: action,
       remove: action,
     });
@@ -54,11 +56,31 @@ export class Outbox {
     return this.entries.filter((entry) => entry.refusal);
   }
 
+  findParkedCreate({ entity, rowId }: Mutation): OutboxEntry | undefined {
+    return this.parked.find(
+      ({ mutation }) =>
+        mutation.op === 'create' &&
+        mutation.entity === entity &&
+        mutation.rowId === rowId,
+    );
+  }
+
   reload(): void {
     this.entries = this.storage
       .listKeys(this.keyPrefix)
       .flatMap((key) => this.storage.get<OutboxEntry>(key) ?? [])
       .sort(compareEntries);
+  }
+
+  /** Reads one key that another tab wrote or removed. */
+  reloadEntry(key: string): void {
+    if (!key.startsWith(this.keyPrefix)) return;
+    this.replaceEntry(key.slice(this.keyPrefix.length), this.storage.get(key));
+  }
+
+  /** Ignores later saves, such as the draft of a form that unmounts with the scope. */
+  markErased(): void {
+    this.isErased = true;
   }
 
   append(
@@ -73,6 +95,7 @@ export class Outbox {
 
   /** Writes to the device first: an edit that cannot be saved is never shown. */
   save(entry: OutboxEntry): void {
+    if (this.isErased) return;
     const { id } = entry.mutation;
     try {
       this.storage.set(this.keyPrefix + id, entry);
@@ -83,14 +106,18 @@ export class Outbox {
         { cause: error },
       );
     }
-    this.entries = [
-      ...this.entries.filter(({ mutation }) => mutation.id !== id),
-      entry,
-    ].sort(compareEntries);
+    this.replaceEntry(id, entry);
   }
 
   remove({ mutation: { id } }: OutboxEntry): void {
     this.storage.remove(this.keyPrefix + id);
-    this.entries = this.entries.filter(({ mutation }) => mutation.id !== id);
+    this.replaceEntry(id, undefined);
+  }
+
+  private replaceEntry(id: string, entry: OutboxEntry | undefined): void {
+    this.entries = this.entries
+      .filter(({ mutation }) => mutation.id !== id)
+      .concat(entry ?? [])
+      .sort(compareEntries);
   }
 }

@@ -13,6 +13,7 @@ import {
   type UntypedRow,
 } from '@tender-finder/domain/sync';
 import {
+  action,
   compareShallow,
   computed,
   type IComputedValue,
@@ -66,7 +67,7 @@ export class Replica {
       `${this.keyPrefix}rows`,
     );
     this.outbox = new Outbox(dependencies.storage, `${this.keyPrefix}outbox/`);
-    makeObservable(this, { isLoaded: computed });
+    makeObservable(this, { isLoaded: computed, retryEntries: action });
   }
 
   /** False until the first pull has ended. */
@@ -193,7 +194,9 @@ export class Replica {
       ...options,
       mutation,
       epoch: this.confirmed.cursor?.epoch,
-      refusal: predictRefusal?.(this, mutation),
+      refusal:
+        this.outbox.findParkedCreate(mutation)?.refusal ??
+        predictRefusal?.(this, mutation),
     });
   }
 

@@ -5,6 +5,8 @@ const POLL_INTERVAL_MS = 30 * SECOND_MS;
 const MIN_BACKOFF_MS = SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 
+type Timer = ReturnType<typeof setTimeout> | undefined;
+
 function getBackoffMs(failureCount: number): number {
   const delayMs = MIN_BACKOFF_MS * 2 ** (failureCount - 1);
   return Math.min(delayMs, MAX_BACKOFF_MS / 2) * (1 + Math.random());
@@ -15,7 +17,8 @@ export class SyncLoop {
   /** The failure of the last run, or null. */
   error: unknown = null;
   private failureCount = 0;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private repeatTimer: Timer;
+  private requestTimer: Timer;
   private readonly controller = new AbortController();
 
   constructor(private readonly task: (signal: AbortSignal) => Promise<void>) {
@@ -24,7 +27,7 @@ export class SyncLoop {
 
   /** Never rejects: a failure is kept in `error` and retried. */
   async runNow(): Promise<void> {
-    clearTimeout(this.timer);
+    this.clearTimers();
     const error = await this.task(this.controller.signal).then(
       () => null,
       (reason: unknown) => reason,
@@ -33,18 +36,30 @@ export class SyncLoop {
       this.error = error;
     });
     this.failureCount = error ? this.failureCount + 1 : 0;
-    this.schedule(error ? getBackoffMs(this.failureCount) : POLL_INTERVAL_MS);
+    clearTimeout(this.repeatTimer);
+    this.repeatTimer = this.startTimer(
+      error ? getBackoffMs(this.failureCount) : POLL_INTERVAL_MS,
+    );
   }
 
-  /** Replaces the next scheduled run. */
+  /** Requests a run, replacing an earlier request. A run in progress does not cancel it. */
   schedule(delayMs: number): void {
-    clearTimeout(this.timer);
-    if (!this.controller.signal.aborted)
-      this.timer = setTimeout(() => void this.runNow(), delayMs);
+    clearTimeout(this.requestTimer);
+    this.requestTimer = this.startTimer(delayMs);
   }
 
   stop(): void {
     this.controller.abort();
-    clearTimeout(this.timer);
+    this.clearTimers();
+  }
+
+  private startTimer(delayMs: number): Timer {
+    if (this.controller.signal.aborted) return undefined;
+    return setTimeout(() => void this.runNow(), delayMs);
+  }
+
+  private clearTimers(): void {
+    clearTimeout(this.repeatTimer);
+    clearTimeout(this.requestTimer);
   }
 }

@@ -14,7 +14,6 @@ const EDIT_DEBOUNCE_MS = 150;
 
 export interface SyncDependencies
   extends ReplicaDependencies, ExchangeDependencies, Pick<Platform, 'cache'> {
-  entities: readonly Entity[];
   onAccessLost: (companyId: string, unsentCount: number) => void;
 }
 
@@ -113,7 +112,7 @@ export class SyncStore {
       replica.keyPrefix,
       (key) => {
         if (key === replica.confirmed.storageKey) replica.confirmed.reload();
-        else replica.outbox.reload();
+        else replica.outbox.reloadEntry(key);
       },
     );
     const close = (): void => {
@@ -143,6 +142,7 @@ export class SyncStore {
   private eraseScope({ scope, keyPrefix, outbox }: Replica): void {
     this.scopes.get(scope.id)?.close();
     this.scopes.delete(scope.id);
+    outbox.markErased();
     removeKeys(this.dependencies.storage, keyPrefix);
     this.dependencies.onAccessLost(scope.id, outbox.entries.length);
   }
