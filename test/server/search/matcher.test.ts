@@ -70,6 +70,20 @@ describe('spelling', () => {
   });
 });
 
+describe('filler', () => {
+  it.each([
+    'quem está comprando bebedouro?',
+    'escola precisa de bebedouros',
+    'pregão eletrônico para aquisição de bebedouros novos 2027',
+    'registro de preços de bebedouro',
+    'quero vender bebedouro para o governo federal',
+  ])('reads "%s" as the product alone', (query) => {
+    expect(compileKeyword(query).clauses).toEqual(
+      compileKeyword('bebedouro').clauses,
+    );
+  });
+});
+
 describe('what an item buys', () => {
   it.each([
     ['porta', 'Lote 1 - 0012781 - Porta de madeira'],
@@ -129,6 +143,10 @@ describe('what an object buys', () => {
     ['peça', 'Manutenção de elevadores, com fornecimento de peças'],
     ['portaria', 'Aquisição de insumos (Portaria GM/MS nº 7.474/2025)'],
     ['limpeza predial', 'Aquisição de materiais de limpeza e conservação'],
+    [
+      'material esportivo',
+      'Aquisição de materiais para a Secretaria de Esporte',
+    ],
     ['serviço de pintura', 'Aquisição de material de pintura'],
   ])('does not find "%s" in "%s"', (query, object) => {
     expect(isObjectMatch(query, object)).toBe(false);

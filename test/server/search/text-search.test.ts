@@ -167,6 +167,8 @@ describe('typos', () => {
   it.each([
     ['papel higenico', 'papel higiênico'],
     ['nobreack', 'nobreak'],
+    ['papelhigiênico', 'papel higiênico'],
+    ['paralele pípedo', 'paralelepípedo'],
     ['cadera jiratoria', 'cadeira giratória'],
     ['paralelipipido', 'paralelepípedo'],
   ])('corrects %s to %s', async (q, correctedQuery) => {
@@ -227,6 +229,7 @@ describe('buyers and places', () => {
     ['limpeza MG', ['Limpeza de praças']],
     ['prefeitura de campinas', ['Limpeza de escolas', 'Pneus de ônibus']],
     ['sabesp', ['Pneus de trator']],
+    ['Santos comprando pneus', ['Pneus de trator']],
   ])('finds "%s"', async (q, expectedObjects) => {
     const campinas = {
       city: 'Campinas',

@@ -2,6 +2,7 @@ import { addConcepts } from './add-concepts';
 import { WORD_JOINER } from './compounds';
 import { findSubject, type TextKind } from './find-subject';
 import { ADJECTIVES_BY_NOUN, SERVICE_TERMS } from './lexicon';
+import type { Subject } from './noun-phrases';
 import { addRole, type AnalyzedText, HEADS, type Role, ROLES } from './roles';
 import { readTokens } from './thesaurus';
 import { isContentToken, type Token } from './tokenize';
@@ -11,8 +12,10 @@ const MAX_ATTRIBUTE_OFFSET = 60;
 // A rented car's specification has every word of "locação de ar condicionado".
 const MAX_SERVICE_ATTRIBUTE_OFFSET = 16;
 
+const BUYER_NAME_LENGTH = 3;
+
 // Bidding portals prefix the object with their own name.
-const PORTAL_TAG = /^\s*\[[^\]]*\]/;
+export const PORTAL_TAG = /^\s*\[[^\]]*\]/;
 
 // Some portals join an item's name to a description that repeats it, with no space.
 const REPEATED_NAME = /^(\p{L}{3}.{0,80}?)(?=\1)/u;
@@ -40,6 +43,22 @@ function addRelationalAdjectives(text: AnalyzedText): void {
   }
 }
 
+function getMaxAttributeOffset(subject: Subject, textKind: TextKind): number {
+  const isService = [...subject].some(
+    ([{ term }, role]) => role & HEADS && SERVICE_TERMS.has(term),
+  );
+  return textKind === 'item' && isService
+    ? MAX_SERVICE_ATTRIBUTE_OFFSET
+    : MAX_ATTRIBUTE_OFFSET;
+}
+
+/** "Material para a Secretaria Municipal de Esporte" is no "material de esporte". */
+function isInBuyerName(sequence: string[]): boolean {
+  return sequence
+    .slice(-BUYER_NAME_LENGTH)
+    .some((term) => BUYER_TERMS.has(term));
+}
+
 /** Reads an object or an item description into terms with roles. */
 export function analyzeText(
   source: string,
@@ -49,24 +68,18 @@ export function analyzeText(
     source.replace(PORTAL_TAG, '').replace(REPEATED_NAME, ''),
   );
   const subject = findSubject(tokens, textKind);
-  const isServiceItem =
-    textKind === 'item' &&
-    [...subject].some(
-      ([{ term }, role]) => role & HEADS && SERVICE_TERMS.has(term),
-    );
-  const maxOffset = isServiceItem
-    ? MAX_SERVICE_ATTRIBUTE_OFFSET
-    : MAX_ATTRIBUTE_OFFSET;
+  const maxOffset = getMaxAttributeOffset(subject, textKind);
   const text: AnalyzedText = new Map();
   const sequence: string[] = [];
 
   for (const token of tokens) {
-    if (isContentToken(token)) {
-      const isMention = sequence.length > maxOffset;
-      const role = isMention ? ROLES.mention : ROLES.attribute;
-      addToken(text, token, subject.get(token) ?? role);
-    }
     if (isInSequence(token)) sequence.push(token.term);
+    if (!isContentToken(token)) continue;
+    const isMention =
+      sequence.length > maxOffset ||
+      (textKind === 'object' && isInBuyerName(sequence));
+    const role = isMention ? ROLES.mention : ROLES.attribute;
+    addToken(text, token, subject.get(token) ?? role);
   }
   addConcepts({ text, textKind, sequence });
   addRelationalAdjectives(text);

@@ -87,6 +87,11 @@ export const CLAUSE_TERMS = parseTerms(`
   utilizado necessario pertencente localizado situado compativel junto
   municipio acordo sabor buscando acompanhado acondicionado voltado`);
 
+/** In an object, these start the buyer's name. */
+export const BUYER_TERMS = parseTerms(`
+  secretaria municipio fundo departamento ministerio fundacao superintendencia
+  diretoria coordenadoria`);
+
 /** Cited with a number, these are regulations. */
 export const LEGAL_ACT_TERMS = parseTerms(
   'portaria lei decreto resolucao emenda convenio',
@@ -128,7 +133,7 @@ export const ADJECTIVES_BY_NOUN: ReadonlyMap<string, string> = new Map(
     hospital: 'hospitalar',
     escola: 'escolar',
     predio: 'predial',
-    veiculo: 'automotivo',
+
     cirurgia: 'cirurgico',
     crianca: 'infantil',
     esporte: 'esportivo',

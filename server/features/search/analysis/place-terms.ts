@@ -6,11 +6,16 @@ import { readTerms } from './thesaurus';
 /** Keeps a word of a buyer's name from matching as a product. */
 export const PLACE_PREFIX = '@';
 
-export function buildPlaceTerm(terms: string[]): string {
-  return PLACE_PREFIX + terms.join(WORD_JOINER);
+/** The term for one word of a buyer's or a city's name. */
+export function buildPlaceWordTerm(term: string): string {
+  return PLACE_PREFIX + term;
 }
 
-/** Each word of the buyer and the city, and the city's and state's whole names. */
+/** The term for the whole name of a city or a state. */
+export function buildPlaceNameTerm(terms: string[]): string {
+  return `${PLACE_PREFIX}=${terms.join(WORD_JOINER)}`;
+}
+
 export function listPlaceTerms(
   tender: Pick<Tender, 'buyerName' | 'buyerUnit' | 'city' | 'uf'>,
 ): string[] {
@@ -21,6 +26,9 @@ export function listPlaceTerms(
     .map(readTerms)
     .filter((terms) => terms.length > 0);
   return [
-    ...new Set([...words.map((word) => [word]), ...names].map(buildPlaceTerm)),
+    ...new Set([
+      ...words.map(buildPlaceWordTerm),
+      ...names.map(buildPlaceNameTerm),
+    ]),
   ];
 }

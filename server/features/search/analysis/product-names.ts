@@ -1,3 +1,4 @@
+import { PORTAL_TAG } from './analyze-text';
 import { findSubject, type TextKind } from './find-subject';
 import { readTokens } from './thesaurus';
 
@@ -7,7 +8,8 @@ const MAX_SOURCE_LENGTH = 200;
 const PLAIN_WORDS = /^\p{L}{2,}(?:[ -]\p{L}+)*(?<=\p{L}{2})$/u;
 
 /** "Papel toalha branco, 20 cm" gives papel, papel toalha and papel toalha branco. */
-export function listProductNames(source: string, textKind: TextKind): string[] {
+export function listProductNames(text: string, textKind: TextKind): string[] {
+  const source = text.replace(PORTAL_TAG, '');
   const tokens = readTokens(source.slice(0, MAX_SOURCE_LENGTH));
   const words = [...findSubject(tokens, textKind).keys()]
     .slice(0, MAX_NAME_WORDS)

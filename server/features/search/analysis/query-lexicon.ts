@@ -1,18 +1,31 @@
 import { parseTerms } from './lexicon';
 
+export const BUYING_VERBS = parseTerms(`
+  comprando compram comprar contratando contrata contratam contratar adquirindo
+  adquire adquirir licitando licita licitar precisa precisam precisando quer
+  querem querendo procura procurando buscando cotando vender fornecer`);
+
 /** Words that describe the search rather than the product. */
-export const FILLER_TERMS = parseTerms(`
-  licitacao licitar licitando licitatorio pregao edital certame dispensa
-  concorrencia credenciamento cotacao aviso oportunidade aberto aberta
-  andamento aquisicao adquirir adquirindo compra comprar comprando compram
-  contratacao contratar contratando contrata contratam contrato fornecimento
-  fornecer fornecedor forneco prestacao prestar presto empresa especializada
-  venda vender vendo vendemos quero queria quer querendo gostaria preciso
-  precisa precisando procuro procura procurar procurando busco busca buscar
-  buscando pesquisar encontrar achar ver mostrar mostre quem qual quais onde
-  quando tem ha existe existem estao estou algum alguma alguem eu me meu minha
-  hoje agora recente perto mim favor participar trabalhamos prefeitura
-  municipio governo orgao srp eventual tipo tamanho numero`);
+export const FILLER_TERMS: ReadonlySet<string> = new Set([
+  ...BUYING_VERBS,
+  ...parseTerms(`
+    licitacao licitatorio pregao edital certame dispensa inexigibilidade
+    concorrencia credenciamento chamamento cotacao orcamento aviso oportunidade
+    aberto aberta andamento vigente disponivel publicado aquisicao compra
+    contratacao contrato fornecimento fornecedor forneco prestacao prestar presto
+    empresa especializada venda vendo vendemos quero queria gostaria preciso
+    procuro procurar busco busca buscar pesquisar encontrar achar ver saber
+    mostrar mostre quem qual quais onde quando tem ha existe existem estao estou
+    vai sou algum alguma alguem todo toda eu me meu minha hoje agora semana
+    recente ultimo ultima novo nova urgente emergencial perto mim favor
+    participar trabalhamos prefeitura municipio governo orgao pncp comprasnet srp
+    eventual futura preco tipo tamanho numero`),
+]);
+
+/** Filler only after filler: pregão eletrônico, but not ponto eletrônico. */
+export const FILLER_ADJECTIVES = parseTerms(
+  'eletronico presencial publico municipal estadual federal direta',
+);
 
 /** Filler only in this sequence: registro alone is a valve. */
 export const FILLER_PHRASES = [
@@ -21,17 +34,11 @@ export const FILLER_PHRASES = [
   'sistema de registro de preços',
   'tomada de preços',
   'menor preço',
-  'pregão eletrônico',
-  'pregão presencial',
-  'dispensa eletrônica',
-  'concorrência pública',
-  'concorrência eletrônica',
-  'licitação pública',
   'chamada pública',
-  'chamamento público',
-  'compra pública',
-  'órgão público',
+  'setor público',
+  'poder público',
   'processo licitatório',
+  'processo de compra',
 ];
 
 /** These start the name of a public body. */

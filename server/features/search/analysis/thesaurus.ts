@@ -137,7 +137,18 @@ export const COMPOUND_RULES = createRuleIndex(
   })),
 );
 
-/** Every term of the table. These are words, so never typos. */
-export const KNOWN_TERMS: ReadonlySet<string> = new Set(
-  [...SYNONYM_GROUPS, ...CATEGORIES, COMPOUNDS].flat().flatMap(readTerms),
-);
+function collectSpellings(): Map<string, string[]> {
+  const text = [...SYNONYM_GROUPS, ...CATEGORIES, COMPOUNDS].join();
+  const spellingsByTerm = new Map<string, string[]>();
+  for (const { term, start, end } of readTokens(text).filter(isContentToken)) {
+    const spellings = spellingsByTerm.get(term) ?? [];
+    spellingsByTerm.set(term, [
+      ...new Set([...spellings, text.slice(start, end)]),
+    ]);
+  }
+  return spellingsByTerm;
+}
+
+/** Every term of the table, as the table spells it. None is a typo. */
+export const KNOWN_SPELLINGS: ReadonlyMap<string, string[]> =
+  collectSpellings();

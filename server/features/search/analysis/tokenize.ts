@@ -65,7 +65,8 @@ function readToken(match: RegExpExecArray): Token {
   if (!word || !folded) {
     return { kind: 'punctuation', term: text.replace(/[–—]/, '-'), start, end };
   }
-  const kind = STOP_WORDS.has(folded) ? 'stopWord' : 'word';
+  const isStopWord = STOP_WORDS.has(folded) && text.toLowerCase() !== 'pará';
+  const kind = isStopWord ? 'stopWord' : 'word';
   return { kind, term: folded, start, end };
 }
 

@@ -19,12 +19,12 @@ function getTier({ unitIndex, role }: Occurrence): number {
   return role & NAMES ? TIERS.itemNamed : TIERS.itemDescribed;
 }
 
-/** `occurrences` are in unit order. */
-function formatBits(occurrences: Occurrence[], unitCount: number): string {
+/** `occurrences` are in unit order. Trailing zeros are left for the insert to add. */
+function formatBits(occurrences: Occurrence[]): string {
   let bits = '';
   for (const { unitIndex } of occurrences)
     bits = `${bits.padEnd(unitIndex, '0')}1`;
-  return bits.padEnd(unitCount, '0');
+  return bits;
 }
 
 function buildPosting(
@@ -36,14 +36,11 @@ function buildPosting(
     role: units[unitIndex]?.text.get(term) ?? ROLES.mention,
   }));
   const formatFlag = (flag: Role): string =>
-    formatBits(
-      occurrences.filter(({ role }) => role & flag),
-      units.length,
-    );
+    formatBits(occurrences.filter(({ role }) => role & flag));
   return {
     term,
     tier: Math.min(TIERS.mention, ...occurrences.map(getTier)),
-    occurs: formatBits(occurrences, units.length),
+    occurs: formatBits(occurrences),
     describes: formatFlag(DESCRIBES),
     names: formatFlag(NAMES),
     heads: formatFlag(HEADS),

@@ -73,14 +73,20 @@ async function insertEntries(
     .values(entries.map(({ row }) => row))
     .execute();
   const postings = entries.flatMap(({ row, postings }) =>
-    postings.map((posting) => ({ id: row.tenderId, ...posting })),
+    postings.map((posting) => ({
+      id: row.tenderId,
+      size: row.itemNumbers.length + 1,
+      ...posting,
+    })),
   );
   await sql`
     INSERT INTO search_posting (${FILTER_COLUMNS}, term, tier, occurs, describes, names, heads)
-    SELECT ${FILTER_COLUMNS}, term, tier, occurs, describes, names, heads
+    SELECT ${FILTER_COLUMNS}, term, tier,
+      rpad(occurs, size, '0')::varbit, rpad(describes, size, '0')::varbit,
+      rpad(names, size, '0')::varbit, rpad(heads, size, '0')::varbit
     FROM json_to_recordset(${JSON.stringify(postings)}) AS posting (
-      id integer, term text, tier smallint,
-      occurs varbit, describes varbit, names varbit, heads varbit
+      id integer, size integer, term text, tier smallint,
+      occurs text, describes text, names text, heads text
     )
     JOIN search_tender ON tender_id = posting.id
     WHERE tender_id = ANY(${entries.map(({ row }) => row.tenderId)})`.execute(

@@ -1,15 +1,8 @@
-import { SUPPLIES_TERM } from '../analysis/lexicon';
-import { FILLER_PHRASES, FILLER_TERMS } from '../analysis/query-lexicon';
-import {
-  createRuleIndex,
-  findRuleAt,
-  PHRASE_RULES,
-  readTerms,
-  readTokens,
-  replacePhrases,
-} from '../analysis/thesaurus';
+import { ADJECTIVES_BY_NOUN, SUPPLIES_TERM } from '../analysis/lexicon';
+import { readTerms, readTokens, replacePhrases } from '../analysis/thesaurus';
 import { isContentToken, type Token } from '../analysis/tokenize';
 import { buildPhrasePattern } from './phrase-pattern';
+import { removeFiller } from './remove-filler';
 
 /** A conjunction that the object or a single item must satisfy. */
 export interface Clause {
@@ -34,29 +27,18 @@ const QUOTED_PHRASE = /(?<=^|\s)["“”]([^"“”]+)["“”]/g;
 // Buyers omit these as often as they write them.
 const OPTIONAL_FIRST_TERMS = new Set(['servico', 'aparelho']);
 
-const FILLER_RULES = createRuleIndex(
-  FILLER_PHRASES.map((phrase) => ({ terms: readTerms(phrase), concept: '' })),
-);
-
-function removeFiller(terms: string[]): string[] {
-  const keptTerms: string[] = [];
-  for (let index = 0; index < terms.length;) {
-    const term = terms[index] ?? '';
-    const filler = findRuleAt(FILLER_RULES, terms, index);
-    const phrase = findRuleAt(PHRASE_RULES, terms, index);
-    if (phrase) keptTerms.push(...phrase.terms);
-    else if (!filler && !FILLER_TERMS.has(term)) keptTerms.push(term);
-    index += (phrase ?? filler)?.terms.length ?? 1;
-  }
-  return keptTerms;
-}
-
 function isNumeric(term: string): boolean {
   return /^\d/.test(term);
 }
 
 function listMeaningfulTerms(words: Token[]): string[] {
-  return replacePhrases(removeFiller(words.map(({ term }) => term)));
+  const terms = replacePhrases(removeFiller(words.map(({ term }) => term)));
+  // "Cama de hospital" is the phrase "cama hospitalar".
+  return replacePhrases(
+    terms.map(
+      (term, index) => (index > 0 && ADJECTIVES_BY_NOUN.get(term)) || term,
+    ),
+  );
 }
 
 /** The terms of `words` that say what is sought, the product first. */
@@ -70,7 +52,8 @@ export function selectProductTerms(words: Token[]): string[] {
 
 /** "Serviço de pintura" is "pintura", less "material de pintura". */
 function listImpliedExclusions(words: Token[]): string[][] {
-  return listMeaningfulTerms(words)[0] === 'servico' ? [[SUPPLIES_TERM]] : [];
+  const [firstTerm, activity] = listMeaningfulTerms(words);
+  return firstTerm === 'servico' && activity ? [[SUPPLIES_TERM]] : [];
 }
 
 export function parseExclusions(texts: readonly string[]): string[][] {

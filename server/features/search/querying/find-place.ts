@@ -1,13 +1,20 @@
-import { UFS } from '@tender-finder/domain/places';
-import { FILLER_TERMS, INSTITUTION_TERMS } from '../analysis/query-lexicon';
-import { buildPlaceTerm } from '../analysis/place-terms';
-import { findRuleAt, KNOWN_TERMS, PHRASE_RULES } from '../analysis/thesaurus';
-import type { Token } from '../analysis/tokenize';
+import { ufSchema } from '@tender-finder/domain/places';
 import {
-  type IndexReader,
-  selectOwnNameTerms,
-  type TenderCounts,
-} from './vocabulary';
+  buildPlaceNameTerm,
+  buildPlaceWordTerm,
+} from '../analysis/place-terms';
+import {
+  FILLER_ADJECTIVES,
+  FILLER_TERMS,
+  INSTITUTION_TERMS,
+} from '../analysis/query-lexicon';
+import {
+  findRuleAt,
+  KNOWN_SPELLINGS,
+  PHRASE_RULES,
+} from '../analysis/thesaurus';
+import type { Token } from '../analysis/tokenize';
+import { type IndexReader, sampleUsage, type TenderCounts } from './vocabulary';
 
 /** A buyer, city or state named in a query, and the words that remain. */
 export interface PlaceReading {
@@ -15,10 +22,14 @@ export interface PlaceReading {
   productWords: Token[];
 }
 
-const UF_TERMS = new Set(UFS.map((uf) => uf.toLowerCase()));
-const NAME_LENGTHS = [5, 4, 3, 2];
+interface QueryWords {
+  query: string;
+  words: Token[];
+}
 
-/** The runs of several terms from `start` that may be a city's name, longest first. */
+const NAME_LENGTHS = [5, 4, 3, 2, 1];
+
+/** The runs of terms from `start` that may be a city's name, longest first. */
 function listNameCandidates(terms: string[], start: number): string[][] {
   return NAME_LENGTHS.filter((length) => start + length <= terms.length).map(
     (length) => terms.slice(start, start + length),
@@ -26,73 +37,102 @@ function listNameCandidates(terms: string[], start: number): string[][] {
 }
 
 /** The terms whose counts `findPlace` needs. */
-export function listPlaceCandidates(words: Token[]): string[] {
-  const terms = words.map(({ term }) => term);
-  return terms
-    .flatMap((term, start) => [[term], ...listNameCandidates(terms, start)])
-    .map(buildPlaceTerm);
+export function listPlaceCandidates(terms: string[]): string[] {
+  return terms.flatMap((term, start) => [
+    buildPlaceWordTerm(term),
+    ...listNameCandidates(terms, start).map(buildPlaceNameTerm),
+  ]);
+}
+
+/** "Prefeitura municipal" names no one in particular. */
+function isGeneric(term: string): boolean {
+  return (
+    FILLER_TERMS.has(term) ||
+    FILLER_ADJECTIVES.has(term) ||
+    INSTITUTION_TERMS.has(term)
+  );
+}
+
+/** "pneu pa" and "PA" name the state. "pá" and "pa de lixo" do not. */
+function listUfTerms({ query, words }: QueryWords): string[] {
+  return words
+    .filter(({ start, end }, index) => {
+      const text = query.slice(start, end);
+      return ufSchema.safeParse(index > 0 ? text.toUpperCase() : text).success;
+    })
+    .map(({ term }) => term);
 }
 
 /** Campinas and UFMG are proper names. Vassouras is a city, but mostly a product. */
-async function selectProperNames(
+async function listProperNames(
   reader: IndexReader,
   words: Token[],
   counts: TenderCounts,
-): Promise<Set<string>> {
+): Promise<string[]> {
+  const isCity = (term: string): boolean =>
+    counts.has(buildPlaceNameTerm([term]));
   const candidates = words
-    .filter(({ kind }) => kind === 'word')
+    .filter(
+      ({ kind, term }) =>
+        kind === 'word' && term.length > 2 && !isGeneric(term),
+    )
     .map(({ term }) => term)
-    .filter((term) => counts.has(buildPlaceTerm([term])))
-    .filter((term) => !FILLER_TERMS.has(term));
-  const certain = candidates.filter(
-    (term) =>
-      UF_TERMS.has(term) || (!counts.has(term) && !KNOWN_TERMS.has(term)),
+    .filter(
+      (term) =>
+        isCity(term) ||
+        (counts.has(buildPlaceWordTerm(term)) && !KNOWN_SPELLINGS.has(term)),
+    );
+  const usages = await sampleUsage(
+    reader,
+    candidates.filter((term) => counts.has(term)),
   );
-  const ambiguous = candidates.filter((term) => counts.has(term));
-  if (ambiguous.length === 0) return new Set(certain);
-  return new Set([
-    ...certain,
-    ...(await selectOwnNameTerms(reader, ambiguous)),
-  ]);
+  return candidates.filter((term) => {
+    const usage = usages.find((sampled) => sampled.term === term);
+    return !usage || (!usage.isProduct && (usage.isOwnName || isCity(term)));
+  });
 }
 
 export async function findPlace(
   reader: IndexReader,
-  words: Token[],
+  { query, words }: QueryWords,
   counts: TenderCounts,
 ): Promise<PlaceReading | undefined> {
   const terms = words.map(({ term }) => term);
-  const properNames = await selectProperNames(reader, words, counts);
-  const names: string[][] = [];
-  const productWords: Token[] = [];
+  const properNames = new Set([
+    ...listUfTerms({ query, words }),
+    ...(await listProperNames(reader, words, counts)),
+  ]);
+  const reading: PlaceReading = { placeTerms: [], productWords: [] };
+  let isSpecific = false;
   // True from "secretaria" up to the city in "secretaria de saúde de Campinas".
   let isInInstitution = false;
 
   for (let index = 0; index < terms.length;) {
     const term = terms[index] ?? '';
     const phrase = findRuleAt(PHRASE_RULES, terms, index)?.terms;
-    let name = listNameCandidates(terms, index).find((candidate) =>
-      counts.has(buildPlaceTerm(candidate)),
+    const isProperName = !phrase && properNames.has(term);
+    const name = listNameCandidates(terms, index).find(
+      (run) =>
+        (run.length > 1 || isProperName) && counts.has(buildPlaceNameTerm(run)),
     );
-    if (!name && !phrase && counts.has(buildPlaceTerm([term]))) {
-      const isInstitution = INSTITUTION_TERMS.has(term);
-      const isProperName = properNames.has(term);
-      if (isInstitution || isInInstitution || isProperName) name = [term];
-      isInInstitution = isInstitution || (isInInstitution && !isProperName);
-    } else {
-      isInInstitution = false;
-    }
+    const isPlaceWord =
+      !name && !phrase && counts.has(buildPlaceWordTerm(term));
+    isInInstitution =
+      isPlaceWord &&
+      !isProperName &&
+      (isInInstitution || INSTITUTION_TERMS.has(term));
     const { length } = name ?? phrase ?? [term];
-    if (name) names.push(name);
-    else productWords.push(...words.slice(index, index + length));
+    if (name || isProperName || isInInstitution) {
+      reading.placeTerms.push(
+        name ? buildPlaceNameTerm(name) : buildPlaceWordTerm(term),
+      );
+      isSpecific ||= name !== undefined || !isGeneric(term);
+    } else {
+      reading.productWords.push(...words.slice(index, index + length));
+    }
     index += length;
   }
-
-  // "Prefeitura" or "câmara" alone names no one.
-  const nameTerms = names.flat().filter((term) => !FILLER_TERMS.has(term));
-  const isSpecific =
-    nameTerms.length > 1 || nameTerms.some((term) => properNames.has(term));
-  return isSpecific
-    ? { placeTerms: names.map(buildPlaceTerm), productWords }
-    : undefined;
+  // Alone, "universidade federal" can only ask for buyers.
+  const isOnlyBuyer = terms.length > 1 && reading.productWords.length === 0;
+  return isSpecific || isOnlyBuyer ? reading : undefined;
 }

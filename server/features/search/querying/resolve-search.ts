@@ -112,9 +112,10 @@ async function resolveCriteria(
   if (query) {
     const text = await resolveText(reader, { query, exactSpelling }, filter);
     if (keywords.length === 0) return text;
+    // IS TRUE has the subquery hashed once. As a join it may run for each row.
     const matches = sql`
       SELECT * FROM (${text.matches}) text_match
-      WHERE tender_id IN (SELECT tender_id FROM (${keywordMatches}) keyword_match)`;
+      WHERE (tender_id IN (SELECT tender_id FROM (${keywordMatches}) sold)) IS TRUE`;
     return { ...text, matches, isSingleScan: false };
   }
   if (keywords.length === 0)

@@ -1,32 +1,14 @@
 import { searchProblems } from '@tender-finder/domain/search';
 import { sql } from 'kysely';
 import { ProblemError } from '../../../platform/http';
-import { buildPlaceTerm } from '../analysis/place-terms';
 import { MAX_CLAUSE_TERMS } from '../matching/keyword';
-import {
-  type ParsedQuery,
-  parseQuery,
-  selectProductTerms,
-} from '../matching/parse-query';
-import { TIERS } from '../matching/tiers';
+import { type ParsedQuery, parseQuery } from '../matching/parse-query';
 import { correctQuery } from '../spelling/correct-query';
-import { listHomophoneTerms } from '../spelling/correct-word';
-import { joinConditions, type Sql } from './filter-sql';
-import {
-  findPlace,
-  listPlaceCandidates,
-  type PlaceReading,
-} from './find-place';
-import {
-  buildClauseMatchesSql,
-  buildMergedMatchesSql,
-  buildUnmatchedSql,
-} from './match-sql';
-import {
-  countTenders,
-  type IndexReader,
-  type TenderCounts,
-} from './vocabulary';
+import type { Sql } from './filter-sql';
+import { findPlace, listPlaceCandidates } from './find-place';
+import { buildUnmatchedSql } from './match-sql';
+import { listReadings, mergeReadings } from './reading-sql';
+import { countTenders, type IndexReader } from './vocabulary';
 
 export interface ResolvedText {
   /** One row per tender, in the shape of `buildClauseMatchesSql`. */
@@ -61,66 +43,6 @@ function parseBoundedQuery(query: string): ParsedQuery {
   return parsed;
 }
 
-function buildHasTermsSql(terms: string[], postingFilter: Sql): Sql {
-  return joinConditions(
-    terms.map(
-      (term) => sql`EXISTS (
-        SELECT FROM search_posting
-        WHERE term = ${term} AND ${postingFilter}
-          AND proposal_close_at = reading.proposal_close_at
-          AND tender_id = reading.tender_id
-      )`,
-    ),
-  );
-}
-
-/** The tenders of `placeTerms` that buy the query's product, or anything without one. */
-function buildReadingSql(
-  query: ParsedQuery,
-  {
-    placeTerms = [],
-    tier = TIERS.objectNamed,
-  }: { placeTerms?: string[]; tier?: number },
-  filter: Sql,
-): Sql {
-  const isInPlace = buildHasTermsSql(placeTerms, filter);
-  if (query.terms.length > 0) {
-    return sql`
-      SELECT * FROM (${buildClauseMatchesSql(query, filter)}) reading
-      WHERE ${isInPlace}`;
-  }
-  const isInObject = sql`${filter} AND get_bit(occurs, 0) = 1`;
-  const exclusions = query.exclusions.map(
-    (terms) => sql`NOT (${buildHasTermsSql(terms, isInObject)})`,
-  );
-  return sql`
-    SELECT * FROM (${buildUnmatchedSql(filter, tier)}) reading
-    WHERE ${joinConditions([isInPlace, ...exclusions])}`;
-}
-
-/** Reads the query as a product and, where it names a place, as a product there. */
-function listReadings(
-  query: ParsedQuery,
-  { place, counts }: { place?: PlaceReading; counts: TenderCounts },
-  filter: Sql,
-): Sql[] {
-  const readings = [buildReadingSql(query, {}, filter)];
-  const wholeName = buildPlaceTerm(query.words.map(({ term }) => term));
-  if (place) {
-    const terms = selectProductTerms(place.productWords);
-    readings.push(buildReadingSql({ ...query, terms }, place, filter));
-  } else if (counts.has(wholeName)) {
-    const mention = { placeTerms: [wholeName], tier: TIERS.mention };
-    readings.push(buildReadingSql({ ...query, terms: [] }, mention, filter));
-  }
-  return readings;
-}
-
-function mergeReadings(readings: Sql[]): Sql {
-  const union = sql.join(readings, sql` UNION ALL `);
-  return readings.length > 1 ? buildMergedMatchesSql(union) : union;
-}
-
 export async function resolveText(
   reader: IndexReader,
   { query, exactSpelling }: { query: string; exactSpelling?: boolean },
@@ -135,10 +57,9 @@ export async function resolveText(
   const terms = words.map(({ term }) => term);
   const counts = await countTenders(reader, [
     ...terms,
-    ...listPlaceCandidates(words),
-    ...words.flatMap((word) => listHomophoneTerms(query, word)),
+    ...listPlaceCandidates(terms),
   ]);
-  const place = await findPlace(reader, words, counts);
+  const place = await findPlace(reader, { query, words }, counts);
   const readings = listReadings(parsed, { place, counts }, filter);
   const correctedQuery =
     exactSpelling || parsed.hasQuotes
@@ -150,6 +71,7 @@ export async function resolveText(
         );
   if (!correctedQuery) {
     const isSingleScan =
+      !place &&
       readings.length === 1 &&
       [...parsed.terms, ...exclusions, ...phrasePatterns].length <= 1;
     return {

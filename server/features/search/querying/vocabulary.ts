@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import { PLACE_PREFIX } from '../analysis/place-terms';
+import { IS_BOUGHT_SQL } from './match-sql';
 
 /** The index, as of one instant. */
 export interface IndexReader {
@@ -12,9 +13,10 @@ export interface IndexReader {
 export type TenderCounts = ReadonlyMap<string, number>;
 
 // Enough to tell a rare term from a common one.
+export const MAX_TENDER_COUNT = 150;
 const SAMPLE_SIZE = 40;
 
-/** Counts the open tenders that have each term, up to `SAMPLE_SIZE`. */
+/** Counts the open tenders that have each term, up to `MAX_TENDER_COUNT`. */
 export async function countTenders(
   { db, now }: IndexReader,
   terms: string[],
@@ -24,34 +26,41 @@ export async function countTenders(
     FROM unnest(${[...new Set(terms)]}::text[]) sought (term), LATERAL (
       SELECT FROM search_posting
       WHERE term = sought.term AND proposal_close_at > ${now}
-      ORDER BY proposal_close_at LIMIT ${SAMPLE_SIZE}
+      ORDER BY proposal_close_at LIMIT ${MAX_TENDER_COUNT}
     ) posting
-    GROUP BY sought.term`.execute(db);
+    GROUP BY sought.term ORDER BY sought.term`.execute(db);
   return new Map(rows.map(({ term, tenderCount }) => [term, tenderCount]));
 }
 
-/** The terms that tenders mostly use when naming their own buyer or city. */
-export async function selectOwnNameTerms(
+interface Usage {
+  term: string;
+  /** More than a tenth of the tenders that use the term buy it. */
+  isProduct: boolean;
+  /** A third or more have it in the name of their own buyer or city. */
+  isOwnName: boolean;
+}
+
+export async function sampleUsage(
   { db, now }: IndexReader,
   terms: string[],
-): Promise<string[]> {
-  const { rows } = await sql<{ term: string }>`
-    SELECT sought.term
-    FROM unnest(${terms}::text[]) sought (term), LATERAL (
-      SELECT proposal_close_at, tender_id, heads FROM search_posting
-      WHERE term = sought.term AND proposal_close_at > ${now}
-      ORDER BY proposal_close_at LIMIT ${SAMPLE_SIZE}
-    ) posting
-    GROUP BY sought.term
-    HAVING count(*) <= 2 * count(*) FILTER (
-      WHERE bit_count(heads) = 0 AND EXISTS (
+): Promise<Usage[]> {
+  if (terms.length === 0) return [];
+  const { rows } = await sql<Usage>`
+    SELECT sought.term,
+      count(*) FILTER (WHERE ${IS_BOUGHT_SQL}) * 10 > count(*) AS is_product,
+      count(*) FILTER (WHERE EXISTS (
         SELECT FROM search_posting place
         WHERE place.term = ${PLACE_PREFIX} || sought.term
           AND place.proposal_close_at = posting.proposal_close_at
           AND place.tender_id = posting.tender_id
-      )
-    )`.execute(db);
-  return rows.map(({ term }) => term);
+      )) * 3 >= count(*) AS is_own_name
+    FROM unnest(${terms}::text[]) sought (term), LATERAL (
+      SELECT proposal_close_at, tender_id, tier FROM search_posting
+      WHERE term = sought.term AND proposal_close_at > ${now}
+      ORDER BY proposal_close_at LIMIT ${SAMPLE_SIZE}
+    ) posting
+    GROUP BY sought.term`.execute(db);
+  return rows;
 }
 
 /** Skips through the index from one distinct term to the next. */

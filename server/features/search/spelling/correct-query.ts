@@ -1,44 +1,23 @@
-import { foldText } from '@tender-finder/domain/text';
 import { sql } from 'kysely';
-import { readTokens } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';
-import { selectProductTerms } from '../matching/parse-query';
+import { parseQuery, selectProductTerms } from '../matching/parse-query';
 import { buildFilterSql } from '../querying/filter-sql';
 import { buildClauseMatchesSql, IS_BOUGHT_SQL } from '../querying/match-sql';
 import type { IndexReader, TenderCounts } from '../querying/vocabulary';
-import { correctWord } from './correct-word';
+import { correctWord, listSuspects, type Suspect } from './correct-word';
+import { findSpelling } from './find-spelling';
+import { listRespacedQueries } from './respace-query';
 
-const SPELLING_SAMPLE_SIZE = 5;
+type Correction = Suspect & { term: string };
 
-/** A term has no accents, so its spelling is read from tenders that use it. */
-async function findSpelling(
-  { db }: IndexReader,
-  term: string,
-): Promise<string> {
-  const { rows } = await sql<{ source: string }>`
-    SELECT coalesce(description, object) AS source
-    FROM (
-      SELECT tender_id, position(B'1' IN occurs) - 1 AS unit_index
-      FROM search_posting WHERE term = ${term}
-      ORDER BY proposal_close_at LIMIT ${SPELLING_SAMPLE_SIZE}
-    ) posting
-    JOIN search_tender USING (tender_id)
-    JOIN tender ON id = tender_id
-    LEFT JOIN tender_item item
-      ON item.tender_id = id AND number = item_numbers[unit_index]`.execute(db);
-  const spellings = rows.flatMap(({ source }) =>
-    readTokens(source)
-      .filter((token) => token.term === term)
-      .map(({ start, end }) => source.slice(start, end).toLowerCase()),
-  );
-  const accented = spellings.find(
-    (spelling) => spelling !== foldText(spelling),
-  );
-  return accented ?? spellings[0] ?? term;
-}
+// A word that this many tenders use is taken for a real one.
+const MIN_TRUSTED_TENDER_COUNT = 2;
 
-async function isBought(reader: IndexReader, words: Token[]): Promise<boolean> {
-  const terms = selectProductTerms(words);
+/** Ignores the filters, so that they never change how a query is read. */
+async function isBought(
+  reader: IndexReader,
+  terms: string[],
+): Promise<boolean> {
   if (terms.length === 0) return true;
   const matches = buildClauseMatchesSql(
     { terms, exclusions: [], phrasePatterns: [] },
@@ -51,31 +30,61 @@ async function isBought(reader: IndexReader, words: Token[]): Promise<boolean> {
   return rows.length > 0;
 }
 
+async function applyCorrections(
+  reader: IndexReader,
+  query: string,
+  corrections: Correction[],
+): Promise<string> {
+  let correctedQuery = query;
+  for (const { word, spelling, term } of corrections.toReversed()) {
+    correctedQuery =
+      correctedQuery.slice(0, word.start) +
+      (await findSpelling(reader, term, spelling)) +
+      correctedQuery.slice(word.end);
+  }
+  return correctedQuery;
+}
+
 /** Returns `query` with the typos among `words` corrected, if that finds a tender. */
 export async function correctQuery(
   reader: IndexReader,
   { query, words }: { query: string; words: Token[] },
   counts: TenderCounts,
 ): Promise<string | undefined> {
-  const corrections = new Map<Token, string>();
-  for (const word of words) {
-    const term = await correctWord(reader, { query, word }, counts);
-    if (term) corrections.set(word, term);
+  const suspects = listSuspects(query, words, counts);
+  if (suspects.length === 0) return undefined;
+  const hasUnknownWord = suspects.some(({ tenderCount }) => tenderCount === 0);
+  const hasResults =
+    !hasUnknownWord && (await isBought(reader, selectProductTerms(words)));
+
+  const corrections: Correction[] = [];
+  for (const suspect of suspects) {
+    const isTrusted =
+      hasResults ||
+      suspect.tenderCount >= (hasUnknownWord ? 1 : MIN_TRUSTED_TENDER_COUNT);
+    const term = await correctWord(reader, suspect, { isTrusted });
+    if (term) corrections.push({ ...suspect, term });
   }
   const correctedWords = words.map((word) => ({
     ...word,
-    term: corrections.get(word) ?? word.term,
+    term:
+      corrections.find((correction) => correction.word === word)?.term ??
+      word.term,
   }));
-  if (corrections.size === 0 || !(await isBought(reader, correctedWords))) {
-    return undefined;
+  if (
+    corrections.length > 0 &&
+    (await isBought(reader, selectProductTerms(correctedWords)))
+  ) {
+    return applyCorrections(reader, query, corrections);
   }
 
-  let correctedQuery = query;
-  for (const [{ start, end }, term] of [...corrections].reverse()) {
-    correctedQuery =
-      correctedQuery.slice(0, start) +
-      (await findSpelling(reader, term)) +
-      correctedQuery.slice(end);
+  if (hasResults) return undefined;
+  const rareWords = suspects.map(({ word }) => word);
+  for (const respaced of await listRespacedQueries(reader, query, {
+    words,
+    rareWords,
+  })) {
+    if (await isBought(reader, parseQuery(respaced).terms)) return respaced;
   }
-  return correctedQuery;
+  return undefined;
 }

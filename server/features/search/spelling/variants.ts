@@ -10,6 +10,11 @@ const SOUND_SUBSTITUTIONS: [RegExp, string[]][] = [
   [/[gj](?=[ei])/g, ['g', 'j']],
   [/ck|k/g, ['k', 'c', 'qu']],
   [/[mn](?=[bp])/g, ['m']],
+  [/(?<=[aeiou])rr?(?=[aeiou]...)/g, ['r', 'rr']],
+  [/(?<=[aeo])[lu](?![aeiouh])/g, ['l', 'u']],
+  // Vowels that speech drops or raises: geladera, bebedoro, higenico, disinfetante.
+  [/(?<=...)[eo](?=r[ao]s?$)/g, ['ei', 'ou']],
+  [/(?<=.)[ei](?=[^aeiou].{3})/g, ['e', 'i', 'ie']],
   [/y/g, ['i']],
   [/ph/g, ['f']],
   [/^h?(?=[aeiou])/g, ['', 'h']],
