@@ -128,6 +128,7 @@ describe('what an object buys', () => {
     ['bebedouro', 'Aquisição de ventiladores, climatizadores e bebedouros'],
     ['mel', 'Credenciamento de produtores rurais para o fornecimento de mel'],
     ['pintura', 'Serviços de manutenção de telhados e pintura'],
+    ['limpeza', 'Prestação de serviços, sob demanda, de limpeza'],
     [
       'portaria',
       'Serviços com dedicação de mão de obra, para os postos de garçom e porteiro',

@@ -1,7 +1,7 @@
 import { addConcepts } from './add-concepts';
 import { WORD_JOINER } from './compounds';
 import { findSubject, type TextKind } from './find-subject';
-import { ADJECTIVES_BY_NOUN, SERVICE_TERMS } from './lexicon';
+import { ADJECTIVES_BY_NOUN, BUYER_TERMS, SERVICE_TERMS } from './lexicon';
 import type { Subject } from './noun-phrases';
 import { addRole, type AnalyzedText, HEADS, type Role, ROLES } from './roles';
 import { readTokens } from './thesaurus';

@@ -6,9 +6,15 @@ import {
   PURCHASE_TERMS,
   SERVICE_TERMS,
   STAFFING_TERMS,
+  VAGUE_TERMS,
 } from './lexicon';
 import { readNounPhrases, type Subject } from './noun-phrases';
-import { isNoticeWording, listItemStarts, listNoticeStarts } from './preamble';
+import {
+  findResumption,
+  isNoticeWording,
+  listItemStarts,
+  listNoticeStarts,
+} from './preamble';
 import { ROLES } from './roles';
 import { isContentToken, type Token } from './tokenize';
 
@@ -32,6 +38,19 @@ function isWordedAsNotice(tokens: Token[]): boolean {
       ({ term }) =>
         PURCHASE_TERMS.has(term) || ['preco', 'servico'].includes(term),
     );
+}
+
+function resumeVagueSubject(subject: Subject, tokens: Token[]): void {
+  const lastWord = [...subject.keys()].at(-1);
+  const isVague = [...subject].every(
+    ([{ term }, role]) => role !== ROLES.head || VAGUE_TERMS.has(term),
+  );
+  if (!lastWord || !isVague) return;
+  const start = findResumption(tokens, tokens.indexOf(lastWord));
+  if (start < 0) return;
+  for (const [token, role] of readNounPhrases(tokens.slice(start), true)) {
+    subject.set(token, role);
+  }
 }
 
 /** The banana of "Fruta in natura, tipo: banana". */
@@ -88,6 +107,7 @@ export function findSubject(tokens: Token[], textKind: TextKind): Subject {
       ...readNounPhrases(tokens.slice(start), isNotice),
     ]),
   );
+  if (isNotice) resumeVagueSubject(subject, tokens);
   applyInvertedService(subject, tokens);
   addNameFieldValue(subject, tokens);
   addOccupations(subject, tokens);

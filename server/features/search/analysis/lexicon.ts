@@ -58,12 +58,17 @@ export const CLASSIFIER_TERMS: ReadonlySet<string> = new Set([
   ...parseTerms(`
     aparelho servico sistema consumo uso conjunto jogo par grupo obra engenharia
     medicamento solucao pacote fardo resma galao garrafao botijao carga recarga
-    confeccao profissional exame sessao mini
+    confeccao profissional exame sessao assinatura mini
     cloridrato sulfato acetato maleato fosfato
     besilato succinato citrato dipropionato brometo butilbrometo mesilato
     tartarato hemitartarato hemifumarato fumarato oxalato valerato decanoato
     bromidrato dicloridrato mononitrato dinitrato digliconato gluconato`),
 ]);
+
+/** A subject made only of these has yet to say which service it buys. */
+export const VAGUE_TERMS = parseTerms(
+  'servico engenharia obra confeccao profissional tecnico terceirizacao mao',
+);
 
 /** Work on a product. Its bidders are not those who sell the product. */
 export const SERVICE_TERMS = parseTerms(`

@@ -105,6 +105,7 @@ export function readNounPhrases(tokens: Token[], isNotice: boolean): Subject {
       readPreposition(state, term);
     } else if (!state.expectsHead || isWording) {
       subject.set(token, ROLES.modifier);
+      state.expectsHead ||= isNotice && term === 'tipo';
     } else if (state.isInServiceComplement && !SERVICE_TERMS.has(term)) {
       subject.set(token, ROLES.modifier);
       state.expectsHead = false;

@@ -15,6 +15,7 @@ const SUBORDINABLE_TERMS = parseWords('fornecimento execucao prestacao');
 const ITEM_CLASS_TERMS = parseWords(
   'material equipamento utensilio acessorio peca',
 );
+const RESUMING_TERMS = parseWords('para incluindo');
 // A single letter or a lot number such as L1.
 const MARKER = /^(?:.|l\d+)$/;
 
@@ -69,7 +70,8 @@ function isSubordinate(tokens: Token[], index: number): boolean {
 export function listNoticeStarts(tokens: Token[]): number[] {
   const starts = [0];
   for (const [index, { term }] of tokens.entries()) {
-    if (!PURCHASE_TERMS.has(term) || isSubordinate(tokens, index)) continue;
+    const isPurchase = PURCHASE_TERMS.has(term) || term === 'confeccao';
+    if (!isPurchase || isSubordinate(tokens, index)) continue;
     starts.push(index);
     if (!HIRING_TERMS.has(term)) break;
   }
@@ -90,4 +92,14 @@ export function listItemStarts(tokens: Token[]): number[] {
     tokens[separatorIndex]?.term === '-';
   const isCode = tokens[headIndex - 1]?.term === 'codigo';
   return separatorIndex > 0 && (isClass || isCode) ? [0, separatorIndex] : [0];
+}
+
+/** Where "serviços, com dedicação exclusiva, de limpeza" goes on after `index`. */
+export function findResumption(tokens: Token[], index: number): number {
+  return tokens.findIndex(
+    ({ term }, candidate) =>
+      candidate > index &&
+      (RESUMING_TERMS.has(term) ||
+        (term === 'de' && tokens[candidate - 1]?.term === ',')),
+  );
 }

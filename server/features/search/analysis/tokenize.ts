@@ -32,7 +32,9 @@ const TOKEN = new RegExp(
     // The abbreviations of para, com and sem.
     String.raw`([pcs])/`,
     String.raw`([\p{L}\p{M}]+|%)`,
-    // A hyphen or a slash between two words is not punctuation.
+    // The slash of almoço/jantar, but not of mg/ml.
+    String.raw`(?<=\p{L}{4})/(?=\p{L}{4})`,
+    // A hyphen between two words is not punctuation.
     String.raw`[,;:.()[\]|=•*\n]|(?<=\s)[-–—/]|[-–—/](?=\s)`,
   ].join('|'),
   'giu',

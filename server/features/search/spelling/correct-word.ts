@@ -81,7 +81,9 @@ async function listDoubleEdits(
   const getEnds = (term: string): string => `${term.at(0)}${term.at(-1)}`;
   return terms.filter(
     (term) =>
-      getEnds(term) === getEnds(word.term) && distance(term, word.term) <= 2,
+      CORRECTABLE_WORD.test(term) &&
+      getEnds(term) === getEnds(word.term) &&
+      distance(term, word.term) <= 2,
   );
 }
 

@@ -23,6 +23,7 @@ export const APPAREL: Sector = {
     EPI: `botina, capacete de segurança, protetor auricular, óculos de
       proteção, luva de raspa, luva de vaqueta, luva de segurança, cinto
       paraquedista, protetor facial, calçado de segurança`,
+    uniforme: 'camisa de uniforme, blusa de uniforme, calça de uniforme, scrub',
     'uniforme escolar':
       'uniforme aluno, uniforme estudante, camiseta escolar, vestuário escolar',
     vestuário: 'uniforme, camiseta, camisa, calça, bermuda, jaqueta, agasalho',

@@ -39,6 +39,10 @@ export const FOOD: Sector = {
     merenda: `alimento merenda, alimento escola, alimento escolar, alimento
       aluno, alimento creche, alimento colégio, alimento ensino, alimento
       educação, alimento estudante, refeição escolar`,
+    'vale alimentação': `gerenciamento de vale alimentação, gestão de vale
+      alimentação, administração de vale alimentação`,
+    'vale refeição': `gerenciamento de vale refeição, gestão de vale refeição,
+      administração de vale refeição`,
     comida: 'alimento, refeição, lanche',
     alimento: `hortifruti, carne, laticínio, panificação, cesta básica, arroz,
       feijão, açúcar, macarrão, farinha, biscoito, fubá, margarina, óleo de

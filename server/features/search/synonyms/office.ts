@@ -41,7 +41,7 @@ export const OFFICE: Sector = {
       apontador, estojo escolar, massa de modelar, tinta guache`,
     'papel A4': 'sulfite A4',
     sulfite: 'papel A4 75g, papel A4 resma, papel ofício',
-    gráfica: `material gráfico, impresso, panfleto, folder, cartaz, receituário,
+    gráfica: `material gráfico, impresso, panfleto, folder, cartaz, bloco de receituário,
       cartão de visita, impressão offset`,
     'comunicação visual':
       'banner, outdoor, adesivagem, plotagem, letreiro, placa de identificação',

@@ -52,8 +52,9 @@ export const TECHNOLOGY: Sector = {
     'suprimento de impressão':
       'toner, cartucho de tinta, refil de tinta, fotocondutor',
     internet: 'link de internet, link de dados',
-    software:
-      'licença de software, locação de software, cessão de software, licença de uso, SaaS',
+    software: `licença de software, locação de software, cessão de software,
+      implantação de software, manutenção de software, desenvolvimento de
+      software, licença de uso, SaaS`,
     telefonia: 'STFC, SMP, serviço móvel pessoal, VoIP, serviço telefônico',
     telefone: 'aparelho telefônico',
   },

@@ -62,7 +62,7 @@ export const TRANSPORT: Sector = {
     frete: 'transporte de carga, transporte de mudança',
     fretamento: 'locação de ônibus, locação de van, transporte de passageiro',
     'passagem aérea':
-      'agência de viagem, agenciamento de passagem, emissão de passagem',
+      'agência de viagem, agenciamento de passagem aérea, emissão de passagem aérea',
     'agência de viagem': 'passagem aérea',
     hospedagem: 'pousada',
     barco: 'lancha, bote, voadeira',
@@ -71,5 +71,5 @@ export const TRANSPORT: Sector = {
     carro de limpeza, carro funcional, carro de carga, carro de transporte, carro
     coletor, carro de som, câmara de ar, vela de ignição, moto bomba, moto serra,
     moto poda, moto niveladora, pá carregadeira, rolo compactador, hospedagem de
-    site`,
+    site, hospedagem em nuvem, moto esmeril, moto gerador`,
 };
