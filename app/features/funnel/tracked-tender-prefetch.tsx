@@ -12,13 +12,11 @@ const CompanyPrefetch = observer(function CompanyPrefetch({
 }) {
   // Rows are listed oldest first.
   const cards = [...replica.listRows(cardEntity)].reverse();
-  const controlNumbers = [
+  const pinnedCards = [
     ...cards.filter(isCardActive),
     ...cards.filter((card) => !isCardActive(card)),
-  ]
-    .slice(0, MAX_PREFETCHED_TENDER_COUNT)
-    .map(({ controlNumber }) => controlNumber);
-  usePinnedTenders(replica.scope.id, controlNumbers);
+  ].slice(0, MAX_PREFETCHED_TENDER_COUNT);
+  usePinnedTenders(replica.scope.id, pinnedCards);
   return null;
 });
 

@@ -1,6 +1,9 @@
 import { formatCount } from '@tender-finder/domain/numbers';
-import { searchTendersEndpoint } from '@tender-finder/domain/search';
-import { formatUpdateTime } from '@tender-finder/domain/tenders';
+import {
+  type SearchPage,
+  searchTendersEndpoint,
+} from '@tender-finder/domain/search';
+import { formatUpdateTime, isTenderOpen } from '@tender-finder/domain/tenders';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
@@ -41,6 +44,16 @@ export function SampleDataTag(): ReactElement | null {
   );
 }
 
+/** A pasted control number finds its tender even when it is no longer open. */
+function formatTotal({ total, items }: SearchPage, now: Date): string {
+  const isOpen = items.every((tender) => isTenderOpen(tender, now));
+  return formatCount(
+    total,
+    isOpen ? 'licitação aberta' : 'licitação',
+    'licitações abertas',
+  );
+}
+
 interface SearchSummaryProps extends SearchStateProps {
   search: Search;
   now: Date;
@@ -67,8 +80,7 @@ export function SearchSummary({
       )}
       <Row justify="space-between" wrap>
         <Text variant="label" aria-live="polite">
-          {page &&
-            formatCount(page.total, 'licitação aberta', 'licitações abertas')}
+          {page && formatTotal(page, now)}
         </Text>
         {source?.updatedAt ? (
           <Text variant="caption" color="muted">

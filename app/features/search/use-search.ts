@@ -21,6 +21,7 @@ import { buildCriteria, type SearchState } from './search-state';
 import {
   FIRST_LOAD_POLL_INTERVAL_MS,
   useSourceStatus,
+  useSourceUpdateEffect,
 } from './use-source-status';
 
 /** Its data holds the items of all the pages loaded so far. */
@@ -103,6 +104,12 @@ export function useSearch(state: SearchState): Search {
     { query: criteria },
     { enabled: view !== 'list', refetchInterval },
   );
+
+  useSourceUpdateEffect(() => {
+    for (const query of [results, dayResults, facets]) {
+      if (query.isEnabled) void query.refetch();
+    }
+  });
 
   const hasTimedOut = [results, facets].some(
     ({ isLoadingError, error }) => isLoadingError && isTimeoutError(error),

@@ -1,10 +1,11 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { cardEntity } from '@tender-finder/domain/funnel';
 import {
   getTenderEndpoint,
   type TenderDetail,
   tenderNotFoundProblem,
 } from '@tender-finder/domain/tenders';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTenderCache } from '../../../app/features/tenders/tender-cache';
 import {
@@ -13,11 +14,13 @@ import {
 } from '../../support/app/api-server';
 import { fillField, pressControl } from '../../support/app/interactions';
 import {
+  createTestApp,
   renderApp,
   TEST_COMPANY,
   TEST_USER,
 } from '../../support/app/render-app';
 import { createTestDevice } from '../../support/app/test-device';
+import { buildCard } from '../../support/builders/funnel';
 import { buildTender, buildTenderItem } from '../../support/builders/tenders';
 
 function buildDetail(overrides: Partial<TenderDetail> = {}): TenderDetail {
@@ -122,6 +125,21 @@ describe('offline', () => {
     await pressControl(/Material de limpeza/);
 
     expect(await screen.findByText(/Detergente neutro/)).toBeTruthy();
+  });
+
+  test('a tracked tender is downloaded again after it is suspended', async () => {
+    const tender = buildDetail({ status: 'suspended' });
+    mockEndpoint(getTenderEndpoint, () => tender);
+    const app = await createTestApp();
+    const cache = createTenderCache(app.dependencies, TEST_USER.id);
+    await cache.savePinnedTender({ ...tender, status: 'published' });
+    app.sync.putRow(TEST_COMPANY.id, cardEntity, buildCard(tender));
+
+    await app.launch('mais');
+
+    await waitFor(async () =>
+      expect(await cache.findTender(tender.controlNumber)).toEqual(tender),
+    );
   });
 
   test('opening 50 more tenders evicts an older one, unless it is pinned', async () => {
