@@ -31,3 +31,21 @@ export const documentTypeSchema = z.enum(
   Object.keys(DOCUMENT_TYPE_NAMES) as DocumentType[],
   'Escolha o tipo do documento',
 );
+
+const TAX_AND_LABOUR_CERTIFICATES: DocumentType[] = [
+  'federal_cnd',
+  'state_cnd',
+  'municipal_cnd',
+  'fgts_crf',
+  'cndt',
+];
+
+/** A small business may settle these after winning (LC 123/2006, arts. 42 and 43). */
+export function isTaxOrLabourCertificate(type: DocumentType): boolean {
+  return TAX_AND_LABOUR_CERTIFICATES.includes(type);
+}
+
+/** The document states a result, which may be a restriction. */
+export function isClearanceCertificate(type: DocumentType): boolean {
+  return isTaxOrLabourCertificate(type) || type === 'bankruptcy';
+}

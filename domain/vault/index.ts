@@ -6,3 +6,4 @@ export * from './document';
 export * from './document-file';
 export * from './document-status';
 export * from './document-types';
+export * from './issuers';

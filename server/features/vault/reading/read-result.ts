@@ -1,0 +1,45 @@
+import type { CertificateReading } from '@tender-finder/domain/vault';
+
+// Only these words may separate "certidão" from its result, because a company's
+// name may contain "positiva".
+const TITLE_WORD =
+  /d[aeo]s?|e|a|em|conjunta|judicial|civel|eletronica|(?:estadu|municip|feder|fisc)a(?:l|is)|debitos?|tribut[a-z]+|i?mobiliari[ao]s?|situacao|regularidade|divida|ativa|distribuicao|falencias?|no|[\d./]+/;
+const STATED_RESULT = new RegExp(
+  `\\b(?:certidao(?:[ :-]+(?:${TITLE_WORD.source})){0,8}|resultado|situacao|tipo)[ :-]+(positiva|negativa)\\b`,
+);
+
+const NEGATIVE_EFFECT =
+  /\b(?:com|c\/|tem|mesmos|produz) ?(?:os? )?efeito(?:s|\(s\))? (?:d[ae] )?(?:uma )?(?:certidao )?negativ/;
+const DENIED_EFFECT = /\bnao (?:tem|produz) (?:os? )?(?:mesmos )?efeito/g;
+const NO_DEBTS =
+  /\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao:? regular|\bquites?\b/;
+const DEBTS =
+  /(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)/;
+const SUSPENDED_DEBTS =
+  /(?<!sem |nao [a-z ]{0,20})exigibilidade (?:esta )?suspensa/;
+
+const NOT_FOR_TENDERS =
+  /\b(?:nao (?:tem|tera|possui) (?:validade|valor)|nao (?:(?:e|sera|sendo) )?valid[ao]|nao (?:serve|vale|se presta|se destina)|nao pode(?:ra)? ser (?:usad|utilizad)[ao]|sem (?:validade|valor)|vedad[ao] (?:o seu|a sua|seu|sua|o|a) (?:uso|utilizacao)) (?:para|em|a)\b[^.]{0,120}\blicita/;
+
+export function readResult(
+  normalizedText: string,
+): CertificateReading['result'] {
+  const text = normalizedText.replace(DENIED_EFFECT, '');
+  const statedResult = STATED_RESULT.exec(text)?.[1];
+  if (statedResult === 'negativa') return 'negative';
+  if (statedResult === 'positiva')
+    return NEGATIVE_EFFECT.test(text)
+      ? 'positive_with_negative_effect'
+      : 'positive';
+
+  if (NEGATIVE_EFFECT.test(text)) return 'positive_with_negative_effect';
+  if (DEBTS.test(text))
+    return SUSPENDED_DEBTS.test(text)
+      ? 'positive_with_negative_effect'
+      : 'positive';
+  return NO_DEBTS.test(text) ? 'negative' : null;
+}
+
+export function isNotValidForTenders(normalizedText: string): boolean {
+  return NOT_FOR_TENDERS.test(normalizedText);
+}
