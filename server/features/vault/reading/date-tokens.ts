@@ -4,7 +4,6 @@ import {
   MONTH_NAMES,
   parseDate,
 } from '@tender-finder/domain/time';
-import { replaceNumberWords } from './number-words';
 
 /** `print` and `due` are weaker hints of the issue and of the expiry date. */
 export type DateRole = 'issue' | 'expiry' | 'start' | 'print' | 'due' | 'other';
@@ -30,11 +29,6 @@ const DATE = new RegExp(
   'g',
 );
 
-const TIME =
-  /\b(?:as )?\d{1,2}(?::\d\d(?::\d\d)?|h ?\d\d(?:m(?:in)?(?:\d\ds?)?)?)(?: ?(?:horas|hrs?|hs?)\b)?/g;
-const TIME_ZONE_NOTE =
-  /[(<]?(?:data e hora|hora e data|horario)(?: oficial)? de brasilia[)>]?/g;
-
 // As in "Portaria Conjunta RFB/PGFN nº 1.751, de 2/10/2014".
 const LEGAL_CITATION =
   /\b(?:lei|lc|decreto|portaria|instrucao|in|resolucao|provimento|ato|ordem de servico|medida provisoria|comunicado|norma)\b[^\d:]{0,50}\d[\d./-]*[a-z/-]{0,10}\d{0,4}(?:,? (?:de|publicad[ao] em)|,| -) $/;
@@ -59,27 +53,6 @@ const LABEL = new RegExp(
     .join('|'),
   'g',
 );
-
-/** Writes numbers as digits and drops times, so that a label stands next to its date. */
-export function simplifyDateText(normalizedText: string): string {
-  return replaceNumberWords(
-    normalizedText.replace(
-      /(?<=\d(?:[/ -]| de ))dez(?=\.?(?:[/ -]| de )\d{4})/g,
-      'dezembro',
-    ),
-  )
-    .replace(/(?<=\do?) ?\( ?\d+ ?\)/g, '')
-    .replace(
-      / ?\( ?\d+ (dias|meses) ?\)/g,
-      (match, unit: string, index: number, text: string) =>
-        /\d/.test(text.charAt(index - 1)) ? ` ${unit}` : match,
-    )
-    .replace(/(?<=\do?)(?: dias?| dia\(s\))? do mes de | do ano de /g, ' de ')
-    .replace(/(?<= de 2)\.(?=0\d\d\b)/g, '')
-    .replace(TIME, ' ')
-    .replace(TIME_ZONE_NOTE, ' ')
-    .replace(/ +/g, ' ');
-}
 
 /** Every date except those of laws. */
 export function findDateTokens(text: string): DateToken[] {

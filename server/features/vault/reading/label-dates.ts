@@ -19,7 +19,8 @@ const MAX_CLAUSE_LENGTH = 120;
 const CLAUSE_ENDINGS: Partial<Record<DateRole, RegExp>> = {
   issue: /\b(?:em|dia|aos|data de):? ?$/,
   print: /\bem:? ?$/,
-  expiry: /\bate(?: o dia| a data de)?:? ?$/,
+  expiry:
+    /\b(?:ate|(?:encerra|termina|finda)(?:-?se)? (?:em|no dia))(?: o dia| a data de)?:? ?$/,
 };
 const SENTENCE_END = /(?<!\b(?:arts?|no?|ltda))\. /;
 

@@ -1,8 +1,9 @@
 import type { CalendarDate } from '@tender-finder/domain/time';
 import type { CertificateReading } from '@tender-finder/domain/vault';
-import { type DateRole, simplifyDateText } from './date-tokens';
+import type { DateRole } from './date-tokens';
 import { labelDates, type LabelledDate } from './label-dates';
 import { addDuration, readDuration } from './read-duration';
+import { simplifyDateText } from './simplify-date-text';
 
 type CertificateDates = Pick<
   CertificateReading,
@@ -11,7 +12,16 @@ type CertificateDates = Pick<
 
 const RANGE_SEPARATOR = /^ ?(?:a|ate|e|ao dia|-):? ?$/;
 // "Vila Exemplo (MG), em " before a date.
-const PLACE_PREFIX = /[a-z)] ?(?:,| -)(?: em| aos?| no dia)? $/;
+const PLACE_PREFIX = /[a-z)] ?(?:,| -|\/[a-z]{2})(?: em| aos?| no dia)? $/;
+
+const NON_DATE_VALUE =
+  /(?:de |por |ate )?\d+ ?(?:dia|mes|ano)|indetermin|somente|apenas|para|mediante|em todo|condicion|(?:se|com|sem)\b/;
+const END_DATE_CLAUSE = /[^.]{0,80}\bate\b[a-z :]{0,12}\d+(?:[/.-]|o? de )/;
+/** As in "Validade: 90 dias". It must not claim a date that happens to stand nearby. */
+const LABEL_WITHOUT_DATE = new RegExp(
+  `\\b(?:validade|valid[ao])\\b(?= ?(?:(?:d[ao]|dest[ae]) [a-z]+ ?)?:? ?(?:${NON_DATE_VALUE.source}))(?!${END_DATE_CLAUSE.source})`,
+  'g',
+);
 
 function findRange(
   text: string,
@@ -50,28 +60,21 @@ function findSignatureDate(
  * then the only ones without a role, and the earlier is the issue date.
  */
 function inferTableDates(text: string, dates: LabelledDate[]): CalendarDate[] {
-  const labelCount = [
-    /\b(?:emissao|expedicao|emitid[ao] em)\b/,
-    /\b(?:validade|valid[ao] ate)\b/,
-  ].filter((label) => label.test(text)).length;
+  const hasExpiryLabel = /\b(?:validade|valid[ao] ate)\b/.test(text);
+  const hasIssueLabel =
+    /\b(?:emissao|expedicao|emitid[ao] em)\b/.test(text) &&
+    !dates.some(({ role }) => role === 'issue');
+  const labelCount = Number(hasExpiryLabel) + Number(hasIssueLabel);
   const unlabelledDates = new Set(
     dates.filter(({ role }) => !role).map(({ date }) => date),
   );
   return unlabelledDates.size <= labelCount ? [...unlabelledDates].sort() : [];
 }
 
-/** Hides a validity label whose value is not a date, so that it claims no nearby one. */
-function hideNonDateLabels(text: string): string {
-  return text.replace(
-    /\b(?:validade|valid[ao])\b(?= ?(?:(?:d[ao]|dest[ae]) [a-z]+ ?)?:? ?(?:(?:de |por |ate )?\d+ ?(?:dia|mes|ano)|indetermin|somente|apenas|para|mediante|se\b|com\b|em todo|sem\b|condicion)(?![^.]{0,80}\bate\b[a-z :]{0,12}\d+(?:[/.-]|o? de )))/g,
-    'prazo',
-  );
-}
-
 export function readDates(normalizedText: string): CertificateDates {
   const simplifiedText = simplifyDateText(normalizedText);
   const duration = readDuration(simplifiedText);
-  const text = hideNonDateLabels(simplifiedText);
+  const text = simplifiedText.replace(LABEL_WITHOUT_DATE, 'prazo');
   const dates = labelDates(text);
   const findDate = (role: DateRole, after = ''): CalendarDate | undefined =>
     dates.find((token) => token.role === role && token.date > after)?.date;
@@ -84,12 +87,12 @@ export function readDates(normalizedText: string): CertificateDates {
       expirySource: 'range',
     };
 
-  const [tableIssueDate, tableExpiryDate] = inferTableDates(text, dates);
+  const tableDates = inferTableDates(text, dates);
   const issuedAt =
     findDate('issue') ??
     findSignatureDate(text, dates) ??
     findDate('start') ??
-    tableIssueDate ??
+    tableDates[0] ??
     findDate('print') ??
     null;
 
@@ -104,8 +107,9 @@ export function readDates(normalizedText: string): CertificateDates {
     };
 
   const expiresAt =
-    (issuedAt && findDate('due', issuedAt)) ??
-    (issuedAt === tableIssueDate ? tableExpiryDate : null) ??
-    null;
+    issuedAt &&
+    (findDate('due', issuedAt) ??
+      tableDates.find((date) => date > issuedAt) ??
+      null);
   return { issuedAt, expiresAt, expirySource: expiresAt ? 'printed' : 'none' };
 }

@@ -2,17 +2,21 @@ import type { CertificateReading } from '@tender-finder/domain/vault';
 
 // Only these words may separate "certidão" from its result, because a company's
 // name may contain "positiva".
-const TITLE_WORD =
-  /d[aeo]s?|e|a|em|conjunta|judicial|civel|eletronica|(?:estadu|municip|feder|fisc)a(?:l|is)|debitos?|tribut[a-z]+|i?mobiliari[ao]s?|situacao|regularidade|divida|ativa|distribuicao|falencias?|no|[\d./]+/;
+const TITLE_WORD = [
+  'd[aeo]s?|e|a|aos?|em|no|[\\d./]+|emitida|relativ[ao]s?',
+  'conjunta|especial|eletronica|(?:estadu|municip|feder|fisc)a(?:l|is)',
+  'debitos?|tribut[a-z]+|i?mobiliari[ao]s?|situacao|regularidade|inscrit[ao]s?|divida|ativa',
+  '(?:extra)?judicial|civel|trabalhistas|acoes|distribuicao|falencias?|concordatas?|recuperacao',
+].join('|');
 const STATED_RESULT = new RegExp(
-  `\\b(?:certidao(?:[ :-]+(?:${TITLE_WORD.source})){0,8}|resultado|situacao|tipo)[ :-]+(positiva|negativa)\\b`,
+  `\\b(?:certidao(?:[ ,:-]+(?:${TITLE_WORD})){0,12}|resultado|situacao|tipo)[ :-]+(positiva|negativa)\\b`,
 );
 
 const NEGATIVE_EFFECT =
   /\b(?:com|c\/|tem|mesmos|produz) ?(?:os? )?efeito(?:s|\(s\))? (?:d[ae] )?(?:uma )?(?:certidao )?negativ/;
 const DENIED_EFFECT = /\bnao (?:tem|produz) (?:os? )?(?:mesmos )?efeito/g;
 const NO_DEBTS =
-  /\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao:? regular|\bquites?\b/;
+  /\bnada deve|\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao:? regular|\bquites?\b/;
 const DEBTS =
   /(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)/;
 const SUSPENDED_DEBTS =

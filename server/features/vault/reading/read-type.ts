@@ -21,7 +21,7 @@ const TITLES: TypePatterns<DocumentType | 'certificate' | null> = [
   ],
   [
     'fgts_crf',
-    /regularidade (?:d[eo]|perante o|junto ao) (?:fgts|fundo de garantia)/,
+    /(?:certi[a-z]+ de )?regularidade (?:d[eo]|perante o|junto ao) (?:fgts|fundo de garantia)/,
   ],
   ['technical_certificate', /atestado de capacidade tecnica/],
   ['professional_record', /certidao de acervo tecnico/],
