@@ -1,9 +1,12 @@
 import type { ServerDependencies } from '../server/dependencies';
 import { createSampleAccount } from './sample-data/account';
+import { createSampleDocuments } from './sample-data/documents';
 
 /** Fills a new database. Later starts keep what the developer has changed. */
 export async function seedDatabase(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  await createSampleAccount(dependencies);
+  const account = await createSampleAccount(dependencies);
+  if (!account) return;
+  await createSampleDocuments(dependencies, account.companyId);
 }

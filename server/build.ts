@@ -9,7 +9,8 @@ const external = Object.keys(packageJson.dependencies).filter(
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['main.ts'],
+  entryPoints: ['main.ts', 'features/vault/reading/pdf-process.ts'],
+  entryNames: '[name]',
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { companyParamsSchema, defineEndpoint } from '../api';
-import { instantSchema } from '../time';
+import { DAY_MS, instantSchema } from '../time';
 import { mutationResultSchema } from './mutation';
 
 export const MAX_MUTATIONS_PER_EXCHANGE = 50;
+
+/** How long the server keeps an upload that no row refers to. */
+export const UPLOAD_RETENTION_MS = 2 * DAY_MS;
 
 /** `epoch` changes when the database is restored from a backup. */
 const syncCursorSchema = z.object({

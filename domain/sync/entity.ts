@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Endpoint } from '../api';
 import type { Instant } from '../time';
 
 /** The unit of sync: one company's data, or one user's settings. */
@@ -17,6 +18,14 @@ export interface Entity {
   readonly immutableFields?: readonly string[];
   /** Read-only fields that the server adds. A create predicts them. */
   readonly derivedSchema?: z.ZodObject;
+  /**
+   * `field` holds the id of a file, which a device uploads before any mutation
+   * that sets it. The endpoint's parameters are `companyId` and `fileRef`.
+   */
+  readonly file?: {
+    field: string;
+    uploadEndpoint: Omit<Endpoint, 'query' | 'body'>;
+  };
   /** pt-BR names, for messages about edits that were refused or overwritten. */
   readonly label: string;
   readonly fieldLabels: Readonly<Record<string, string>>;

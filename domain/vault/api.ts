@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import { companyParamsSchema, defineEndpoint, defineProblem } from '../api';
-import { calendarDateSchema, DAY_MS } from '../time';
+import { calendarDateSchema } from '../time';
 import { MAX_FILE_BYTES } from './document-file';
 import { documentTypeSchema } from './document-types';
-
-/** How long the server keeps an upload that no document refers to. */
-export const UPLOAD_RETENTION_MS = 2 * DAY_MS;
 
 export const vaultProblems = {
   fileTooLarge: defineProblem(

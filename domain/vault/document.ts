@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineEntity } from '../sync';
 import { createTextSchema } from '../text';
 import { calendarDateSchema } from '../time';
+import { uploadFileEndpoint } from './api';
 import { contentTypeSchema } from './document-file';
 import { documentTypeSchema } from './document-types';
 
@@ -35,6 +36,7 @@ export const documentEntity = defineEntity({
   scopeKind: 'company',
   fieldsSchema: documentFieldsSchema,
   derivedSchema: fileDetailsSchema,
+  file: { field: 'fileRef', uploadEndpoint: uploadFileEndpoint },
   label: 'Documento do cofre',
   typedFields: ['title', 'issuer'],
   fieldLabels: {

@@ -14,6 +14,7 @@ import { createStorageCache } from '../../app/platform/cache/storage-cache';
 import { createProcessLocks } from '../../app/platform/locks';
 import { Connectivity } from '../../app/platform/network/connectivity';
 import { ServerClock } from '../../app/platform/server-clock';
+import { createMemoryFiles } from './memory-files';
 import { createMemoryStorage } from './memory-storage';
 import type { ServerFixture } from './server/server-fixture';
 
@@ -30,6 +31,7 @@ export function createSyncDevice(
   { user, company, onExchange }: DeviceOptions,
 ) {
   const storage = createMemoryStorage();
+  const localFiles = createMemoryFiles();
   const deviceId = randomUUID();
   const notices: SyncNotice[] = [];
   const client = createApiClient(server.url, new Connectivity());
@@ -37,10 +39,13 @@ export function createSyncDevice(
   let deliverableReplyCount = Infinity;
 
   const api: ApiClient = {
-    async call(endpoint, input) {
+    async call(endpoint, input, options) {
       const { accessToken } = user;
-      const response = await client.call(endpoint, input, { accessToken });
-      onExchange?.(input.body, response);
+      const response = await client.call(endpoint, input, {
+        ...options,
+        accessToken,
+      });
+      if (!endpoint.upload) onExchange?.(input.body, response);
       if (deliverableReplyCount-- <= 0) throw new NetworkError(true);
       return response;
     },
@@ -53,6 +58,7 @@ export function createSyncDevice(
     const dependencies = {
       api,
       storage,
+      localFiles,
       deviceId,
       entities,
       userId: user.id,

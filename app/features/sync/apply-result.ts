@@ -14,7 +14,10 @@ export type SyncNotice =
   | { kind: 'overwritten'; mutation: Mutation; lostFields: string[] };
 
 /** The queued entries of the same row that follow `entry`. */
-function listLaterEntries(outbox: Outbox, entry: OutboxEntry): OutboxEntry[] {
+export function listLaterEntries(
+  outbox: Outbox,
+  entry: OutboxEntry,
+): OutboxEntry[] {
   const { entity, rowId } = entry.mutation;
   return outbox.queued.filter(
     ({ sequence, mutation }) =>

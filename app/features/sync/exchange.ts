@@ -1,5 +1,4 @@
 import {
-  type Entity,
   MAX_MUTATIONS_PER_EXCHANGE,
   type Mutation,
   type Scope,
@@ -10,20 +9,15 @@ import {
 } from '@tender-finder/domain/sync';
 import { runInAction } from 'mobx';
 import type { ApiClient } from '../../platform/api/api-client';
-import type { Platform } from '../../platform/platform';
 import { applyResult, type SyncNotice } from './apply-result';
 import type { Pull } from './confirmed-rows';
 import type { Replica } from './replica';
+import { listSendableEntries, type UploadDependencies } from './uploads';
 
 // In characters. Even at three bytes each, a request stays under the API's 1 MB.
 const MAX_BATCH_LENGTH = 250_000;
 
-export interface ExchangeDependencies extends Pick<
-  Platform,
-  'clock' | 'locks'
-> {
-  api: ApiClient;
-  entities: readonly Entity[];
+export interface ExchangeDependencies extends UploadDependencies {
   onNotice: (notice: SyncNotice) => void;
 }
 
@@ -37,10 +31,14 @@ function sendRequest(
     : api.call(syncUserEndpoint, { body });
 }
 
-function selectBatch({ outbox, confirmed }: Replica): Mutation[] {
+function selectBatch(
+  dependencies: ExchangeDependencies,
+  replica: Replica,
+): Mutation[] {
+  const entries = listSendableEntries(dependencies, replica);
   const batch: Mutation[] = [];
   let batchLength = 0;
-  for (const { mutation, epoch } of outbox.queued.slice(
+  for (const { mutation, epoch } of entries.slice(
     0,
     MAX_MUTATIONS_PER_EXCHANGE,
   )) {
@@ -48,7 +46,7 @@ function selectBatch({ outbox, confirmed }: Replica): Mutation[] {
     if (batch.length > 0 && batchLength > MAX_BATCH_LENGTH) break;
     // A version read before a database restore means nothing after it.
     batch.push(
-      epoch === confirmed.cursor?.epoch
+      epoch === replica.confirmed.cursor?.epoch
         ? mutation
         : { ...mutation, baseVersion: 0 },
     );
@@ -81,14 +79,15 @@ async function pullRemainingPages(
 
 /** Sends one batch and pulls every change. Rejects when the caller should back off. */
 async function exchangeBatch(
-  { api, clock, entities, onNotice }: ExchangeDependencies,
+  dependencies: ExchangeDependencies,
   replica: Replica,
   signal: AbortSignal,
 ): Promise<void> {
+  const { api, clock, entities, onNotice } = dependencies;
   const { scope, confirmed, outbox } = replica;
   const response = await sendRequest(api, scope, {
     cursor: confirmed.cursor,
-    mutations: selectBatch(replica),
+    mutations: selectBatch(dependencies, replica),
   });
   clock.synchronize(response.serverTime);
   const pull = await pullRemainingPages(api, scope, response);
@@ -122,7 +121,10 @@ export function synchronizeReplica(
       if (replica.outbox.entries.length > 0) replica.outbox.reload();
       do {
         await exchangeBatch(dependencies, replica, signal);
-      } while (!signal.aborted && selectBatch(replica).length > 0);
+      } while (
+        !signal.aborted &&
+        selectBatch(dependencies, replica).length > 0
+      );
     },
   );
 }

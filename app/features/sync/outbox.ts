@@ -13,11 +13,24 @@ export interface OutboxEntry {
   mutation: Mutation;
   /** The epoch in which `mutation.baseVersion` was read. */
   epoch?: string;
-  /** A create's prediction of the fields that the server derives. */
+  /** The prediction of the fields that the server derives. */
   derivedFields?: FieldValues;
+  /** When the file that the mutation refers to reached the server. */
+  uploadedAtMs?: number;
   failureCount: number;
   /** Set when the entry is parked: kept for the user, but not sent or replayed. */
   refusal?: Refusal;
+}
+
+export function createStorageFullError(
+  subject: string,
+  cause: unknown,
+): UserFacingError {
+  return new UserFacingError(
+    `Storage refused ${subject}`,
+    'Não foi possível salvar: o armazenamento deste aparelho está cheio.',
+    { cause },
+  );
 }
 
 function compareEntries(left: OutboxEntry, right: OutboxEntry): number {
@@ -100,11 +113,7 @@ export class Outbox {
     try {
       this.storage.set(this.keyPrefix + id, entry);
     } catch (error) {
-      throw new UserFacingError(
-        `Storage refused mutation ${id}`,
-        'Não foi possível salvar: o armazenamento deste aparelho está cheio.',
-        { cause: error },
-      );
+      throw createStorageFullError(`mutation ${id}`, error);
     }
     this.replaceEntry(id, entry);
   }

@@ -36,7 +36,7 @@ export type ReplicaDependencies = Pick<
   ) => Refusal | undefined;
 };
 
-export interface CreateOptions<E extends Entity> {
+export interface WriteOptions<E extends Entity> {
   /** What to show for the server's derived fields until it answers. */
   derivedFields?: DerivedFields<E> & FieldValues;
 }
@@ -104,7 +104,7 @@ export class Replica {
   createRow<E extends Entity>(
     entity: E,
     fields: Fields<E>,
-    { derivedFields }: CreateOptions<E> = {},
+    { derivedFields }: WriteOptions<E> = {},
   ): string {
     const rowId = this.dependencies.generateId();
     this.enqueue(
@@ -119,18 +119,22 @@ export class Replica {
     entity: E,
     rowId: string,
     fields: Partial<Fields<E>>,
+    { derivedFields }: WriteOptions<E> = {},
   ): void {
     const changedFields = pickChangedFields(
       fields,
       this.findRow(entity, rowId) ?? {},
     );
     if (Object.keys(changedFields).length === 0) return;
-    this.enqueue({
-      op: 'update',
-      entity: entity.name,
-      rowId,
-      fields: changedFields,
-    });
+    this.enqueue(
+      {
+        op: 'update',
+        entity: entity.name,
+        rowId,
+        fields: changedFields,
+      },
+      { derivedFields },
+    );
   }
 
   updateSingleton<E extends SingletonEntity>(
@@ -168,6 +172,7 @@ export class Replica {
           ...entry,
           mutation,
           refusal: undefined,
+          uploadedAtMs: undefined,
           failureCount: 0,
         });
       }

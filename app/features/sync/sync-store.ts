@@ -7,7 +7,9 @@ import type { Platform } from '../../platform/platform';
 import { removeKeys } from '../../platform/storage/storage';
 import { type ExchangeDependencies, synchronizeReplica } from './exchange';
 import { Replica, type ReplicaDependencies } from './replica';
+import { ScopeFiles } from './scope-files';
 import { SyncLoop } from './sync-loop';
+import { uploadQueuedFiles } from './uploads';
 
 // Lets the screen paint an edit first, and gathers quick edits into one request.
 const EDIT_DEBOUNCE_MS = 150;
@@ -20,6 +22,7 @@ export interface SyncDependencies
 interface OpenScope {
   replica: Replica;
   loop: SyncLoop;
+  uploadLoop: SyncLoop;
   close: () => void;
 }
 
@@ -77,6 +80,15 @@ export class SyncStore {
     return this.scopes.get(scopeId)?.loop.error ?? null;
   }
 
+  /** The failure of the scope's last upload, or null. */
+  getUploadError(scopeId: string): unknown {
+    return this.scopes.get(scopeId)?.uploadLoop.error ?? null;
+  }
+
+  getFiles(replica: Replica): ScopeFiles {
+    return new ScopeFiles(this.dependencies, replica);
+  }
+
   start(): void {
     this.openScope(this.userReplica);
   }
@@ -92,7 +104,12 @@ export class SyncStore {
     const scopes = [...this.scopes.values()].filter(
       ({ replica }) => scopeId === undefined || replica.scope.id === scopeId,
     );
-    await Promise.all(scopes.map(({ loop }) => loop.runNow()));
+    await Promise.all(
+      scopes.flatMap(({ loop, uploadLoop }) => [
+        loop.runNow(),
+        uploadLoop.runNow(),
+      ]),
+    );
   }
 
   stop(): void {
@@ -102,10 +119,20 @@ export class SyncStore {
 
   private openScope(replica: Replica): void {
     const loop = new SyncLoop((signal) => this.synchronize(replica, signal));
+    const uploadLoop = new SyncLoop((signal) =>
+      uploadQueuedFiles(
+        this.dependencies,
+        replica,
+        () => loop.runNow(),
+        signal,
+      ),
+    );
     const stopWatchingEdits = reaction(
       () => replica.outbox.queued.length,
       (count, previousCount) => {
-        if (count > previousCount) loop.schedule(EDIT_DEBOUNCE_MS);
+        if (count <= previousCount) return;
+        loop.schedule(EDIT_DEBOUNCE_MS);
+        uploadLoop.schedule(EDIT_DEBOUNCE_MS);
       },
     );
     const stopWatchingTabs = this.dependencies.storage.subscribeToOtherTabs?.(
@@ -117,11 +144,13 @@ export class SyncStore {
     );
     const close = (): void => {
       loop.stop();
+      uploadLoop.stop();
       stopWatchingEdits();
       stopWatchingTabs?.();
     };
-    this.scopes.set(replica.scope.id, { replica, loop, close });
+    this.scopes.set(replica.scope.id, { replica, loop, uploadLoop, close });
     loop.schedule(0);
+    uploadLoop.schedule(0);
   }
 
   private async synchronize(
@@ -136,6 +165,7 @@ export class SyncStore {
         throw error;
       this.eraseScope(replica);
       await removeCachedKeys(this.dependencies.cache, replica.keyPrefix);
+      await removeCachedKeys(this.dependencies.localFiles, replica.keyPrefix);
     }
   }
 

@@ -15,6 +15,13 @@ import { ApiError, NetworkError } from './errors';
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 const MIN_BODY_TIMEOUT_MS = 60 * SECOND_MS;
 
+const MIN_TRANSFER_BYTES_PER_MS = 16;
+
+/** The timeout for a file of `sizeBytes` on a weak mobile signal. */
+export function getTransferTimeoutMs(sizeBytes: number): number {
+  return 30 * SECOND_MS + Math.ceil(sizeBytes / MIN_TRANSFER_BYTES_PER_MS);
+}
+
 export interface CallOptions {
   accessToken?: string;
   /** How long to wait for the reply to start. Raise it for files. */

@@ -1,4 +1,4 @@
-import { UPLOAD_RETENTION_MS } from '@tender-finder/domain/vault';
+import { UPLOAD_RETENTION_MS } from '@tender-finder/domain/sync';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';

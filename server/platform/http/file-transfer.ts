@@ -39,6 +39,10 @@ async function* readChunks(
       commonProblems.invalidRequest,
       `The upload was aborted after ${byteCount} bytes`,
     );
+  } finally {
+    // Node discards only a body that was never read. The rest of this one would
+    // block the connection, and with it a graceful shutdown.
+    request.raw.resume();
   }
 }
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { readdir, rm, mkdir } from 'node:fs/promises';
 import { request } from 'node:http';
 import { buildRequestPath } from '@tender-finder/domain/api';
+import { UPLOAD_RETENTION_MS } from '@tender-finder/domain/sync';
 import {
   downloadFileEndpoint,
   MAX_FILE_BYTES,
-  UPLOAD_RETENTION_MS,
   uploadFileEndpoint,
 } from '@tender-finder/domain/vault';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
