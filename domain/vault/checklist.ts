@@ -53,18 +53,13 @@ export interface Checklist<Document extends ChecklistDocument> {
   redCount: number;
 }
 
-export function getChecklistState(
+function getDocumentState(
   document: ChecklistDocument,
-  {
-    today,
-    tender,
-  }: Pick<ChecklistInput<ChecklistDocument>, 'today' | 'tender'>,
+  today: CalendarDate,
+  closingDate: CalendarDate,
 ): ChecklistState {
   if (!isValidOn(document, today)) return 'expired';
   if (document.restriction) return document.restriction;
-  const closingDate = tender?.proposalCloseAt
-    ? toBrasiliaDate(tender.proposalCloseAt)
-    : today;
   return isValidOn(document, closingDate) ? 'valid' : 'expires_before_closing';
 }
 
@@ -83,9 +78,12 @@ function isItemRequired(
 function evaluateItem<Document extends ChecklistDocument>(
   item: ChecklistItem,
   input: ChecklistInput<Document>,
+  closingDate: CalendarDate,
 ): ChecklistRow<Document> {
+  const getState = (document: Document): ChecklistState =>
+    getDocumentState(document, input.today, closingDate);
   const getRank = (document: Document): number =>
-    STATE_ORDER.indexOf(getChecklistState(document, input));
+    STATE_ORDER.indexOf(getState(document));
   const documents = input.documents
     .filter(
       ({ type }) => type === item.requiredDocType || type === item.meiDocType,
@@ -95,9 +93,7 @@ function evaluateItem<Document extends ChecklistDocument>(
         getRank(left) - getRank(right) || compareByExpiry(right, left),
     );
 
-  const state = documents[0]
-    ? getChecklistState(documents[0], input)
-    : 'missing';
+  const state = documents[0] ? getState(documents[0]) : 'missing';
   const isRequired = isItemRequired(item, input);
   const color = isRequired ? STATE_COLORS[state] : 'grey';
   return { item, isRequired, state, color, documents };
@@ -106,7 +102,11 @@ function evaluateItem<Document extends ChecklistDocument>(
 export function evaluateChecklist<Document extends ChecklistDocument>(
   input: ChecklistInput<Document>,
 ): Checklist<Document> {
-  const rows = CHECKLIST_ITEMS.map((item) => evaluateItem(item, input));
+  const closeAt = input.tender?.proposalCloseAt;
+  const closingDate = closeAt ? toBrasiliaDate(closeAt) : input.today;
+  const rows = CHECKLIST_ITEMS.map((item) =>
+    evaluateItem(item, input, closingDate),
+  );
   const countRows = (color: ChecklistColor): number =>
     rows.filter((row) => row.color === color).length;
   return {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineEntity } from '../sync';
 import { createTextSchema } from '../text';
 import { calendarDateSchema } from '../time';
-import { uploadFileEndpoint } from './api';
+import { type CertificateReading, uploadFileEndpoint } from './api';
 import { contentTypeSchema } from './document-file';
 import { documentTypeSchema } from './document-types';
 
@@ -49,3 +49,12 @@ export const documentEntity = defineEntity({
     fileRef: 'arquivo',
   },
 });
+
+/** A "positiva com efeitos de negativa" is accepted like a clean certificate. */
+export function getRestriction({
+  result,
+  notValidForTenders,
+}: CertificateReading): Restriction | null {
+  if (result === 'positive') return 'positive';
+  return notValidForTenders ? 'not_for_tenders' : null;
+}

@@ -10,6 +10,7 @@ import { Card as Surface, Column, Row, Tag, Text } from '../../ui';
 import { useCompany } from '../companies';
 import { DeadlineTag } from '../tenders';
 import { CardLine } from './card-line';
+import { ChecklistLine } from './checklist-line';
 import { formatCardBuyer } from './describe-card';
 
 interface FunnelCardProps {
@@ -49,6 +50,7 @@ export const FunnelCard = observer(function FunnelCard({
         <Text variant="caption" color="muted" numberOfLines={2}>
           {formatCardBuyer(tender)}
         </Text>
+        {isCardActive(card) && <ChecklistLine card={card} now={now} />}
         {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
         {notes ? <CardLine icon={StickyNote} text={notes} /> : null}
         <Row justify="space-between" gap={6} wrap>

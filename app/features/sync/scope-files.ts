@@ -51,6 +51,16 @@ export class ScopeFiles {
     });
   }
 
+  /** Keeps a downloaded file for offline use, unless the device is full. */
+  async cacheFile(
+    fileRef: string,
+    content: Uint8Array<ArrayBuffer>,
+  ): Promise<void> {
+    await this.dependencies.localFiles
+      .write(this.keyPrefix + fileRef, content)
+      .catch(() => undefined);
+  }
+
   /** Removes the files that no row and no outbox entry, parked ones included, refers to. */
   pruneFiles(): Promise<void> {
     const { localFiles, locks } = this.dependencies;

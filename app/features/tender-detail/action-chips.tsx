@@ -1,6 +1,7 @@
 import type { TenderDetail } from '@tender-finder/domain/tenders';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../platform/navigation';
 import { Chip, Row, useOpenUrl } from '../../ui';
 
 export function ActionChips({
@@ -8,10 +9,15 @@ export function ActionChips({
 }: {
   tender: TenderDetail;
 }): ReactElement {
+  const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
-  const { sourceUrl, originUrl } = tender;
+  const { controlNumber, sourceUrl, originUrl } = tender;
   return (
     <Row wrap>
+      <Chip
+        label="Checklist"
+        onPress={() => navigation.navigate('Checklist', { controlNumber })}
+      />
       <Chip
         label="Abrir no PNCP"
         trailingIcon={ExternalLink}

@@ -1,5 +1,6 @@
 import type { Card } from '@tender-finder/domain/funnel';
 import FileText from 'lucide-react-native/icons/file-text';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../platform/navigation';
 import { ListCard, ListRow } from '../../../ui';
@@ -17,6 +18,11 @@ export function CardLinks({
         icon={FileText}
         title="Ver licitação"
         onPress={() => navigation.navigate('TenderDetail', { controlNumber })}
+      />
+      <ListRow
+        icon={ListChecks}
+        title="Checklist de habilitação"
+        onPress={() => navigation.navigate('Checklist', { controlNumber })}
       />
     </ListCard>
   );

@@ -1,0 +1,3 @@
+export { describeChecklist } from './describe-checklist';
+export { checklistScreens } from './screens';
+export { useChecklist } from './use-checklist';

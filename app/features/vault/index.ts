@@ -1,0 +1,1 @@
+export { vaultScreens, vaultTab } from './screens';
