@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { storeConfigSchema } from './features/billing';
+import { s3ConfigSchema } from './platform/files';
 import { requiredText } from './platform/setting-schemas';
 
 const durationMs = z.coerce.number().int().min(0);
@@ -26,13 +27,8 @@ const settingsSchema = z.object({
   SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
   MAIL_FROM: requiredText,
 
+  // Unused when the S3_ settings are present.
   FILES_DIRECTORY: z.string().default('.data/files'),
-  // Setting S3_ENDPOINT moves the vault's files from FILES_DIRECTORY to S3.
-  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
-  S3_REGION: z.string().default('us-east-1'),
-  S3_BUCKET: z.string().default(''),
-  S3_ACCESS_KEY_ID: z.string().default(''),
-  S3_SECRET_ACCESS_KEY: z.string().default(''),
 
   PNCP_URL: z.url({ protocol: /^https?$/ }).default('https://pncp.gov.br'),
   // PNCP allows 5 list calls in 15 s, then blocks for 40 s, and asks for over
@@ -48,25 +44,7 @@ const settingsSchema = z.object({
     .default('https://repositorio.dados.gov.br/seges/comprasgov'),
 });
 
-/** Each group is set in full or not at all. */
-const SETTING_GROUPS: (keyof z.output<typeof settingsSchema>)[][] = [
-  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
-];
-
-const groupedSchema = settingsSchema.superRefine((settings, context) => {
-  for (const names of SETTING_GROUPS) {
-    const presentName = names.find((name) => settings[name]);
-    if (!presentName) continue;
-    for (const name of names.filter((name) => !settings[name]))
-      context.addIssue({
-        code: 'custom',
-        path: [name],
-        message: `is required with ${presentName}`,
-      });
-  }
-});
-
-const coreConfigSchema = groupedSchema.transform((settings) => ({
+const coreConfigSchema = settingsSchema.transform((settings) => ({
   role: settings.ROLE,
   host: settings.HOST,
   port: settings.PORT,
@@ -82,15 +60,6 @@ const coreConfigSchema = groupedSchema.transform((settings) => ({
   jwtSecret: settings.JWT_SECRET,
   smtp: { url: settings.SMTP_URL, from: settings.MAIL_FROM },
   filesDirectory: settings.FILES_DIRECTORY,
-  s3: settings.S3_ENDPOINT
-    ? {
-        endpoint: settings.S3_ENDPOINT,
-        region: settings.S3_REGION,
-        bucket: settings.S3_BUCKET,
-        accessKeyId: settings.S3_ACCESS_KEY_ID,
-        secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-      }
-    : undefined,
   pncp: {
     url: settings.PNCP_URL.replace(/\/$/, ''),
     listPauseMs: settings.PNCP_LIST_PAUSE_MS,
@@ -103,7 +72,9 @@ const coreConfigSchema = groupedSchema.transform((settings) => ({
   comprasgovUrl: settings.COMPRASGOV_URL.replace(/\/$/, ''),
 }));
 
-const configSchema = coreConfigSchema.and(storeConfigSchema);
+const configSchema = coreConfigSchema
+  .and(s3ConfigSchema)
+  .and(storeConfigSchema);
 
 export type Config = z.output<typeof configSchema>;
 

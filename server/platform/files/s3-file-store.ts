@@ -8,15 +8,8 @@ import {
 } from '@aws-sdk/client-s3';
 import { SECOND_MS } from '@tender-finder/domain/time';
 import type { FileStore } from './file-store';
+import type { S3Options } from './s3-settings';
 import { withTemporaryFile } from './temporary-file';
-
-export interface S3Options {
-  endpoint: string;
-  region: string;
-  bucket: string;
-  accessKeyId: string;
-  secretAccessKey: string;
-}
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const IDLE_TIMEOUT_MS = 30 * SECOND_MS;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { createOptionalGroupSchema, requiredText } from '../setting-schemas';
+
+const s3SettingsSchema = z
+  .object({
+    S3_ENDPOINT: requiredText.pipe(z.url({ protocol: /^https?$/ })),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_BUCKET: requiredText,
+    S3_ACCESS_KEY_ID: requiredText,
+    S3_SECRET_ACCESS_KEY: requiredText,
+  })
+  .transform((settings) => ({
+    endpoint: settings.S3_ENDPOINT,
+    region: settings.S3_REGION,
+    bucket: settings.S3_BUCKET,
+    accessKeyId: settings.S3_ACCESS_KEY_ID,
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+  }));
+export type S3Options = z.output<typeof s3SettingsSchema>;
+
+export const s3ConfigSchema = createOptionalGroupSchema(
+  'S3_',
+  s3SettingsSchema,
+).transform((s3) => ({ s3 }));
