@@ -57,7 +57,7 @@ export const PREFIX_PATTERNS = [
 export const SUFFIX_PATTERN = new RegExp(
   `[\\s,.;(–-]+(?:(?:necessari|destinad|vinculad|pertencent|localizad|situad)[aeo]s? )?(?:${[
     '(?:aos?|a|para|a ?fim de|com [oa] \\S+ de|com vistas|em|que)(?: a| ao| o)? (?:atend|supri)\\w+|atendendo',
-    'conforme|de acordo com|em conformidade|nos termos|nas condicoes|visando|objetivando|a ?fim de|devidamente',
+    'conforme|de acordo com|em conformidade|nos termos|nas (?:condicoes|quantidades)|visando|objetivando|a ?fim de|devidamente',
     '(?:pelo|por um|para um|para o|durante o) (?:periodo|prazo|exercicio)',
     '(?:por meio d[eo]|atraves d[eo]|via|mediante|pelo|sob o|por|em|no|para compor o) (?:sistema de registro|registro de precos?|pregao|ata de|procedimento)',
     '(?:d[oa]s?|n[oa]|[dn]est[ea]|para [oa]s?|pel[oa]s?|junto ao?|as?|ao) (?:diversas )?(?:municipio|prefeitura|secretarias?|camara municipal)',

@@ -146,7 +146,7 @@ const useStyles = createStyles((colors) => ({
   },
   header: { paddingBottom: 12 },
   wideHeader: { paddingTop: 12 },
-  list: { flex: 2 },
+  list: { flex: 2, minWidth: 390 },
   pane: {
     flex: 3,
     justifyContent: 'center',

@@ -90,7 +90,13 @@ export function SearchSummary({
       </Row>
       {page &&
         listSearchNotes(state, page).map(({ message, label, changes }) => (
-          <Row key={message} gap={0} justify="space-between" wrap>
+          <Row
+            key={message}
+            gap={0}
+            justify="space-between"
+            wrap
+            style={{ columnGap: 8 }}
+          >
             <Text variant="caption" color="muted">
               {message}
             </Text>

@@ -10,7 +10,6 @@ import {
 import {
   Column,
   createStyles,
-  ErrorState,
   IconButton,
   PAGE_PADDING,
   Row,
@@ -21,6 +20,7 @@ import {
 import { TrackButton } from '../funnel';
 import { type TenderQuery, useTender } from '../tenders';
 import { TenderContent } from './tender-content';
+import { TenderFailure } from './tender-failure';
 
 function TenderBody({
   query,
@@ -41,7 +41,7 @@ function TenderBody({
     );
   return (
     <View style={styles.placeholder}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      {error ? <TenderFailure error={error} onRetry={refetch} /> : <Skeleton />}
     </View>
   );
 }
