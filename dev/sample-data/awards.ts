@@ -16,7 +16,7 @@ const PRODUCTS_BY_TEXT = SAMPLE_PRODUCTS.map(
 
 function generateBid(random: Random, product: SampleProduct) {
   const supplier = pickSupplier(random, product.sector);
-  const priceLevel = supplier.priceLevel * random.nextNumber(0.85, 1.15);
+  const priceLevel = supplier.priceLevel * random.nextNumber(0.92, 1.08);
   return {
     supplier,
     unitValue: roundToCents(product.typicalPrice * priceLevel),

@@ -31,7 +31,7 @@ export type PricedItem = z.output<typeof pricedItemSchema>;
 /** Our own estimate of the winning unit price. Screens label it as such. */
 export const expectedPriceSchema = z.object({
   value: decimalSchema,
-  /** About half of the winning prices fall between `low` and `high`. */
+  /** About six in ten winning prices fall between `low` and `high`. */
   low: decimalSchema,
   high: decimalSchema,
   basis: z.enum(['estimate', 'history', 'estimate_and_history']),

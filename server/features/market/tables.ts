@@ -15,6 +15,7 @@ declare module '../../platform/database' {
     awardedProduct: Product & {
       id: Generated<number>;
       contentHash: string;
+      firstPurchaseId: number;
       name: string;
       terms: string;
       /** Changes when the analyser reads the product differently. */
@@ -23,6 +24,7 @@ declare module '../../platform/database' {
     productLookup: {
       key: string;
       productId: number;
+      firstPurchaseId: number;
       profile: Json<ProductProfile>;
     };
     purchase: Omit<Purchase, 'uf'> & { id: Generated<number> };

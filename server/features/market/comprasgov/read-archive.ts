@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { parse } from 'csv-parse';
 import yauzl from 'yauzl';
 
@@ -20,17 +19,21 @@ export async function readCsvArchive(
         `${entry.fileName} unpacks to ${entry.uncompressedSize} bytes, over the limit of ${MAX_UNPACKED_BYTES}`,
       );
     }
-    await pipeline(
-      await archive.openReadStreamPromise(entry),
-      parse({
-        delimiter: ';',
-        bom: true,
-        skip_empty_lines: true,
-        relax_quotes: true,
-        max_record_size: MAX_ROW_BYTES,
-      }),
-      consumeRows,
-    );
+    const content = await archive.openReadStreamPromise(entry);
+    const parser = parse({
+      delimiter: ';',
+      bom: true,
+      skip_empty_lines: true,
+      relax_quotes: true,
+      max_record_size: MAX_ROW_BYTES,
+    });
+    // Not `pipeline`, which would replace the consumer's error with an abort.
+    content.on('error', (error) => parser.destroy(error));
+    try {
+      await consumeRows(content.pipe(parser));
+    } finally {
+      content.destroy();
+    }
     csvFileCount++;
   }
   if (csvFileCount === 0) throw new Error('The archive has no CSV file');

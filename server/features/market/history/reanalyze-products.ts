@@ -1,13 +1,13 @@
 import type { Database } from '../../../platform/database';
-import { analyzeProduct, type ProductAnalysis } from './analyze-product';
-import { insertLookups } from './store-products';
+import { analyzeProduct } from './analyze-product';
+import { type AnalyzedProduct, insertLookups } from './store-products';
 import { runHistoryTransaction } from './transaction';
 
 const BATCH_SIZE = 500;
 
 async function rewriteProducts(
   tx: Database,
-  products: (ProductAnalysis & { id: number })[],
+  products: AnalyzedProduct[],
 ): Promise<void> {
   for (const product of products) {
     const { id, columns } = product;
@@ -33,15 +33,17 @@ export async function reanalyzeProducts(
     signal.throwIfAborted();
     const rows = await db
       .selectFrom('awardedProduct')
-      .select(['id', 'description', 'unit', 'catalogCode', 'analysisHash'])
+      .select(['id', 'firstPurchaseId', 'analysisHash'])
+      .select(['description', 'unit', 'catalogCode'])
       .where('id', '>', afterId)
       .orderBy('id')
       .limit(BATCH_SIZE)
       .execute();
-    const changedProducts = rows.flatMap(({ id, analysisHash, ...product }) => {
+    const changedProducts = rows.flatMap((row) => {
+      const { id, firstPurchaseId, analysisHash, ...product } = row;
       const analysis = analyzeProduct(product);
       const isCurrent = analysis.columns.analysisHash === analysisHash;
-      return isCurrent ? [] : { ...analysis, id };
+      return isCurrent ? [] : { ...analysis, id, firstPurchaseId };
     });
     if (changedProducts.length > 0) {
       await runHistoryTransaction(db, (tx) =>

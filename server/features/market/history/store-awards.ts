@@ -84,16 +84,19 @@ export async function storeAwards(
   );
   const productIds = await storeProducts(
     tx,
-    records.map(({ product }) => product),
+    records.map(({ product, purchase }) => ({
+      ...product,
+      firstPurchaseId: purchaseIds.get(purchase.key) ?? 0,
+    })),
   );
   await storeSuppliers(tx, records);
 
   const isInPncp = origin === 'pncp';
-  const rows = records.map((record) => ({
+  const rows = records.map((record, index) => ({
     purchaseId: purchaseIds.get(record.purchase.key),
     itemNumber: record.itemNumber,
     supplierId: record.supplier.id,
-    productId: productIds.get(record.product),
+    productId: productIds[index],
     priceFileId: isInPncp ? null : origin.priceFileId,
     isInPncp,
     awardedOn: record.awardedOn,

@@ -8,6 +8,13 @@ import {
 } from './analyze-product';
 import type { Product } from './award-record';
 
+type BoughtProduct = Product & { firstPurchaseId: number };
+
+export type AnalyzedProduct = ProductAnalysis & {
+  id: number;
+  firstPurchaseId: number;
+};
+
 interface ProductKeys {
   id: number;
   contentHash: string;
@@ -15,23 +22,26 @@ interface ProductKeys {
 
 export async function insertLookups(
   tx: Database,
-  products: (ProductAnalysis & { id: number })[],
+  products: AnalyzedProduct[],
 ): Promise<void> {
-  const rows = products.map(({ id, profile, lookupKeys }) => ({
+  const rows = products.map(({ id, firstPurchaseId, profile, lookupKeys }) => ({
     id,
+    purchase: firstPurchaseId,
     profile,
     keys: lookupKeys,
   }));
   await sql`
-    INSERT INTO product_lookup (key, product_id, profile)
-    SELECT unnest(keys), id, profile
+    INSERT INTO product_lookup (key, product_id, first_purchase_id, profile)
+    SELECT unnest(keys), id, purchase, profile
     FROM json_to_recordset(${JSON.stringify(rows)})
-      AS product (id integer, profile json, keys text[])`.execute(tx);
+      AS product (id integer, purchase integer, profile json, keys text[])`.execute(
+    tx,
+  );
 }
 
 async function insertProducts(
   tx: Database,
-  productsByHash: Map<string, Product>,
+  productsByHash: Map<string, BoughtProduct>,
 ): Promise<ProductKeys[]> {
   if (productsByHash.size === 0) return [];
   const analysesByHash = new Map<string, ProductAnalysis>();
@@ -40,24 +50,24 @@ async function insertProducts(
     analysesByHash.set(contentHash, analysis);
     return { contentHash, ...product, ...analysis.columns };
   });
-  const { rows } = await sql<ProductKeys>`
+  const { rows } = await sql<ProductKeys & { firstPurchaseId: number }>`
     ${buildInsertSql('awardedProduct', newRows)}
-    RETURNING id, content_hash`.execute(tx);
+    RETURNING id, content_hash, first_purchase_id`.execute(tx);
   await insertLookups(
     tx,
-    rows.flatMap(({ id, contentHash }) => {
+    rows.flatMap(({ contentHash, ...ids }) => {
       const analysis = analysesByHash.get(contentHash);
-      return analysis ? { ...analysis, id } : [];
+      return analysis ? { ...analysis, ...ids } : [];
     }),
   );
   return rows;
 }
 
-/** Returns the id of each product. Only new ones are analysed. */
+/** Returns the id of each product, in order. Only new ones are analysed. */
 export async function storeProducts(
   tx: Database,
-  products: Product[],
-): Promise<Map<Product, number | undefined>> {
+  products: BoughtProduct[],
+): Promise<(number | undefined)[]> {
   const hashedProducts = products.map((product) => {
     const { description, unit, catalogCode } = product;
     return [hashValues(description, unit, catalogCode), product] as const;
@@ -72,7 +82,5 @@ export async function storeProducts(
 
   const rows = [...storedRows, ...(await insertProducts(tx, unstored))];
   const idsByHash = new Map(rows.map((row) => [row.contentHash, row.id]));
-  return new Map(
-    hashedProducts.map(([hash, product]) => [product, idsByHash.get(hash)]),
-  );
+  return hashedProducts.map(([hash]) => idsByHash.get(hash));
 }

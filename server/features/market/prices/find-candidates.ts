@@ -11,6 +11,8 @@ import { scoreMatch } from './score-match';
 // These bound the work for an item, however large the history grows.
 const MAX_PRODUCTS_PER_KEY = 40;
 const MAX_AWARDS_PER_ITEM = 60;
+/** Forty lots of one purchase must not crowd out the other purchases. */
+const MAX_PRODUCTS_PER_PURCHASE = 3;
 
 export interface StoredProduct {
   id: number;
@@ -61,9 +63,15 @@ export async function findNearbyProducts(
   }>`
     SELECT item_key AS key, (
       SELECT json_agg(json_build_array(product_id, profile)) FROM (
-        SELECT product_id, profile FROM product_lookup AS lookup
-        WHERE key = item_key ${stateFilter}
-        ORDER BY product_id DESC LIMIT ${MAX_PRODUCTS_PER_KEY}
+        SELECT product_id, profile FROM (
+          SELECT product_id, profile, first_purchase_id,
+            lag(first_purchase_id, ${sql.lit(MAX_PRODUCTS_PER_PURCHASE)}) OVER (
+              ORDER BY first_purchase_id DESC, product_id DESC
+            ) AS earlier_purchase_id
+          FROM product_lookup AS lookup WHERE key = item_key ${stateFilter}
+        ) AS ordered
+        WHERE earlier_purchase_id IS DISTINCT FROM first_purchase_id
+        LIMIT ${MAX_PRODUCTS_PER_KEY}
       ) AS newest
     ) AS products
     FROM unnest(${[...new Set(keysByItem.flat())]}::text[]) AS item_key`.execute(

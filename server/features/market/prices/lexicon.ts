@@ -18,26 +18,33 @@ function parseTermGroups<Name extends string>(
 
 /** Field labels and other words that say nothing about the product. */
 export const LABEL_TERMS = parseTerms(`
-  tipo uso material dosagem dose concentração apresentação forma farmacêutica
-  princípio ativo composição descrição especificação característica adicional
-  cod código catmat item lote br id unidade und un unid via contendo cada
-  embalagem tamanho tam cota principal reservada ampla concorrência medicamento
-  capacidade aplicação modelo cor medindo associado administração número
+  tipo uso material concentração farmacêutica princípio ativo composição
+  descrição especificação característica adicional cod código catmat item lote
+  br id und un unid contendo cada tamanho tam cota principal reservada ampla
+  concorrência medicamento capacidade cor medindo associado número
   aproximadamente mínimo ml`);
 
 /** Buyers name a medicine with or without its salt. */
 export const SALT_TERMS = parseTerms(`
   cloridrato clor dicloridrato bromidrato sódico dissódico potássico cálcico
   maleato besilato mesilato succinato fumarato hemifumarato oxalato tartarato
-  hemitartarato dipropionato monoidratado`);
+  hemitartarato dipropionato monoidratado sulfato acetato fosfato citrato brometo
+  butilbrometo gluconato digluconato digliconato`);
 
-/** These name a product only as its first word: caixa térmica, frasco coletor. */
+/** Before one of these, a salt is the product: sulfato de magnésio. */
+export const MINERAL_TERMS = parseTerms(`
+  sódio potássio cálcio magnésio zinco ferro ferroso cobre alumínio bário amônio
+  prata etila`);
+
+/** These name a product only as its first word: caixa térmica, forma de bolo. */
 export const PRESENTATION_TERMS = parseTerms(`
-  solução sol oral revestido frasco fr frs caixa cx pacote pct`);
+  solução sol oral revestido frasco fr frs caixa cx pacote pct rev forma dosagem
+  dose apresentação unidade via embalagem aplicação modelo administração`);
 
 const DOSAGE_FORM_SPELLINGS = {
   tablet: 'comprimido comp compr cp cpr cápsula caps drágea drg',
-  injection: 'ampola amp injetável inj liofilizado endovenosa intravenosa',
+  injection:
+    'ampola amp injetável inj liofilizado liófilo endovenosa intravenosa',
   liquid: 'xarope suspensão susp gotas elixir',
   cream: 'creme pomada bisnaga',
 };
@@ -56,7 +63,10 @@ export const UNIT_CLASSES = parseTermGroups({
   ampoule: 'ampola ampol amp am ap fa',
   bottle: 'frasco frasc fr frs fra frc fco fs vidro vd bolsa',
   tube: 'bisnaga bis bng tubo tub tb',
-  pack: 'caixa cx pacote pct pcte pac embalagem emb fardo resma',
+  box: 'caixa cx',
+  packet: 'pacote pct pcte pac embalagem emb resma',
+  bale: 'fardo fd frd',
+  syringe: 'seringa',
   jar: 'lata lta pote',
   drum: 'galão gal gl bombona',
   sachet: 'sachê envelope env',
@@ -69,5 +79,9 @@ export const UNIT_CLASSES = parseTermGroups({
   millilitre: 'mililitro ml',
   metre: 'metro m mt',
 });
+
+export function isPackClass(unitClass: string | undefined): boolean {
+  return unitClass === 'box' || unitClass === 'packet';
+}
 
 export const SIZE_TERMS = parseTerms('pp p m g gg xg eg xxg');

@@ -7,20 +7,25 @@ import type { ProductProfile } from './product-profile';
  */
 export function listLookupKeys({
   words,
+  nameKind,
   measures,
   catalogCode,
 }: ProductProfile): string[] {
-  const [firstWord, secondWord] = words;
-  const amount = measures[0]?.[1];
+  const [firstWord, secondWord, thirdWord, ...otherWords] = words;
+  const amounts = measures.map(([, baseAmount]) => baseAmount);
+  const [amount] = amounts;
+  const hasQualifier = secondWord !== undefined && nameKind !== 'single';
+  // Sorted, since "sulfato de bário" is also written "bário, sulfato".
+  const name = hasQualifier ? [firstWord, secondWord].sort() : [firstWord, '-'];
   const keyParts = [
     ['#', catalogCode],
     [firstWord],
     [firstWord, amount],
-    [firstWord, secondWord].sort(),
-    [...[firstWord, secondWord ?? '-'].sort(), amount ?? '-'],
+    name,
+    [...name, amount ?? '-'],
+    ['=', firstWord, secondWord, thirdWord, ...otherWords, ...amounts],
   ];
   return keyParts
     .filter((parts) => !parts.includes(undefined))
-    .map((parts) => parts.join(' '))
-    .filter((key, index, keys) => keys.indexOf(key) === index);
+    .map((parts) => parts.join(' '));
 }

@@ -14,6 +14,8 @@ const BASE_UNITS: Record<string, [unit: string, factor: number]> = {
   m: ['mm', 1000],
 };
 
+const MIN_CONTENT_AMOUNTS: Record<string, number> = { mg: 10_000, ml: 50 };
+
 // The denominator of a concentration: the `/ml` of `50 mg/ml`, the `/5 ml` of `250 mg/5 ml`.
 const DENOMINATOR = /^\s*\/?\s*(ml|g)\b|^\s*\/\s*([\d,.]+)\s*(ml)\b/i;
 
@@ -25,21 +27,26 @@ function formatAmount(amount: number, writtenAmount: string): string {
 }
 
 /** Reads a number token of `text`. `1 g/2 ml` has the base amount of `500 mg/ml`. */
-export function readMeasure(text: string, token: Token): Measure {
-  if (!token.measure) return ['', token.term, token.term];
+export function readMeasures(text: string, token: Token): Measure[] {
+  if (!token.measure) return [['', token.term, token.term]];
   const { number, unit } = token.measure;
   const [baseUnit, factor] = BASE_UNITS[unit] ?? [unit, 1];
-  const baseAmount = Number(number) * factor;
-  const denominator =
-    ['mg', 'ui'].includes(baseUnit) && DENOMINATOR.exec(text.slice(token.end));
-  if (!denominator) return [baseUnit, formatAmount(baseAmount, number), number];
+  if (baseUnit !== 'mg' && baseUnit !== 'ui')
+    return [[baseUnit, formatAmount(Number(number) * factor, number), number]];
 
-  const [, plainUnit, divisor = '1', countedUnit = ''] = denominator;
-  return [
-    `${baseUnit}/${(plainUnit ?? countedUnit).toLowerCase()}`,
-    formatAmount(baseAmount / Number(divisor.replace(',', '.')), number),
-    number,
-  ];
+  const [, plainUnit, divisor = '1', denominatorUnit = plainUnit] =
+    DENOMINATOR.exec(text.slice(token.end)) ?? [];
+  const scale = factor / Number(divisor.replace(',', '.'));
+  // `25/250 mg` is the doses of two ingredients.
+  return number
+    .split('/')
+    .map((amount) => [
+      denominatorUnit
+        ? `${baseUnit}/${denominatorUnit.toLowerCase()}`
+        : baseUnit,
+      formatAmount(Number(amount) * scale, amount),
+      amount,
+    ]);
 }
 
 /** Buyers drop a unit or a denominator: `500`, `500 mg` and `500 mg/ml` agree. */
@@ -67,7 +74,21 @@ export function listUnsharedMeasures(
   );
 }
 
-/** A mass or a concentration. */
-export function isDose([unit]: Measure): boolean {
-  return unit.startsWith('mg') || unit.startsWith('ui');
+export function listSharedMeasures(
+  measures: Measure[],
+  otherMeasures: Measure[],
+): Measure[] {
+  return measures.filter((measure) =>
+    otherMeasures.some((other) => isSameMeasure(measure, other)),
+  );
+}
+
+/** The mass or the volume of a whole package: 400 g, 5 litres. */
+export function isContent([unit, baseAmount]: Measure): boolean {
+  return Number(baseAmount) >= (MIN_CONTENT_AMOUNTS[unit] ?? Infinity);
+}
+
+/** The strength of a medicine: 25 mg, 50 mg/ml, 5.000 UI. */
+export function isDose(measure: Measure): boolean {
+  return /^(mg|ui)/.test(measure[0]) && !isContent(measure);
 }

@@ -77,11 +77,7 @@ export async function priceItems(
       unit: item.unit ?? '',
       purchaseCount: votes.length,
       coverage: getCoverage(votes),
-      expectedPrice: estimateWinningPrice(
-        { estimate, quantity },
-        votes,
-        summary,
-      ),
+      expectedPrice: estimateWinningPrice(estimate, votes, summary),
     };
     return { price, votes };
   });

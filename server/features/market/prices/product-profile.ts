@@ -1,15 +1,14 @@
 import type { Product } from '../history/award-record';
-import type { DosageForm } from './lexicon';
+import { type DosageForm, isPackClass } from './lexicon';
 import { isSameMeasure, type Measure } from './measures';
-import { readDescription } from './read-description';
+import { type Description, readDescription } from './read-description';
 import { readSupplyUnit } from './read-packaging';
 
 /** What decides whether two prices are for the same thing. */
 export interface ProductProfile {
   /** The first words that name and describe the product, in order. */
   words: string[];
-  /** The first word alone is another product: a "cadeira de rodas" is no "cadeira". */
-  isCompound?: true;
+  nameKind?: Description['nameKind'];
   measures: Measure[];
   form?: DosageForm;
   unitClass: string;
@@ -47,7 +46,7 @@ function resolvePack(
   form: DosageForm | undefined,
   packSize: number | undefined,
 ): Pick<ProductProfile, 'unitClass' | 'packSize' | 'unitCount'> {
-  if (unitClass === 'pack' && form === 'tablet' && packSize)
+  if (isPackClass(unitClass) && form === 'tablet' && packSize)
     return { unitClass: 'tablet', unitCount: packSize };
   // The price is per tablet or ampoule, whatever box they are shipped in.
   if (unitClass === 'tablet' || unitClass === 'ampoule') return { unitClass };
@@ -62,7 +61,7 @@ export function buildProductProfile(product: Product): ProductProfile {
   const form = description.form ?? FORMS_BY_UNIT_CLASS.get(unit.unitClass);
   return {
     words: description.words.slice(0, MAX_WORD_COUNT),
-    isCompound: description.isCompound || undefined,
+    nameKind: description.nameKind,
     measures: removeRepeats([
       ...removeRepeats(description.measures).slice(0, MAX_MEASURE_COUNT),
       ...unit.measures,
@@ -71,4 +70,11 @@ export function buildProductProfile(product: Product): ProductProfile {
     ...resolvePack(unit.unitClass, form, unit.packSize ?? description.packSize),
     catalogCode: /^0*([1-9]\d{0,8})$/.exec(product.catalogCode ?? '')?.[1],
   };
+}
+
+export function hasSameCode(
+  left: ProductProfile,
+  right: ProductProfile,
+): boolean {
+  return Boolean(left.catalogCode) && left.catalogCode === right.catalogCode;
 }

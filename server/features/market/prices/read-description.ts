@@ -9,16 +9,21 @@ import {
   DOSAGE_FORMS,
   type DosageForm,
   LABEL_TERMS,
+  MINERAL_TERMS,
   PRESENTATION_TERMS,
   SALT_TERMS,
   SIZE_TERMS,
 } from './lexicon';
-import { type Measure, readMeasure } from './measures';
+import { isDose, type Measure, readMeasures } from './measures';
 import { findPackSizeToken, toPackSize } from './read-packaging';
 
 export interface Description {
   words: string[];
-  isCompound: boolean;
+  /**
+   * A `single` name is one word and then a dose. The first word of a `compound`
+   * alone is another product: a "cadeira de rodas" is no "cadeira".
+   */
+  nameKind: 'single' | 'compound' | undefined;
   measures: Measure[];
   form: DosageForm | undefined;
   packSize: number | undefined;
@@ -45,8 +50,15 @@ function isMeasure({ term, measure }: Token, offset: number): boolean {
   );
 }
 
+function isOptionalSalt(tokens: Token[], index: number): boolean {
+  return (
+    SALT_TERMS.has(tokens[index]?.term ?? '') &&
+    !tokens.slice(index, index + 4).some(({ term }) => MINERAL_TERMS.has(term))
+  );
+}
+
 function isProductWord(term: string, offset: number): boolean {
-  if (LABEL_TERMS.has(term) || SALT_TERMS.has(term)) return false;
+  if (LABEL_TERMS.has(term)) return false;
   return (
     offset === 0 ||
     !(
@@ -71,21 +83,24 @@ export function readDescription(text: string): Description {
   const words = new Set<string>();
   const measures: Measure[] = [];
   let form: DosageForm | undefined;
+  let nameKind: Description['nameKind'];
 
-  for (const token of tokens) {
+  for (const [index, token] of tokens.entries()) {
     const { kind, term } = token;
     const offset = words.size;
     if (offset > MAX_OFFSETS.measure) break;
     if (kind === 'number' && token !== packSizeToken) {
-      if (isMeasure(token, offset)) measures.push(readMeasure(text, token));
+      if (isMeasure(token, offset)) measures.push(...readMeasures(text, token));
+      if (offset === 1 && measures.some(isDose)) nameKind = 'single';
     } else if (kind === 'word') {
       if (offset < MAX_OFFSETS.form) form ??= DOSAGE_FORMS.get(term);
       if (offset < MAX_OFFSETS.size && SIZE_TERMS.has(term))
         measures.push(['size', term, term]);
-      if (isProductWord(term, offset)) words.add(term);
+      if (isProductWord(term, offset) && !isOptionalSalt(tokens, index))
+        words.add(term);
     }
   }
   const packSize = toPackSize(packSizeToken);
-  const isCompound = startsWithCompound(text, tokens);
-  return { words: [...words], isCompound, measures, form, packSize };
+  if (startsWithCompound(text, tokens)) nameKind ??= 'compound';
+  return { words: [...words], nameKind, measures, form, packSize };
 }

@@ -1,6 +1,6 @@
 import { readTokens, type Token } from '../../search';
-import { COUNTED_TERMS, UNIT_CLASSES } from './lexicon';
-import { type Measure, readMeasure } from './measures';
+import { COUNTED_TERMS, isPackClass, UNIT_CLASSES } from './lexicon';
+import { type Measure, readMeasures } from './measures';
 
 export interface SupplyUnit {
   /** A name in `UNIT_CLASSES`, else the unit's own words. Empty when unknown. */
@@ -14,29 +14,31 @@ const CONTENT_PREPOSITIONS = ['com', 'c', 'contendo'];
 // As a whole unit, the preposition "com" abbreviates "comprimido".
 const TABLET_ABBREVIATION = /^com?\.?$/i;
 
-/** The number in `100 unidades` or `caixa com 100`. */
+/** The number in `100 unidades`, `caixa com 100` or `CX C100`. */
 export function findPackSizeToken(tokens: Token[]): Token | undefined {
-  return tokens.find((token, index) => {
-    if (token.kind !== 'number' || !/^\d{1,6}$/.test(token.term)) return false;
-    const getTerm = (offset: number): string =>
-      tokens[index + offset]?.term ?? '';
+  const getTerm = (index: number): string => tokens[index]?.term ?? '';
+  const isPack = (index: number): boolean =>
+    isPackClass(UNIT_CLASSES.get(getTerm(index)));
+  return tokens.find(({ term }, index) => {
+    if (/^c\d+$/.test(term)) return isPack(index - 1);
     return (
-      COUNTED_TERMS.has(getTerm(1)) ||
-      (UNIT_CLASSES.get(getTerm(-2)) === 'pack' &&
-        CONTENT_PREPOSITIONS.includes(getTerm(-1)))
+      /^\d{1,6}$/.test(term) &&
+      (COUNTED_TERMS.has(getTerm(index + 1)) ||
+        (isPack(index - 2) &&
+          CONTENT_PREPOSITIONS.includes(getTerm(index - 1))))
     );
   });
 }
 
 export function toPackSize(token: Token | undefined): number | undefined {
-  const packSize = Number(token?.term);
+  const packSize = Number(token?.term.replace('c', ''));
   return packSize > 1 ? packSize : undefined;
 }
 
 /** The most specific word wins: `Frasco-Ampola`, `Unidade 1.0 Comprimido`. */
 function classifyUnit(words: string[]): string {
   const classes = words.flatMap((word) => UNIT_CLASSES.get(word) ?? []);
-  if (classes[0] !== 'pack' && classes.includes('ampoule')) return 'ampoule';
+  if (!isPackClass(classes[0]) && classes.includes('ampoule')) return 'ampoule';
   return (
     classes.find((unitClass) => unitClass !== 'piece') ??
     classes[0] ??
@@ -57,7 +59,7 @@ export function readSupplyUnit(unit: string): SupplyUnit {
     unitClass: TABLET_ABBREVIATION.test(unit) ? 'tablet' : classifyUnit(words),
     measures: tokens
       .filter((token) => token.measure)
-      .map((token) => readMeasure(unit, token)),
+      .flatMap((token) => readMeasures(unit, token)),
     packSize: toPackSize(findPackSizeToken(tokens)),
   };
 }

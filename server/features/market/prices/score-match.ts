@@ -1,67 +1,30 @@
-import { isDose, listUnsharedMeasures } from './measures';
-import type { ProductProfile } from './product-profile';
+import { compareWords } from './compare-words';
+import { isPackClass } from './lexicon';
+import {
+  isContent,
+  isDose,
+  listSharedMeasures,
+  listUnsharedMeasures,
+} from './measures';
+import { hasSameCode, type ProductProfile } from './product-profile';
 
-const WORD_WEIGHTS = [1, 0.7, 0.49, 0.34, 0.24, 0.17, 0.12, 0.08];
-const MIN_WORD_SIMILARITY = 0.4;
-/** The item's words matter more than those that only the product has. */
-const ITEM_WORD_SHARE = 0.6;
-const CATALOG_CODE_BONUS = 0.5;
 /** Deducted for a fact that only one of the two sides states. */
 const OMISSION_PENALTY = 0.1;
 
 /** One sellable thing, which buyers also call a "unidade". */
 const SINGLE_UNIT_CLASSES = new Set(
-  'piece tablet ampoule bottle tube jar drum sachet roll pair kit'.split(' '),
+  'piece tablet ampoule syringe bottle tube jar drum sachet roll pair kit'.split(
+    ' ',
+  ),
 );
+/** What a product with neither a unit nor a stated content is sold by. */
+const BULK_UNIT_CLASSES = new Set(['kilogram', 'litre', 'metre', 'm2', 'm3']);
 
 /** The penalty for a difference, or undefined for a contradiction. */
 type Comparison = (
   item: ProductProfile,
   product: ProductProfile,
 ) => number | undefined;
-
-function hasSameCode(item: ProductProfile, product: ProductProfile): boolean {
-  return Boolean(item.catalogCode) && item.catalogCode === product.catalogCode;
-}
-
-function sharesMeasure(item: ProductProfile, product: ProductProfile): boolean {
-  const itemOnly = listUnsharedMeasures(item.measures, product.measures);
-  return itemOnly.length < item.measures.length;
-}
-
-function calculateSharedWeight(words: string[], otherWords: string[]): number {
-  let sharedWeight = 0;
-  let totalWeight = 0;
-  for (const [index, word] of words.entries()) {
-    const weight = WORD_WEIGHTS[index] ?? 0;
-    totalWeight += weight;
-    if (otherWords.includes(word)) sharedWeight += weight;
-  }
-  return sharedWeight / totalWeight;
-}
-
-/** The second word tells "luva nitrílica" from "luva de látex" and from "luva". */
-function hasSameName(item: ProductProfile, product: ProductProfile): boolean {
-  const [name = '', qualifier = name] = item.words;
-  const [productName = '', productQualifier = productName] = product.words;
-  if (name !== productName && name !== productQualifier) return false;
-  if (!item.words.includes(productName)) return false;
-  const hasItemQualifier = product.words.includes(qualifier);
-  const hasProductQualifier = item.words.includes(productQualifier);
-  if (hasItemQualifier) return hasProductQualifier || !product.isCompound;
-  // A medicine is identified by its first word and its dose.
-  const isMedicine = (item.form ?? product.form) !== undefined;
-  return hasProductQualifier && isMedicine && sharesMeasure(item, product);
-}
-
-const compareWords: Comparison = (item, product) => {
-  if (hasSameCode(item, product)) return -CATALOG_CODE_BONUS;
-  if (!hasSameName(item, product)) return undefined;
-  const similarity =
-    ITEM_WORD_SHARE * calculateSharedWeight(item.words, product.words) +
-    (1 - ITEM_WORD_SHARE) * calculateSharedWeight(product.words, item.words);
-  return similarity < MIN_WORD_SIMILARITY ? undefined : 1 - similarity;
-};
 
 function isLiquid({ measures }: ProductProfile): boolean {
   return measures.some(([unit]) => unit.endsWith('ml'));
@@ -74,6 +37,12 @@ const compareForms: Comparison = (item, product) => {
   if (hasTablet && (isLiquid(item) || isLiquid(product))) return undefined;
   return OMISSION_PENALTY;
 };
+
+/** Two doses in one unit are two ingredients. */
+function isCombination({ measures }: ProductProfile): boolean {
+  const units = measures.filter(isDose).map(([unit]) => unit);
+  return new Set(units).size < units.length;
+}
 
 const compareMeasures: Comparison = (item, product) => {
   const itemOnly = listUnsharedMeasures(item.measures, product.measures);
@@ -91,26 +60,22 @@ const compareMeasures: Comparison = (item, product) => {
   // A dose that one side omits cannot be assumed to be the other's.
   const lacksMainMeasure = mainMeasure && itemOnly[0] === mainMeasure;
   if (lacksMainMeasure && isDose(mainMeasure)) return undefined;
-  if (!mainMeasure && item.form === 'tablet' && productOnly.some(isDose))
+  const statesAllDoses =
+    (item.form ?? product.form) === 'tablet' || isCombination(item);
+  if (statesAllDoses && [...itemOnly, ...productOnly].some(isDose))
     return undefined;
+  // A liquid's concentration implies its usual volume. Nothing else implies a size.
+  const hasImpliedVolume = mainMeasure?.[0] === 'ml' && isLiquid(product);
+  const sharesNothing = mainMeasure && itemOnly.length === item.measures.length;
+  if (sharesNothing && mainMeasure[0] !== '' && !hasImpliedVolume)
+    return undefined;
+
   const omissionCount =
     (lacksMainMeasure ? 1 : 0) +
     (2 * itemOnly.length) / (item.measures.length || 1) +
     productOnly.length / (product.measures.length || 1);
   return OMISSION_PENALTY * omissionCount;
 };
-
-/** Both state the same count or the same measure, whatever holds it. */
-function hasSameContent(
-  item: ProductProfile,
-  product: ProductProfile,
-): boolean {
-  // A dose says nothing of how many the box holds.
-  const isMedicine = (item.form ?? product.form) !== undefined;
-  return (
-    Boolean(item.packSize) || (!isMedicine && sharesMeasure(item, product))
-  );
-}
 
 function hasComparableUnit(
   item: ProductProfile,
@@ -120,22 +85,31 @@ function hasComparableUnit(
   const isSingle = (name: string): boolean => SINGLE_UNIT_CLASSES.has(name);
   const isVague = knownClasses.length === 1 || knownClasses.includes('piece');
   if (isVague && knownClasses.every(isSingle)) return true;
-  // Food without a unit or a pack weight is sold by the kilogram.
-  if (item.unitClass === 'kilogram' && product.unitClass === '')
-    return !product.measures.some(isDose) || sharesMeasure(item, product);
-  return (
-    knownClasses.every((name) => isSingle(name) || name === 'pack') &&
-    hasSameContent(item, product)
-  );
+  if (product.unitClass === '' && BULK_UNIT_CLASSES.has(item.unitClass)) {
+    const productOnly = listUnsharedMeasures(product.measures, item.measures);
+    return !productOnly.some(isContent);
+  }
+  // Whatever holds it, the same count or the same content is the same purchase.
+  const sharedMeasures = listSharedMeasures(item.measures, product.measures);
+  if (knownClasses.every(isSingle)) return sharedMeasures.length > 0;
+  if (!knownClasses.every((name) => isSingle(name) || isPackClass(name)))
+    return false;
+  if (item.packSize) return true;
+  // A box of "vaselina 90 g" holds several, where a packet of "café 500 g" is one.
+  const isPacket = !knownClasses.includes('box') && !item.form && !product.form;
+  return isPacket && sharedMeasures.some(isContent);
 }
 
 const compareUnits: Comparison = (item, product) => {
   if (item.packSize !== product.packSize) return undefined;
+  // A dose says nothing of how many the box holds.
+  if (isPackClass(item.unitClass) && item.form && !item.packSize)
+    return undefined;
   if (item.unitClass === product.unitClass) return 0;
   return hasComparableUnit(item, product) ? OMISSION_PENALTY : undefined;
 };
 
-const COMPARISONS = [compareForms, compareUnits, compareWords, compareMeasures];
+const COMPARISONS = [compareWords, compareForms, compareUnits, compareMeasures];
 
 /**
  * How closely `product` is what `item` asks for: 1 when nothing differs, and

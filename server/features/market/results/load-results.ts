@@ -22,7 +22,7 @@ async function downloadResults(
   call: PncpCall,
 ): Promise<ItemAwards> {
   const purchase = buildTenderPurchase(tender);
-  const defaultDate = toBrasiliaDate(tender.proposalCloseAt ?? clock.now());
+  const defaultDate = toBrasiliaDate(clock.now());
   const awardsByItem: ItemAwards = new Map();
   for (const item of items) {
     const records = await pncp.fetchItemResults(

@@ -1,0 +1,39 @@
+import type { EndpointInput } from '@tender-finder/domain/api';
+import { listCompetitorsEndpoint } from '@tender-finder/domain/market';
+import { sql } from 'kysely';
+import { enqueueJob, type Job } from '../../../server/platform/jobs';
+import { createSubscriber } from '../../support/server/market';
+import type { TestServer } from '../../support/server/test-server';
+import { TEST_NOW } from '../../support/test-clock';
+
+/** Returns a shared server to an empty history at `TEST_NOW`. */
+export async function resetMarket(server: TestServer) {
+  server.clock.set(TEST_NOW);
+  await sql`
+    DELETE FROM award;
+    DELETE FROM awarded_product;
+    DELETE FROM purchase;
+    DELETE FROM supplier;
+    DELETE FROM price_file;
+    DELETE FROM buyer_ranking_state;
+    INSERT INTO buyer_ranking_state DEFAULT VALUES`.execute(server.db);
+}
+
+/** Runs `job` and the steps that follow it, with one attempt each. */
+export async function runJob(server: TestServer, job: Job<object>) {
+  await enqueueJob(server.db, job, {}, { key: 'scheduled' });
+  await server.skipJobDelays();
+  const pendingJobsSql = sql`
+    SELECT id FROM graphile_worker.jobs WHERE attempts = 0 AND run_at <= now()`;
+  while ((await pendingJobsSql.execute(server.db)).rows.length > 0)
+    await server.runJobs();
+}
+
+export async function listCompetitors(
+  server: TestServer,
+  query: EndpointInput<typeof listCompetitorsEndpoint>['query'],
+) {
+  const subscriber = await createSubscriber(server, { keywords: [] });
+  return (await server.call(listCompetitorsEndpoint, { ...subscriber, query }))
+    .body;
+}
