@@ -16,6 +16,7 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
   'uuid',
   'cpf-cnpj-validator',
+  'escape-goat',
   'fractional-indexing',
   'rettime',
   'until-async',

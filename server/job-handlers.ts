@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
+import { createAgendaJobHandlers } from './features/agenda';
 import { createBillingJobHandlers } from './features/billing';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
@@ -18,6 +19,7 @@ export function createJobHandlers(
 ): JobHandler[] {
   return [
     ...createAccountJobHandlers(dependencies),
+    ...createAgendaJobHandlers(dependencies),
     ...createBillingJobHandlers(dependencies),
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),

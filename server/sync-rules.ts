@@ -1,9 +1,12 @@
+import { reminderHandler } from './features/agenda';
 import { checkPlanLimits } from './features/billing';
+import { pricingRatesHandler } from './features/calculator';
 import {
   companyHandler,
   memberHandler,
   requireMembership,
 } from './features/companies';
+import { legalDetailsHandler } from './features/declarations';
 import { cardHandler } from './features/funnel';
 import { userSettingsHandler } from './features/settings';
 import type { SyncRules } from './features/sync';
@@ -17,6 +20,9 @@ export function createSyncRules(): SyncRules {
       cardHandler,
       companyHandler,
       memberHandler,
+      reminderHandler,
+      legalDetailsHandler,
+      pricingRatesHandler,
       userSettingsHandler,
     ],
     requireMembership,

@@ -3,6 +3,7 @@ export * from './buyer-name';
 export * from './control-number';
 export * from './describe-tender';
 export * from './filter-items';
+export * from './legal-basis';
 export * from './letter-case';
 export * from './modalities';
 export * from './summarize-object';

@@ -14,6 +14,9 @@ import { syncSql } from './010-sync';
 import { settingsSql } from './011-settings';
 import { funnelSql } from './012-funnel';
 import { vaultSql } from './013-vault';
+import { agendaSql } from './014-agenda';
+import { declarationsSql } from './015-declarations';
+import { calculatorSql } from './016-calculator';
 import { teamsSql } from './017-teams';
 
 /** Applied in name order. A released migration never changes: add a new one. */
@@ -31,6 +34,9 @@ const MIGRATION_SQL: Record<string, string> = {
   '011-settings': settingsSql,
   '012-funnel': funnelSql,
   '013-vault': vaultSql,
+  '014-agenda': agendaSql,
+  '015-declarations': declarationsSql,
+  '016-calculator': calculatorSql,
   '017-teams': teamsSql,
 };
 

@@ -1,0 +1,27 @@
+import Big from 'big.js';
+import type { z } from 'zod';
+import { decimalInputSchema } from '../numbers';
+import { createOptionalInputSchema } from '../text';
+import { pricingRatesInputSchema } from './pricing-rates';
+
+// Keeps every result within the 24 digits of `decimalSchema`.
+const MAX_AMOUNT = 1e10;
+
+const amountInputSchema = decimalInputSchema.refine(
+  (value) => new Big(value).lte(MAX_AMOUNT),
+  'Use no máximo 10 bilhões',
+);
+
+/** The calculator's form. */
+export const calculatorInputSchema = pricingRatesInputSchema.extend({
+  unitCost: amountInputSchema,
+  quantity: amountInputSchema.refine(
+    (value) => new Big(value).gt(0),
+    'Use um número maior que zero',
+  ),
+  /** For the whole quantity. */
+  freight: createOptionalInputSchema(amountInputSchema).transform(
+    (value) => value ?? '0',
+  ),
+});
+export type CalculatorInput = z.output<typeof calculatorInputSchema>;

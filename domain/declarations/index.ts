@@ -1,0 +1,4 @@
+export * from './declaration';
+export * from './legal-details';
+export * from './page-frame';
+export * from './templates';

@@ -1,0 +1,3 @@
+export { createAgendaJobHandlers } from './jobs';
+export { reminderHandler } from './reminder-handler';
+export type * from './tables';

@@ -1,0 +1,7 @@
+import type { ReminderFields } from '@tender-finder/domain/agenda';
+
+declare module '../../platform/database' {
+  interface Tables {
+    reminder: ReminderFields & { companyId: string; id: string };
+  }
+}

@@ -1,0 +1,2 @@
+export { pricingRatesHandler } from './pricing-rates-handler';
+export type * from './tables';

@@ -1,0 +1,2 @@
+export { legalDetailsHandler } from './legal-details-handler';
+export type * from './tables';
