@@ -10,6 +10,7 @@ import { phoneHaptics } from './platform/haptics/phone-haptics';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
 import type { AppDependencies } from './platform/platform';
+import { createPhonePrinter } from './platform/printer/phone-printer';
 import { storeBilling } from './platform/purchases/store-billing';
 import { keystoreSecrets } from './platform/secrets';
 import { openStorage } from './platform/storage/open-storage';
@@ -30,6 +31,7 @@ export function createDependencies(): AppDependencies {
     haptics: phoneHaptics,
     locks: createProcessLocks(),
     network: deviceNetwork,
+    printer: createPhonePrinter(phoneFileSharer),
     secrets: keystoreSecrets,
     billing: storeBilling,
   };

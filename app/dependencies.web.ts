@@ -9,6 +9,7 @@ import { generateId } from './platform/generate-id';
 import { createBrowserLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
 import type { AppDependencies } from './platform/platform';
+import { browserPrinter } from './platform/printer/browser-printer';
 import { createBrowserShortcuts } from './platform/shortcuts/browser-shortcuts';
 import { openStorage } from './platform/storage/open-storage';
 
@@ -25,6 +26,7 @@ export function createDependencies(): AppDependencies {
     localFiles: createBrowserLocalFiles(),
     locks: createBrowserLocks(),
     network: deviceNetwork,
+    printer: browserPrinter,
     shortcuts: createBrowserShortcuts(),
   };
 }

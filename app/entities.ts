@@ -1,4 +1,7 @@
+import { reminderEntity } from '@tender-finder/domain/agenda';
+import { pricingRatesEntity } from '@tender-finder/domain/calculator';
 import { companyEntity } from '@tender-finder/domain/companies';
+import { legalDetailsEntity } from '@tender-finder/domain/declarations';
 import { cardEntity } from '@tender-finder/domain/funnel';
 import { userSettingsEntity } from '@tender-finder/domain/settings';
 import type { Entity } from '@tender-finder/domain/sync';
@@ -13,5 +16,8 @@ export const entities: Entity[] = [
   checklistSwitchEntity,
   companyEntity,
   documentEntity,
+  reminderEntity,
+  legalDetailsEntity,
+  pricingRatesEntity,
   userSettingsEntity,
 ];

@@ -1,7 +1,10 @@
 import { accountScreens } from './features/accounts';
+import { agendaScreens, agendaTab } from './features/agenda';
 import { billingScreens } from './features/billing';
+import { calculatorScreens } from './features/calculator';
 import { checklistScreens } from './features/checklist';
 import { companyScreens } from './features/companies';
+import { declarationScreens } from './features/declarations';
 import { funnelTab } from './features/funnel';
 import { moreTab } from './features/more';
 import { findTab } from './features/search';
@@ -11,13 +14,22 @@ import { tenderDetailScreens } from './features/tender-detail';
 import { vaultScreens, vaultTab } from './features/vault';
 import type { ScreenDefinition, TabDefinition } from './platform/navigation';
 
-export const tabs: TabDefinition[] = [findTab, funnelTab, vaultTab, moreTab];
+export const tabs: TabDefinition[] = [
+  findTab,
+  funnelTab,
+  agendaTab,
+  vaultTab,
+  moreTab,
+];
 
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
+  ...agendaScreens,
   ...billingScreens,
+  ...calculatorScreens,
   ...checklistScreens,
   ...companyScreens,
+  ...declarationScreens,
   ...syncScreens,
   ...teamScreens,
   ...tenderDetailScreens,

@@ -1,5 +1,6 @@
 import type { ServerDependencies } from '../server/dependencies';
 import { createSampleAccount } from './sample-data/account';
+import { createSampleCompanyRows } from './sample-data/company-rows';
 import { createSampleDocuments } from './sample-data/documents';
 
 /** Fills a new database. Later starts keep what the developer has changed. */
@@ -8,5 +9,6 @@ export async function seedDatabase(
 ): Promise<void> {
   const account = await createSampleAccount(dependencies);
   if (!account) return;
+  await createSampleCompanyRows(dependencies, account);
   await createSampleDocuments(dependencies, account.companyId);
 }

@@ -8,6 +8,7 @@ import type { Haptics } from './haptics/haptics';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
+import type { Printer } from './printer/printer';
 import type { Billing } from './purchases/billing';
 import { createRequiredContext } from './required-context';
 import type { Secrets } from './secrets';
@@ -28,6 +29,7 @@ export interface AppDependencies {
   haptics?: Haptics;
   locks: Locks;
   network: Network;
+  printer: Printer;
   secrets?: Secrets;
   billing?: Billing;
   shortcuts?: Shortcuts;

@@ -6,6 +6,7 @@ export * from './confirm-provider';
 export { useConfirm } from './confirmation';
 export * from './date-field';
 export { Field, type FieldProps } from './field';
+export * from './field-row';
 export * from './font';
 export * from './form';
 export * from './icon';

@@ -1,4 +1,6 @@
 import Building2 from 'lucide-react-native/icons/building-2';
+import Calculator from 'lucide-react-native/icons/calculator';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -18,6 +20,22 @@ export function MoreScreen(): ReactElement {
     <Screen title="Mais" overline={<CompanySwitcher />}>
       <EmailConfirmationNotice />
       <InvitationsNotice />
+      <Section title="Ferramentas">
+        <ListCard>
+          <ListRow
+            icon={Calculator}
+            title="Calculadora"
+            description="Preço, lucro e o menor lance sem prejuízo"
+            onPress={() => navigation.navigate('Calculator')}
+          />
+          <ListRow
+            icon={FilePenLine}
+            title="Declarações"
+            description="Preenchidas e prontas para assinar"
+            onPress={() => navigation.navigate('Declarations')}
+          />
+        </ListCard>
+      </Section>
       <Section title="Empresa">
         <ListCard>
           <ListRow

@@ -19,6 +19,14 @@ export function ActionChips({
         onPress={() => navigation.navigate('Checklist', { controlNumber })}
       />
       <Chip
+        label="Calculadora"
+        onPress={() => navigation.navigate('Calculator', { controlNumber })}
+      />
+      <Chip
+        label="Declarações"
+        onPress={() => navigation.navigate('Declarations', { controlNumber })}
+      />
+      <Chip
         label="Abrir no PNCP"
         trailingIcon={ExternalLink}
         onPress={() => openUrl(sourceUrl)}

@@ -3,7 +3,8 @@ import { type TenderItem, toSentenceCase } from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Row, Tag, Text } from '../../ui';
+import { useAppNavigation } from '../../platform/navigation';
+import { Card, InlineButton, Row, Tag, Text } from '../../ui';
 import { ExpandButton } from './expand-button';
 
 const COLLAPSED_LENGTH = 140;
@@ -33,12 +34,18 @@ function formatEstimate({ estUnitValue, isValueSecret }: TenderItem): string {
 }
 
 interface ItemCardProps {
+  controlNumber: string;
   item: TenderItem;
   /** What other features add below the item. */
   children?: ReactNode;
 }
 
-export function ItemCard({ item, children }: ItemCardProps): ReactElement {
+export function ItemCard({
+  controlNumber,
+  item,
+  children,
+}: ItemCardProps): ReactElement {
+  const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [item.number]);
   const { description, benefit, catalogCode } = item;
   const statusLabel = STATUS_LABELS[item.status];
@@ -73,6 +80,15 @@ export function ItemCard({ item, children }: ItemCardProps): ReactElement {
         </Row>
       ) : null}
       {children}
+      <InlineButton
+        label="Calcular preço"
+        onPress={() =>
+          navigation.navigate('Calculator', {
+            controlNumber,
+            itemNumber: String(item.number),
+          })
+        }
+      />
     </Card>
   );
 }

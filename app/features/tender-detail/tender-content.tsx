@@ -19,6 +19,7 @@ import {
   Skeleton,
   TextField,
 } from '../../ui';
+import { ChallengeNotice } from '../agenda';
 import { ActionChips } from './action-chips';
 import { AttachmentList } from './attachment-list';
 import { ItemCard } from './item-card';
@@ -86,7 +87,7 @@ export function TenderContent({
       keyExtractor={(item) => String(item.number)}
       renderItem={({ item }) => (
         <View style={styles.row}>
-          <ItemCard item={item} />
+          <ItemCard controlNumber={tender.controlNumber} item={item} />
         </View>
       )}
       ListHeaderComponent={
@@ -94,6 +95,7 @@ export function TenderContent({
           <TenderSummary tender={tender} now={now} />
           <ActionChips tender={tender} />
           <OfficialRecord tender={tender} />
+          <ChallengeNotice tender={tender} now={now} />
           {areItemsLoaded && (
             <SegmentedControl
               options={listSections(tender)}

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import { act } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createStorageCache } from '../../../app/platform/cache/storage-cache';
 import type { PickedFile } from '../../../app/platform/files/file-picker';
 import { createProcessLocks } from '../../../app/platform/locks';
 import type { AppDependencies } from '../../../app/platform/platform';
+import type { Printer } from '../../../app/platform/printer/printer';
 import type { Secrets } from '../../../app/platform/secrets';
 import { createMemoryFiles } from '../memory-files';
 import { createMemoryStorage } from '../memory-storage';
@@ -32,6 +34,10 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   const sharedFiles: RecordedFile[] = [];
   const viewedFiles: RecordedFile[] = [];
   const filesToPick: PickedFile[] = [];
+  const printer = {
+    print: jest.fn<Printer['print']>(),
+    sharePdf: jest.fn<Printer['print']>(),
+  };
   let isConnected = true;
 
   const dependencies: AppDependencies = {
@@ -44,6 +50,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
     fileSharer: createRecordingFileSharer(sharedFiles, viewedFiles),
     localFiles: createMemoryFiles(),
     locks: createProcessLocks(),
+    printer,
     secrets: createMemorySecrets(),
     network: {
       subscribe(listener) {
@@ -58,6 +65,7 @@ export function createTestDevice(overrides: Partial<AppDependencies> = {}) {
   return {
     clock,
     dependencies,
+    printer,
     sharedFiles,
     viewedFiles,
     filesToPick,

@@ -1,4 +1,7 @@
 import type { Card } from '@tender-finder/domain/funnel';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import Calculator from 'lucide-react-native/icons/calculator';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
@@ -23,6 +26,21 @@ export function CardLinks({
         icon={ListChecks}
         title="Checklist de habilitação"
         onPress={() => navigation.navigate('Checklist', { controlNumber })}
+      />
+      <ListRow
+        icon={Calculator}
+        title="Calcular preço"
+        onPress={() => navigation.navigate('Calculator', { controlNumber })}
+      />
+      <ListRow
+        icon={FilePenLine}
+        title="Gerar declarações"
+        onPress={() => navigation.navigate('Declarations', { controlNumber })}
+      />
+      <ListRow
+        icon={BellPlus}
+        title="Criar lembrete"
+        onPress={() => navigation.navigate('Reminder', { controlNumber })}
       />
     </ListCard>
   );

@@ -1,0 +1,2 @@
+export { ChallengeNotice } from './challenge-notice';
+export { agendaScreens, agendaTab } from './screens';

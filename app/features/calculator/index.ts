@@ -1,0 +1,1 @@
+export { calculatorScreens } from './screens';

@@ -1,0 +1,1 @@
+export { declarationScreens } from './screens';
