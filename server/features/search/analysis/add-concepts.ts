@@ -1,40 +1,12 @@
-import type { TextKind } from './find-subject';
-import {
-  CLASSIFIER_TERMS,
-  GOODS_CLASSIFIER_TERMS,
-  SERVICE_TERMS,
-  SUPPLIES_TERM,
-} from './lexicon';
-import {
-  addRole,
-  type AnalyzedText,
-  DESCRIBES,
-  getRole,
-  HEADS,
-  NAMES,
-  type Role,
-  ROLES,
-} from './roles';
+import { buysPhrase, getSharedRole, type Passage } from './buys-phrase';
+import { GOODS_CLASSIFIER_TERMS, SUPPLIES_TERM } from './lexicon';
+import { addRole, getRole, HEADS, NAMES, ROLES } from './roles';
 import {
   CATEGORY_RULES,
   COMPOUND_RULES,
   findRuleAt,
   PHRASE_RULES,
 } from './thesaurus';
-
-interface Passage {
-  text: AnalyzedText;
-  textKind: TextKind;
-  /** The terms of `text` in reading order. */
-  sequence: string[];
-}
-
-function getSharedRole(text: AnalyzedText, terms: string[]): Role {
-  return terms.reduce<Role>(
-    (role, term) => role & getRole(text, term),
-    ROLES.modifier,
-  );
-}
 
 /** Marks "material de limpeza e conservação", which buys no service. */
 function markSupplies({ text, sequence }: Passage): void {
@@ -43,26 +15,6 @@ function markSupplies({ text, sequence }: Passage): void {
   if (GOODS_CLASSIFIER_TERMS.has(firstHead ?? '') && !buysService) {
     addRole(text, SUPPLIES_TERM, ROLES.mention);
   }
-}
-
-function buysPhrase(passage: Passage, terms: string[]): boolean {
-  const { text, textKind, sequence } = passage;
-  const [head = ''] = terms;
-  if (!(getRole(text, head) & HEADS)) return false;
-  // "Aparelho" and a "pressão" somewhere in its specification say nothing.
-  const isVague = textKind === 'item' && CLASSIFIER_TERMS.has(head);
-  // Nor is a "cadeira" with "rodas" a "cadeira de rodas".
-  const isCompound = findRuleAt(COMPOUND_RULES, terms, 0) !== undefined;
-  const start = sequence.indexOf(head);
-  const isInSequence = terms.every(
-    (term, offset) => sequence[start + offset] === term,
-  );
-  const requiredFlag =
-    (isVague || isCompound) && !isInSequence ? NAMES : DESCRIBES;
-  return (
-    Boolean(getSharedRole(text, terms) & requiredFlag) &&
-    !(SERVICE_TERMS.has(head) && text.has(SUPPLIES_TERM))
-  );
 }
 
 /** Outside the subject, a phrase counts only with its words in sequence. */

@@ -123,7 +123,7 @@ export const COMPOUND_VERBS = parseTerms(`
 const QUALIFIER_TERMS = parseTerms(`
   madeira aluminio aco ferro vidro pvc mdf inox lisa liso interno externo duplo
   simples semi oca pronta completa completo corta pequeno medio grande leve
-  zero km automotor civil infantil portatil`);
+  zero km automotor civil infantil portatil adulto bovino suino quente`);
 
 const ADJECTIVE_SUFFIX =
   /...(?:ic|iv|ad|os|ori|ari)o$|....(?:al|ar)$|...(?:vel|ente)$/;

@@ -68,7 +68,7 @@ export const CONSTRUCTION: Sector = {
       'tinta acrílica, tinta látex, esmalte sintético, massa corrida, rolo de pintura, trincha, thinner',
     tinta: 'esmalte sintético',
     madeira:
-      'caibro, ripa, sarrafo, compensado, tábua de pinus, viga de madeira, prancha de madeira',
+      'caibro, ripa, sarrafo, compensado, tábua de pinus, viga de madeira',
     ferramenta:
       'martelo, alicate universal, chave de fenda, serrote, furadeira, parafusadeira, esmerilhadeira, enxada, marreta',
     ferragem: 'dobradiça, fechadura, cadeado, prego',

@@ -107,6 +107,8 @@ export const HEALTH: Sector = {
       'gás medicinal, oxigênio gasoso, oxigênio líquido, oxigênio cilindro',
     oxigênio: 'gás oxigênio',
     avental: 'capote',
+    'tira de glicemia':
+      'tira reagente glicose, tira reagente glicemia, tira reativa glicose, tira glicosímetro',
     'lençol descartável': 'papel lençol, lençol de papel',
     oxigenoterapia: 'concentrador de oxigênio, locação de concentrador',
     'exame de imagem':
