@@ -49,10 +49,12 @@ export async function readSearchPage(
   );
   const matchedItems = await loadMatchedItems(db, hits, terms);
   return {
-    items: tenders.map((tender, index) => ({
+    items: tenders.map((tender) => ({
       ...tender,
       matchedItem: matchedItems.get(tender.id) ?? null,
-      isMention: hits[index]?.isMention ?? false,
+      isMention: hits.some(
+        (hit) => hit.tenderId === tender.id && hit.isMention,
+      ),
     })),
     total,
     nextCursor:

@@ -119,6 +119,20 @@ describe('agreement with the in-memory matcher', () => {
 });
 
 describe('updates', () => {
+  it('indexes any text', async () => {
+    const texts = fc.sample(
+      fc.string({ unit: 'grapheme', maxLength: 300, size: 'max' }),
+      { seed: SEED, numRuns: 50 },
+    );
+
+    await createTenders({
+      object: 'Pneus',
+      items: [...texts, `a${'𠀀'.repeat(3000)}`, '9'.repeat(3000)],
+    });
+
+    expect(await searchObjects({ q: 'pneu' })).toEqual(['Pneus']);
+  });
+
   it('replaces the terms of an amended tender', async () => {
     const { id } = await createTender(server, { object: 'Pneus' });
     await server.db.updateTable('tender').set({ object: 'Cadeiras' }).execute();

@@ -64,6 +64,8 @@ describe('spelling', () => {
     ['pneu 175/70 r13', 'Pneu 175 x 70 aro 13'],
     ['máscara pff2', 'Máscara PFF-2'],
     ['papel a4', 'Papel A-4'],
+    ['atadura 15 cm', 'Atadura 15cmx1,80m'],
+    ['tv 55 polegadas', 'Televisor 55"'],
     ['10ml seringa', 'Seringa, capacidade: 10 ml'],
   ])('reads the measure of "%s" in "%s"', (query, description) => {
     expect(isItemMatch(query, description)).toBe(true);
@@ -93,6 +95,7 @@ describe('what an item buys', () => {
     ['janela', 'Fornecimento e instalação de janela'],
     ['avental', 'Materiais para radiologia - avental de chumbo'],
     ['registro', 'Registro de gaveta'],
+    ['DPS', 'Dispositivo de proteção contra surtos (DPS)'],
     ['leite sem lactose', 'Leite UHT zero lactose'],
     ['luva sem pó', 'Luva de látex, isenta de pó'],
     ['manutenção de gerador', 'Gerador - Manutenção preventiva'],
@@ -105,6 +108,10 @@ describe('what an item buys', () => {
     ['roçadeira', 'Fio de nylon p/ roçadeira'],
     ['fogão', 'Registro para fogão'],
     ['bolo', 'Forma de bolo'],
+    [
+      'pão francês',
+      'Pão de forma: farinha, açúcar, fermento, leite, ovos, óleo e sal',
+    ],
     ['porta', 'Porta agulha'],
     ['agulha', 'Porta agulha'],
     ['água', 'Água sanitária'],
@@ -164,7 +171,11 @@ describe('synonym table', () => {
       .flatMap((phrases) =>
         phrases.flatMap((query) => phrases.map((text) => [query, text])),
       )
-      .filter(([query]) => compileKeyword(query).clauses.length > 0)
+      // Filler and measures are never a product by themselves.
+      .filter(
+        ([query, text]) =>
+          compileKeyword(query).clauses.length > 0 && !/^\s*\d/.test(text),
+      )
       .filter(([query, text]) => !isItemMatch(query, text));
 
     expect(unmatchedPairs).toEqual([]);

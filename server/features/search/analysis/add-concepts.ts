@@ -43,10 +43,12 @@ function applyCompounds({ text, sequence }: Passage): void {
 function addSubjectPhrases(passage: Passage): void {
   const { text } = passage;
   for (const [term, role] of text) {
-    if (!(role & HEADS)) continue;
+    if (!(role & (NAMES | HEADS))) continue;
     for (const { terms, concept } of PHRASE_RULES.get(term) ?? []) {
-      if (!buysPhrase(passage, terms)) continue;
-      addRole(text, concept, getSharedRole(text, terms) | HEADS);
+      const sharedRole = getSharedRole(text, terms);
+      if (buysPhrase(passage, terms))
+        addRole(text, concept, sharedRole | HEADS);
+      else if (sharedRole & NAMES) addRole(text, concept, ROLES.attribute);
     }
   }
 }

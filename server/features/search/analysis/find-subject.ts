@@ -23,6 +23,7 @@ export type TextKind = 'object' | 'item';
 
 // In an item, a later "tipo" describes a part of the product.
 const MAX_NAME_FIELD_OFFSET = 16;
+const MAX_ACRONYM_LENGTH = 4;
 // "Portaria do Ministério da Saúde nº 7474"
 const MAX_ACT_NUMBER_OFFSET = 6;
 const ACT_NUMBER = /^\d{3,}$|^\d+\/\d{2,4}$/;
@@ -69,15 +70,30 @@ function addNameFieldValue(subject: Subject, tokens: Token[]): void {
   if (value && fieldIndex >= 0 && !isService) subject.set(value, ROLES.head);
 }
 
+function listFollowingTokens(subject: Subject, tokens: Token[]): Token[] {
+  const lastWord = [...subject.keys()].at(-1);
+  return lastWord ? tokens.slice(tokens.indexOf(lastWord) + 1) : [];
+}
+
 /** The services catalogue inverts its names: "Ar Condicionado - Manutenção". */
 function applyInvertedService(subject: Subject, tokens: Token[]): void {
-  const lastWord = [...subject.keys()].at(-1);
-  if (!lastWord) return;
-  const end = tokens.indexOf(lastWord);
-  const service = tokens[end + 2];
-  if (tokens[end + 1]?.term !== '-' || service?.term !== 'manutencao') return;
+  const [separator, service] = listFollowingTokens(subject, tokens);
+  if (separator?.term !== '-' || service?.term !== 'manutencao') return;
   for (const token of subject.keys()) subject.set(token, ROLES.modifier);
   subject.set(service, ROLES.head);
+}
+
+/** The DIU of "Dispositivo intrauterino (DIU)". */
+function addAcronym(subject: Subject, tokens: Token[]): void {
+  const [head] = subject.keys();
+  const [opening, acronym, closing] = listFollowingTokens(subject, tokens);
+  if (!acronym || opening?.term !== '(' || closing?.term !== ')') return;
+  if (
+    acronym.term.length <= MAX_ACRONYM_LENGTH &&
+    acronym.term[0] === head?.term[0]
+  ) {
+    subject.set(acronym, ROLES.head);
+  }
 }
 
 /** A contract for staff buys each occupation that it names, wherever it does. */
@@ -109,6 +125,7 @@ export function findSubject(tokens: Token[], textKind: TextKind): Subject {
   );
   if (isNotice) resumeVagueSubject(subject, tokens);
   applyInvertedService(subject, tokens);
+  addAcronym(subject, tokens);
   addNameFieldValue(subject, tokens);
   addOccupations(subject, tokens);
   removeLegalCitations(subject, tokens);

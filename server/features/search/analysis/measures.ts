@@ -17,7 +17,8 @@ const UNIT_SPELLINGS: [symbol: string, factor: number, spellings: string][] = [
   ['m', 1, 'm mt mts metro metros'],
   ['m2', 1, 'm2'],
   ['m3', 1, 'm3'],
-  ['pol', 1, 'pol polegada polegadas'],
+  // Inches are mostly written with a sign, which is not read, or with nothing.
+  ['', 1, 'pol polegada polegadas'],
   ['w', 1, 'w watt watts'],
   ['w', 1000, 'kw'],
   ['v', 1, 'v volt volts'],

@@ -31,7 +31,8 @@ const TOKEN = new RegExp(
     String.raw`((?:mm|pff-?|[a-qs-wyz]-?)[\d²³]{1,3}(?![\d\p{L}]))`,
     // The abbreviations of para, com and sem.
     String.raw`([pcs])/`,
-    String.raw`([\p{L}\p{M}]+|%)`,
+    // The unit of 15cmx1,8m, or a word.
+    String.raw`([cm]?m(?=x\s?\d)|[\p{L}\p{M}]+|%)`,
     // The slash of almoço/jantar, but not of mg/ml.
     String.raw`(?<=\p{L}{4})/(?=\p{L}{4})`,
     // A hyphen between two words is not punctuation.
@@ -49,14 +50,16 @@ const PREPOSITIONS_BY_INITIAL: Record<string, string> = {
 const NON_ASCII = /[^ -~]/;
 
 function foldWord(word: string): string {
-  return NON_ASCII.test(word) ? foldText(word) : word.toLowerCase();
+  return NON_ASCII.test(word)
+    ? [...foldText(word)].slice(0, MAX_TERM_LENGTH).join('')
+    : word.slice(0, MAX_TERM_LENGTH).toLowerCase();
 }
 
 function readToken(match: RegExpExecArray): Token {
   const [text, number, code, initial, word] = match;
   const start = match.index;
   const end = start + text.length;
-  const folded = foldWord(text).slice(0, MAX_TERM_LENGTH);
+  const folded = foldWord(text);
   if (number)
     return { kind: 'number', term: normalizeNumber(folded), start, end };
   if (code) return { kind: 'word', term: folded.replace('-', ''), start, end };

@@ -16,10 +16,14 @@ export const CONSTRUCTION: Sector = {
     concreto usinado, concreto pré-misturado
     drywall, gesso acartonado, dry wall
     compensado, madeirite
+    água, dágua
     caixa d'água, reservatório de água
     vaso sanitário, bacia sanitária
     tubo, cano
-    hidrômetro, medidor de água
+    ACM, alumínio composto
+    BGS, brita graduada
+    TSD, tratamento superficial duplo
+    PMF, pré-misturado a frio
     bomba d'água, motobomba, moto bomba
     poço artesiano, poço tubular, poço profundo, poço semiartesiano
     ETA, estação de tratamento de água

@@ -54,6 +54,10 @@ export const FACILITIES: Sector = {
 
     'limpeza urbana': 'varrição, capina, limpeza pública, limpeza de vias',
     dedetização: 'desratização, descupinização',
+    lixo: 'coleta de lixo, destinação de lixo',
+    'lixo hospitalar': `coleta de lixo hospitalar, destinação de lixo hospitalar,
+      tratamento de lixo hospitalar, coleta de lixo patológico`,
+    entulho: 'remoção de entulho, caçamba de entulho, locação de caçamba',
     inseticida: 'larvicida, formicida, cupinicida',
     veneno: 'inseticida, raticida, herbicida',
     portaria: 'controlador de acesso posto',

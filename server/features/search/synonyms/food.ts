@@ -16,6 +16,7 @@ export const FOOD: Sector = {
     mandioca, aipim, macaxeira
     abóbora, jerimum
     tangerina, mexerica, bergamota, ponkan, poncã
+    açúcar cristal, açúcar cristalizado
     muçarela, mussarela, mozarela, mozzarella
     colorau, colorífico
     ketchup, catchup

@@ -11,6 +11,9 @@ export const HEALTH: Sector = {
     eletrocardiógrafo, aparelho de ECG, aparelho de eletrocardiograma
     eletrocardiograma, ECG
     eletroencefalograma, EEG
+    DIU, dispositivo intrauterino, dispositivo intra-uterino, sistema intrauterino
+    PICC, cateter central de inserção periférica
+    TFD, tratamento fora de domicílio
     ultrassom, ultrassonografia, ultrasom, ultrasonografia, ecografia, USG, ultra som, ultra sonografia
     raio x, radiografia, RX
     ressonância, ressonância magnética, RNM
@@ -107,6 +110,10 @@ export const HEALTH: Sector = {
       'gás medicinal, oxigênio gasoso, oxigênio líquido, oxigênio cilindro',
     oxigênio: 'gás oxigênio',
     avental: 'capote',
+    ECG: 'eletrocardiógrafo',
+    CPAP: 'locação de CPAP',
+    tomografia: 'tomógrafo',
+    mamografia: 'mamógrafo',
     'tira de glicemia':
       'tira reagente glicose, tira reagente glicemia, tira reativa glicose, tira glicosímetro',
     'lençol descartável': 'papel lençol, lençol de papel',

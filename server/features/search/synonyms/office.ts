@@ -29,6 +29,8 @@ export const OFFICE: Sector = {
     purificador de água, filtro purificador
     air fryer, fritadeira sem óleo, airfryer
     GLP, gás de cozinha, gás liquefeito de petróleo, gás liquefeito, botijão de gás, gás P13, gás P45, gás refino de petróleo
+    13kg, P13
+    45kg, P45
     inox, inoxidável
     pano de prato, pano de copa
     garrafa térmica, garrafa de café
@@ -62,6 +64,8 @@ export const OFFICE: Sector = {
     eletrodoméstico: `geladeira, freezer, fogão, micro-ondas, liquidificador,
       batedeira, cafeteira, frigobar, máquina de lavar, sanduicheira`,
     fogão: 'cooktop',
+    botijão: 'GLP, vasilhame de gás',
+    gás: 'GLP',
     'utensílio de cozinha':
       'panela, frigideira, talher, assadeira, escumadeira',
     panela: 'caçarola, caldeirão',

@@ -48,6 +48,9 @@ export const TECHNOLOGY: Sector = {
       'mouse, teclado USB, pendrive, SSD, HD, toner, cabo de rede, memória RAM',
     periférico: 'mouse, teclado USB, webcam, fone de ouvido',
     PC: 'computador',
+    CPU: 'computador',
+    ERP: 'sistema de gestão, software de gestão',
+    projetor: 'retroprojetor',
     impressora: 'multifuncional laser, multifuncional tinta',
     'suprimento de impressão':
       'toner, cartucho de tinta, refil de tinta, fotocondutor',

@@ -20,6 +20,7 @@ export const TRANSPORT: Sector = {
     recapagem, recauchutagem, ressolagem, reforma de pneu
     aro, R
     diesel, óleo diesel
+    ARLA, agente redutor líquido
     etanol, álcool combustível
     lubrificante automotivo, óleo de motor
     autopeça, auto peça, peça automotiva, peça de veículo
