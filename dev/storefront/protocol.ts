@@ -1,8 +1,11 @@
 import { planSchema, storeNameSchema } from '@tender-finder/domain/billing';
 import { z } from 'zod';
 
-/** On the API's origin, the only one that the exported web app may call. */
-export const STOREFRONT_PATH = '/dev/store';
+/**
+ * Among the API's paths: the exported web app may call no other origin, and its
+ * service worker answers other pages itself.
+ */
+export const STOREFRONT_PATH = '/v1/dev/store';
 
 export const orderSchema = z.object({
   store: storeNameSchema,
