@@ -3,14 +3,31 @@ import { storeConfigSchema } from './features/billing';
 import { s3ConfigSchema } from './platform/files';
 import { requiredText } from './platform/setting-schemas';
 
+const commaSeparatedList = z
+  .string()
+  .transform((text) => text.split(',').map((element) => element.trim()))
+  .default([]);
+
+const port = z.coerce.number().int().min(0).max(65535);
+
 const durationMs = z.coerce.number().int().min(0);
 
 const settingsSchema = z.object({
   ROLE: z.enum(['api', 'worker', 'both']).default('both'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   PUBLIC_URL: requiredText.pipe(z.url({ protocol: /^https?$/ })),
-  CORS_ORIGINS: z.string().optional(),
+  CORS_ORIGINS: commaSeparatedList,
+  TRUSTED_PROXIES: commaSeparatedList.pipe(
+    z.array(
+      z.union(
+        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+        'must be an IP address or a CIDR range',
+      ),
+    ),
+  ),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -49,8 +66,11 @@ const coreConfigSchema = settingsSchema.transform((settings) => ({
   host: settings.HOST,
   port: settings.PORT,
   publicUrl: new URL(settings.PUBLIC_URL).origin,
-  corsOrigins:
-    settings.CORS_ORIGINS?.split(',').map((origin) => origin.trim()) ?? [],
+  corsOrigins: settings.CORS_ORIGINS,
+  trustedProxies: settings.TRUSTED_PROXIES,
+  metricsAddress: settings.METRICS_PORT
+    ? { host: settings.METRICS_HOST, port: settings.METRICS_PORT }
+    : undefined,
   logLevel: settings.LOG_LEVEL,
   database: {
     url: settings.DATABASE_URL,

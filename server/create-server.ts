@@ -5,6 +5,7 @@ import { requireSubscription } from './features/billing';
 import { requireMembership } from './features/companies';
 import { enqueueIngestRun, recordFirstStart } from './features/ingest';
 import { startMarketJobs } from './features/market';
+import { startMonitoringServer } from './features/monitoring';
 import { requestReindex } from './features/search';
 import { createJobHandlers } from './job-handlers';
 import {
@@ -39,14 +40,20 @@ export function createAccessChecks(
 export async function createServer(
   dependencies: ServerDependencies,
 ): Promise<Server> {
-  const { config, log, webAppDirectory } = dependencies;
-  const routes = createRoutes(dependencies);
+  const { config, webAppDirectory } = dependencies;
+  const requestDependencies = { ...dependencies, db: dependencies.requestDb };
+  const httpDependencies = {
+    ...requestDependencies,
+    accessChecks: createAccessChecks(requestDependencies),
+  };
+  const routes = createRoutes(requestDependencies);
   const jobHandlers = createJobHandlers(dependencies);
   const http = await createHttpServer(
-    { log, routes, accessChecks: createAccessChecks(dependencies) },
-    { corsOrigins: config.corsOrigins, webAppDirectory },
+    { ...httpDependencies, routes },
+    { ...config, webAppDirectory },
   );
   let worker: Worker | undefined;
+  let monitoringServer: FastifyInstance | undefined;
 
   return {
     http,
@@ -54,6 +61,12 @@ export async function createServer(
     jobHandlers,
     async start() {
       await recordFirstStart(dependencies);
+      if (config.metricsAddress) {
+        monitoringServer = await startMonitoringServer(
+          httpDependencies,
+          config.metricsAddress,
+        );
+      }
       if (config.role !== 'worker') {
         await http.listen({ host: config.host, port: config.port });
       }
@@ -69,7 +82,11 @@ export async function createServer(
       }
     },
     async stop() {
-      await Promise.all([http.close(), worker?.stop()]);
+      await Promise.all([
+        http.close(),
+        monitoringServer?.close(),
+        worker?.stop(),
+      ]);
       await dependencies.close();
     },
   };

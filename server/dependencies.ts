@@ -1,11 +1,11 @@
-import type { Clock } from '@tender-finder/domain/time';
+import { type Clock, SECOND_MS } from '@tender-finder/domain/time';
 import type pg from 'pg';
 import type { Config } from './config';
 import { type AccessTokens, createAccessTokens } from './features/accounts';
 import { createStores, type Stores } from './features/billing';
 import { createPncpClient, type PncpClient } from './features/ingest';
 import type { Context } from './platform/context';
-import { createDatabase, createPool } from './platform/database';
+import { createDatabase, createPool, type Database } from './platform/database';
 import {
   createDiskFileStore,
   createS3FileStore,
@@ -13,10 +13,19 @@ import {
 } from './platform/files';
 import { createLogger } from './platform/log';
 import { createSmtpMailer, type Mailer } from './platform/mail';
+import { createMetrics, type Metrics } from './platform/metrics';
+
+const REQUEST_STATEMENT_TIMEOUT_MS = 8 * SECOND_MS;
+// For the queue's listener, the heartbeat and the source's pace.
+const SPARE_CONNECTION_COUNT = 4;
 
 export interface ServerDependencies extends Context {
   config: Config;
+  /** The pool behind `db`, for jobs and migrations. */
   pool: pg.Pool;
+  /** A separate pool with a statement timeout, so that jobs never delay requests. */
+  requestDb: Database;
+  metrics: Metrics;
   accessTokens: AccessTokens;
   fileStore: FileStore;
   mailer: Mailer;
@@ -34,7 +43,17 @@ export function createDependencies(
   clock: Clock,
 ): ServerDependencies {
   const log = createLogger(config.logLevel);
-  const pool = createPool(config.database, log);
+  const pool = createPool(
+    {
+      ...config.database,
+      poolSize: config.workerConcurrency + SPARE_CONNECTION_COUNT,
+    },
+    log,
+  );
+  const requestPool = createPool(
+    { ...config.database, statementTimeoutMs: REQUEST_STATEMENT_TIMEOUT_MS },
+    log,
+  );
   const db = createDatabase(pool);
   return {
     config,
@@ -42,6 +61,8 @@ export function createDependencies(
     log,
     pool,
     db,
+    requestDb: createDatabase(requestPool),
+    metrics: createMetrics(),
     accessTokens: createAccessTokens(config.jwtSecret, clock),
     fileStore: config.s3
       ? createS3FileStore(config.s3)
@@ -50,7 +71,7 @@ export function createDependencies(
     pncp: createPncpClient({ db, log }, config.pncp),
     stores: createStores(config, clock),
     async close() {
-      await pool.end();
+      await Promise.all([pool.end(), requestPool.end()]);
     },
   };
 }

@@ -11,7 +11,7 @@ import { createVaultJobHandlers } from './features/vault';
 import { createIngestContext } from './ingest-context';
 import { createTeamJobHandlers } from './features/teams';
 import { createMarketContext } from './market-context';
-import type { JobHandler } from './platform/jobs';
+import { createQueueJobHandlers, type JobHandler } from './platform/jobs';
 import { createRateLimitJobHandlers } from './platform/rate-limit';
 
 export function createJobHandlers(
@@ -24,6 +24,7 @@ export function createJobHandlers(
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),
+    ...createQueueJobHandlers(dependencies),
     ...createRateLimitJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),

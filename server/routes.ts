@@ -5,6 +5,7 @@ import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
+import { createHealthRoutes } from './features/monitoring';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
@@ -19,6 +20,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
+    ...createHealthRoutes(dependencies),
     ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),

@@ -52,8 +52,7 @@ function createMigrations(): Record<string, Migration> {
   return migrations;
 }
 
-/** Brings the job queue's schema and ours up to date. */
-export async function migrateDatabase(
+async function applyMigrations(
   dependencies: WorkerDependencies,
 ): Promise<void> {
   await runMigrations(createRunnerOptions(dependencies, []));
@@ -63,4 +62,16 @@ export async function migrateDatabase(
   });
   const { error } = await migrator.migrateToLatest();
   if (error) throw new Error('Database migration failed', { cause: error });
+}
+
+/** Brings the job queue's schema and ours up to date, one process at a time. */
+export async function migrateDatabase(
+  dependencies: WorkerDependencies,
+): Promise<void> {
+  await dependencies.db.transaction().execute(async (lockHolder) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('migrations'))`.execute(
+      lockHolder,
+    );
+    await applyMigrations(dependencies);
+  });
 }

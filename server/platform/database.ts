@@ -24,6 +24,7 @@ export type Json<Value> = ColumnType<Value, string, string>;
 export interface DatabaseOptions {
   url: string;
   poolSize: number;
+  statementTimeoutMs?: number;
 }
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
@@ -44,13 +45,14 @@ function createTypeParsers(): pg.TypeOverrides {
 }
 
 export function createPool(
-  { url, poolSize }: DatabaseOptions,
+  { url, poolSize, statementTimeoutMs }: DatabaseOptions,
   log: Logger,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
     keepAlive: true,
     types: createTypeParsers(),
   });

@@ -27,7 +27,7 @@ export function handleError(
     sendProblem(reply, commonProblems.payloadTooLarge, error.message);
   } else if (error.statusCode !== undefined && error.statusCode < 500) {
     sendProblem(reply, commonProblems.invalidRequest, error.message);
-  } else if (isDatabaseOutage(error)) {
+  } else if (error.statusCode === 503 || isDatabaseOutage(error)) {
     request.log.warn({ err: error }, 'Request failed during an outage');
     sendProblem(
       reply,

@@ -1,8 +1,10 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { commonProblems } from '@tender-finder/domain/api';
+import { MINUTE_MS, SECOND_MS } from '@tender-finder/domain/time';
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
@@ -13,13 +15,21 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import type { Metrics } from '../metrics';
 import type { AccessChecks } from './access';
 import { handleError, sendProblem } from './error-handler';
 import { registerRoute } from './register-route';
 import type { Route } from './route';
 import { isScreenRequest, registerWebApp } from './web-app';
 
+// Long enough for the largest upload on a slow connection.
+const REQUEST_BODY_TIMEOUT_MS = 15 * MINUTE_MS;
+// Below this, compressing costs more time than it saves.
+const MIN_COMPRESSED_BYTES = 32 * 1024;
+
 export interface HttpOptions {
+  /** Addresses and ranges whose X-Forwarded-For header is believed. */
+  trustedProxies: string[];
   /** Browser origins other than the server's own that may call the API. */
   corsOrigins: string[];
   /** The exported web app. Omit to serve the API alone. */
@@ -28,6 +38,7 @@ export interface HttpOptions {
 
 export interface HttpServerDependencies {
   log: FastifyBaseLogger;
+  metrics: Metrics;
   routes: Route[];
   accessChecks: AccessChecks;
 }
@@ -53,6 +64,12 @@ async function registerPlugins(
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   await fastify.register(cookie);
+  await fastify.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await fastify.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -97,18 +114,24 @@ export async function createHttpServer(
     // The default request log holds the URL, with the user's search text.
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: handleError,
+    trustProxy: options.trustedProxies,
+    requestTimeout: REQUEST_BODY_TIMEOUT_MS,
   });
   fastify.setValidatorCompiler(validatorCompiler);
   fastify.setSerializerCompiler(serializerCompiler);
   fastify.setErrorHandler(handleError);
   fastify.addHook('onResponse', (request, reply, done) => {
+    const labels = {
+      method: request.method,
+      route: request.routeOptions.url ?? 'unmatched',
+      status: reply.statusCode,
+    };
+    dependencies.metrics.requestDuration.observe(
+      labels,
+      reply.elapsedTime / SECOND_MS,
+    );
     request.log.info(
-      {
-        method: request.method,
-        route: request.routeOptions.url,
-        status: reply.statusCode,
-        durationMs: Math.round(reply.elapsedTime),
-      },
+      { ...labels, durationMs: Math.round(reply.elapsedTime) },
       'Request completed',
     );
     done();

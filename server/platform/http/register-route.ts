@@ -1,9 +1,12 @@
 import { type Endpoint, problemSchema } from '@tender-finder/domain/api';
+import { SECOND_MS } from '@tender-finder/domain/time';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { type AccessChecks, checkAccess, type GrantedAccess } from './access';
 import { openUpload, sendDownload } from './file-transfer';
 import type { Download, Route } from './route';
+
+const HANDLER_TIMEOUT_MS = 30 * SECOND_MS;
 
 function describeEndpoint({
   access,
@@ -48,6 +51,9 @@ export function registerRoute(
     method: endpoint.method,
     url: endpoint.path,
     schema: buildSchema(endpoint),
+    // A file transfer lasts as long as the client's connection needs.
+    handlerTimeout:
+      endpoint.upload || endpoint.download ? undefined : HANDLER_TIMEOUT_MS,
     // Access is checked before the body is read or validated.
     async onRequest(request, reply) {
       reply.header('Cache-Control', 'no-store');

@@ -1,2 +1,3 @@
 export * from './job';
+export * from './prune-jobs';
 export * from './worker';

@@ -11,6 +11,7 @@ import {
 import type pg from 'pg';
 import type { Database } from '../database';
 import type { Logger } from '../log';
+import type { Metrics } from '../metrics';
 import { startHeartbeat } from './heartbeat';
 import type { JobHandler } from './job';
 
@@ -18,6 +19,7 @@ export interface WorkerDependencies {
   pool: pg.Pool;
   db: Database;
   log: Logger;
+  metrics: Metrics;
 }
 
 export interface Worker {
@@ -82,6 +84,9 @@ export async function startWorker(
       dependencies.log,
       workerPool.id,
     );
+  });
+  events.on('job:error', ({ job }) => {
+    dependencies.metrics.jobFailures.inc({ task: job.task_identifier });
   });
 
   const runner = await run({

@@ -1,0 +1,2 @@
+export { startMonitoringServer } from './monitoring-server';
+export { createHealthRoutes } from './routes';
