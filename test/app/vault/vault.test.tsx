@@ -56,7 +56,7 @@ describe('the list', () => {
     app.putDocument({ title: 'Atual' });
     await app.launch('cofre');
 
-    await pressControl(/1\s*vencido/);
+    await pressControl(/vencido/);
 
     expect(screen.getByText('Antiga')).toBeOnTheScreen();
     expect(screen.queryByText('Atual')).toBeNull();

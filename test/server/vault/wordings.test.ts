@@ -100,6 +100,13 @@ describe('the holder', () => {
   });
 });
 
+it('keeps a positiva that only explains how to get the other kind', () => {
+  const text =
+    'CERTIDÃO POSITIVA. Para obter certidão com efeitos de negativa, regularize.';
+
+  expect(parseText(text).result).toBe('positive');
+});
+
 it('reads a date that a line break splits', () => {
   expect(parseText('Válida até 04/07/\n2027').expiresAt).toBe('2027-07-04');
 });

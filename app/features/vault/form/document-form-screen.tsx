@@ -19,7 +19,6 @@ import {
   Screen,
   useDiscardGuard,
   useSchemaForm,
-  useToast,
 } from '../../../ui';
 import { useCompany } from '../../companies';
 import { useSync } from '../../sync';
@@ -58,7 +57,6 @@ function DocumentEditor({
   const { generateId } = usePlatform();
   const { company, replica } = useCompany();
   const sync = useSync();
-  const showToast = useToast();
   const form = useSchemaForm({
     schema: createDocumentFormSchema(toBrasiliaDate(useNow())),
     defaultValues: initialInput,
@@ -78,27 +76,26 @@ function DocumentEditor({
       }),
   });
 
-  function queueEdit(fields: DocumentFields): string {
+  function queueEdit(fields: DocumentFields): void {
     const options = { derivedFields: file?.details };
-    if (!original) return replica.createRow(documentEntity, fields, options);
-    replica.updateRow(
-      documentEntity,
-      original.id,
-      pickChangedFields(fields, original),
-      options,
-    );
-    return original.id;
+    if (original) {
+      const changedFields = pickChangedFields(fields, original);
+      replica.updateRow(documentEntity, original.id, changedFields, options);
+    } else {
+      replica.createRow(documentEntity, fields, options);
+    }
   }
 
   async function saveDocument(fields: DocumentFields): Promise<void> {
-    const documentId = file
-      ? await sync
-          .getFiles(replica)
-          .saveFile(fields.fileRef, file.content, () => queueEdit(fields))
-      : queueEdit(fields);
+    if (file) {
+      await sync
+        .getFiles(replica)
+        .saveFile(fields.fileRef, file.content, () => queueEdit(fields));
+    } else {
+      queueEdit(fields);
+    }
     allowLeaving();
     navigation.goBack();
-    if (!replica.isParked(documentId)) showToast('Documento salvo');
   }
 
   const needsFile = initialInput.fileRef === '';

@@ -8,7 +8,7 @@ import {
 /** `print` and `due` are weaker hints of the issue and of the expiry date. */
 export type DateRole = 'issue' | 'expiry' | 'start' | 'print' | 'due' | 'other';
 
-interface Span {
+export interface Span {
   start: number;
   end: number;
 }
@@ -37,11 +37,12 @@ const LEGAL_CITATION =
 const LABEL_PATTERNS: Record<DateRole, RegExp> = {
   other:
     /anteriores a|abertura|constituicao|nascimento|inicio d[aeo]s? atividades?|data d[ae] (?:situacao|inscricao|cadastro)(?: cadastral)?|(?:atualizad|distribuid|ajuizad|inscrit|apurad|vencid|lancad|pag|cadastrad|pesquisad)[ao]s? (?:em|ate)|periodo|desde/,
-  start: /inicio d[ae] (?:validade|vigencia)|valid[ao] a partir d[eo]/,
+  start:
+    /inicio d[ae] (?:validade|vigencia)|(?:valid[ao] )?a (?:partir|contar) d[eo](?= (?:dia )?\d)/,
   expiry:
-    /(?:(?:fim|termino) d[ae] )?(?:validade|vigencia)|valid[ao]|vigente|vigora(?:ra)?|expira(?:ra|cao)?|vence(?:ra)?|(?:efeitos|eficacia|vale|valera) ate/,
+    /(?:(?:fim|termino) d[ae] )?(?:validade|vigencia)|valid[ao]|vigente|vigora(?:ra)?|expira(?:ra|cao)?|vence(?:ra)?|(?:efeitos|eficacia|vale|valera|(?:utilizad|usad|aceit)[ao]) ate/,
   issue:
-    /emissao|expedicao|geracao|(?:emitid|expedid|gerad|lavrad|passad|extraid|datad)[ao]|data da certidao/,
+    /emissao|expedicao|geracao|(?:emitid|expedid|gerad|lavrad|passad|extraid|datad)[ao]|liberacao|data da certidao|certidao no?\.? [\d./-]+,? de(?= \d)/,
   print:
     /impress(?:ao|[ao])|obtid[ao]|assinad[ao]|data(?: ?(?:e|\/) ?hora)?(?= ?:)/,
   due: /vencimento/,
@@ -49,7 +50,7 @@ const LABEL_PATTERNS: Record<DateRole, RegExp> = {
 
 const LABEL = new RegExp(
   Object.entries(LABEL_PATTERNS)
-    .map(([role, { source }]) => `\\b(?<${role}>${source})(?![a-z])`)
+    .map(([role, { source }]) => `(?<![a-z])(?<${role}>${source})(?![a-z])`)
     .join('|'),
   'g',
 );

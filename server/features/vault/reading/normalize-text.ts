@@ -2,7 +2,8 @@ import { foldText } from '@tender-finder/domain/text';
 
 const HYPHENATED_LINE_BREAK = /(?<=[a-z])-\s*\n\s*(?=[a-z])/g;
 // A line may break after any separator of a date or a CNPJ.
-const SPLIT_NUMBER = /(?<=\d) ?([/]) ?(?=\d)|(?<=\d)([.-])\n(?=\d)/g;
+const SPLIT_NUMBER =
+  /(?<=\d)(?<!\d{4}) ?(\/)\s{0,2}(?=\d)|(?<=\d)([.-])\n(?=\d)/g;
 // Titles are often letter-spaced.
 const SPACED_TITLE_WORD = new RegExp(
   ['certidao', 'certifico', 'certifica', 'negativa', 'positiva']
@@ -17,7 +18,6 @@ export function normalizeText(text: string): string {
     .replace(/[\u00ad\u2010-\u2015\u2212]/g, '-')
     .replaceAll('°', 'o')
     .replace(HYPHENATED_LINE_BREAK, '')
-    .replace(/\/\s*\n/g, '/')
     .replace(SPLIT_NUMBER, '$1$2')
     .replace(/\.{2,}|_+/g, ' ')
     .replace(/\s+/g, ' ')

@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@tender-finder/domain/time';
 import type { CertificateReading } from '@tender-finder/domain/vault';
 import type { DateRole } from './date-tokens';
-import { labelDates, type LabelledDate } from './label-dates';
+import { isAfterPlaceName, labelDates, type LabelledDate } from './label-dates';
 import { addDuration, readDuration } from './read-duration';
 import { simplifyDateText } from './simplify-date-text';
 
@@ -11,17 +11,10 @@ type CertificateDates = Pick<
 >;
 
 const RANGE_SEPARATOR = /^ ?(?:a|ate|e|ao dia|-):? ?$/;
-// "Vila Exemplo (MG), em " before a date.
-const PLACE_PREFIX = /[a-z)] ?(?:,| -|\/[a-z]{2})(?: em| aos?| no dia)? $/;
 
-const NON_DATE_VALUE =
-  /(?:de |por |ate )?\d+ ?(?:dia|mes|ano)|indetermin|somente|apenas|para|mediante|em todo|condicion|(?:se|com|sem)\b/;
-const END_DATE_CLAUSE = /[^.]{0,80}\bate\b[a-z :]{0,12}\d+(?:[/.-]|o? de )/;
-/** As in "Validade: 90 dias". It must not claim a date that happens to stand nearby. */
-const LABEL_WITHOUT_DATE = new RegExp(
-  `\\b(?:validade|valid[ao])\\b(?= ?(?:(?:d[ao]|dest[ae]) [a-z]+ ?)?:? ?(?:${NON_DATE_VALUE.source}))(?!${END_DATE_CLAUSE.source})`,
-  'g',
-);
+/** As in "válida somente com o selo". It must not claim a date that stands nearby. */
+const LABEL_WITHOUT_DATE =
+  /\b(?:validade|valid[ao])(?=:? (?:indetermin|somente|apenas|para|mediante|em todo|condicion|(?:se|com|sem)\b))(?![^.]{0,80}\bate\b)/g;
 
 function findRange(
   text: string,
@@ -47,8 +40,7 @@ function findSignatureDate(
   dates: LabelledDate[],
 ): CalendarDate | undefined {
   const candidates = dates.filter(
-    ({ role, start }) =>
-      !role && PLACE_PREFIX.test(text.slice(Math.max(0, start - 20), start)),
+    (token) => !token.role && isAfterPlaceName(text, token),
   );
   const isInWords = ({ start, end }: LabelledDate): boolean =>
     text.slice(start, end).includes(' de ');
@@ -59,16 +51,21 @@ function findSignatureDate(
  * In a table, other cells separate the labels from their values. The dates are
  * then the only ones without a role, and the earlier is the issue date.
  */
-function inferTableDates(text: string, dates: LabelledDate[]): CalendarDate[] {
+function inferTableDates(
+  text: string,
+  dates: LabelledDate[],
+  statedIssueDate: CalendarDate | undefined,
+): CalendarDate[] {
   const hasExpiryLabel = /\b(?:validade|valid[ao] ate)\b/.test(text);
-  const hasIssueLabel =
-    /\b(?:emissao|expedicao|emitid[ao] em)\b/.test(text) &&
-    !dates.some(({ role }) => role === 'issue');
-  const labelCount = Number(hasExpiryLabel) + Number(hasIssueLabel);
-  const unlabelledDates = new Set(
-    dates.filter(({ role }) => !role).map(({ date }) => date),
+  const hasUnusedIssueLabel =
+    !statedIssueDate && /\b(?:emissao|expedicao|emitid[ao] em)\b/.test(text);
+  const labelCount = Number(hasExpiryLabel) + Number(hasUnusedIssueLabel);
+  const unusedDates = new Set(
+    dates
+      .filter(({ role, date }) => !role && date !== statedIssueDate)
+      .map(({ date }) => date),
   );
-  return unlabelledDates.size <= labelCount ? [...unlabelledDates].sort() : [];
+  return unusedDates.size <= labelCount ? [...unusedDates].sort() : [];
 }
 
 export function readDates(normalizedText: string): CertificateDates {
@@ -87,16 +84,17 @@ export function readDates(normalizedText: string): CertificateDates {
       expirySource: 'range',
     };
 
-  const tableDates = inferTableDates(text, dates);
+  const statedIssueDate =
+    findDate('issue') ?? findSignatureDate(text, dates) ?? findDate('start');
+  const tableDates = inferTableDates(text, dates, statedIssueDate);
   const issuedAt =
-    findDate('issue') ??
-    findSignatureDate(text, dates) ??
-    findDate('start') ??
-    tableDates[0] ??
-    findDate('print') ??
-    null;
+    statedIssueDate ?? tableDates[0] ?? findDate('print') ?? null;
 
-  const printedDate = findDate('expiry', issuedAt ?? '');
+  // The text may also quote a licence's expiry. The earliest date is the safe one.
+  const [printedDate] = dates
+    .filter(({ role, date }) => role === 'expiry' && date > (issuedAt ?? ''))
+    .map(({ date }) => date)
+    .sort();
   if (printedDate)
     return { issuedAt, expiresAt: printedDate, expirySource: 'printed' };
   if (issuedAt && duration)

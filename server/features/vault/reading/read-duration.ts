@@ -10,10 +10,10 @@ export interface Duration {
 }
 
 // Business days depend on local holidays, so such a period is left unread.
-const DURATION = /\b(\d{1,3})\)? ?(dia|mes|ano)(?:e?s)?\b(?! uteis)/g;
+export const DURATION = /\b(\d{1,3})\)? ?(dia|mes|ano)(?:e?s)?\b(?! uteis)/g;
 
 const VALIDITY_WORD =
-  /valid[ao]\b|validade|valera|vale por|vig[eo]|eficacia|expira|vence|efeitos? (?:por|pelo|durante)/;
+  /valid[ao]\b|validade|valera|\bvale\b|vig[eo]|eficacia|expira|vence|efeitos? (?:por|pelo|durante)/;
 // Periods for checking the certificate online, of a search, or of a payment plan.
 const OTHER_PERIOD_WORD =
   /autentici|confirmad|verificad|conferid|consultad|validad[ao]|disponivel|ultim[ao]s|pesquis|busca|parcela|regulariz|recurso/;

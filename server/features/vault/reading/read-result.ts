@@ -4,7 +4,7 @@ import type { CertificateReading } from '@tender-finder/domain/vault';
 // name may contain "positiva".
 const TITLE_WORD = [
   'd[aeo]s?|e|a|aos?|em|no|[\\d./]+|emitida|relativ[ao]s?',
-  'conjunta|especial|eletronica|(?:estadu|municip|feder|fisc)a(?:l|is)',
+  'conjunta|quitacao|plena|pessoa|juridica|especial|eletronica|(?:estadu|municip|feder|fisc)a(?:l|is)',
   'debitos?|tribut[a-z]+|i?mobiliari[ao]s?|situacao|regularidade|inscrit[ao]s?|divida|ativa',
   '(?:extra)?judicial|civel|trabalhistas|acoes|distribuicao|falencias?|concordatas?|recuperacao',
 ].join('|');
@@ -14,11 +14,13 @@ const STATED_RESULT = new RegExp(
 
 const NEGATIVE_EFFECT =
   /\b(?:com|c\/|tem|mesmos|produz) ?(?:os? )?efeito(?:s|\(s\))? (?:d[ae] )?(?:uma )?(?:certidao )?negativ/;
-const DENIED_EFFECT = /\bnao (?:tem|produz) (?:os? )?(?:mesmos )?efeito/g;
+/** The effect is denied, or belongs to another certificate that could be requested. */
+const DENIED_EFFECT =
+  /\b(?:nao (?:tem|produz)|obter|obtencao|requerer|solicitar|impede[m]?)\b[^.]{0,60}?efeito/g;
 const NO_DEBTS =
-  /\bnada deve|\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao:? regular|\bquites?\b/;
+  /\bnada deve|\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao(?: fiscal)?(?: do contribuinte)?(?: e)?:? regular|\bquites?\b/;
 const DEBTS =
-  /(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)/;
+  /verifi(?:cou|quei) constar|(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)/;
 const SUSPENDED_DEBTS =
   /(?<!sem |nao [a-z ]{0,20})exigibilidade (?:esta )?suspensa/;
 

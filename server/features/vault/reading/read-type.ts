@@ -35,7 +35,10 @@ const TITLES: TypePatterns<DocumentType | 'certificate' | null> = [
     'articles',
     /(?:contrato|estatuto) social|alteracao contratual|requerimento de empresario/,
   ],
-  ['certificate', /certid(?:ao|oes)|certific(?:ado|amos|a|o)\b/],
+  [
+    'certificate',
+    /certid(?:ao|oes)|debitos tributarios|certific(?:ado|amos|a|o)\b/,
+  ],
 ];
 
 const COURT =
@@ -48,7 +51,7 @@ const LABOUR_DEBTS = /(?:debitos|devedores) trabalhistas|\bcndt\b/;
 const OTHER_AUTHORITY =
   /tribunal|poder judiciario|controladoria|conselho nacional de justica|ministerio do trabalho|ibama|protesto/;
 const TAX_DEBTS =
-  /debito|tribut|divida ativa|fiscal|fiscais|fazend|pendencia|quitacao/;
+  /debito|tribut|divida ativa|fiscal|fiscais|fazend|pendencia|quitacao|negativa|positiva/;
 
 const TAX_AUTHORITIES: TypePatterns<DocumentType> = [
   [
@@ -57,7 +60,7 @@ const TAX_AUTHORITIES: TypePatterns<DocumentType> = [
   ],
   [
     'municipal_cnd',
-    /prefeitura|(?<!\b(?:no|do|ao) )municipio d[aeo] |(?:secretaria|fazenda|publica|receita|ativa|tributario|negativa|certidao) municipal|municipais|geral do municipio|mobiliari/,
+    /prefeitura|municipio d[aeo] |(?:secretaria|fazenda|publica|receita|ativa|tributario|negativa|certidao) municipal|municipais|geral do municipio|mobiliari/,
   ],
   [
     'state_cnd',
@@ -65,7 +68,10 @@ const TAX_AUTHORITIES: TypePatterns<DocumentType> = [
   ],
 ];
 // Towns print their state's name too, so this decides only when nothing else does.
-const STATE_HINT = /\bestado d[aeo] |\bsefaz\b/;
+const STATE_HINT = /\b(?:estado|governo) d[aeo] |\bsefaz\b/;
+
+// Below the title, these belong to a note or to the holder's address.
+const INCIDENTAL_MENTION = /receita federal|municipio d[aeo] /g;
 
 function findEarliestMatch<Type>(
   text: string,
@@ -77,6 +83,19 @@ function findEarliestMatch<Type>(
     .sort((a, b) => a.index - b.index)[0]?.type;
 }
 
+function readTaxType(text: string): DocumentType | undefined {
+  const titleIndex = text.search(/certid|certific/);
+  const essentialText = text.replace(
+    INCIDENTAL_MENTION,
+    (mention, index: number) => (index < titleIndex ? mention : ''),
+  );
+  const type = findEarliestMatch(essentialText, TAX_AUTHORITIES);
+  if (type) return type;
+  return STATE_HINT.test(text.slice(0, HEADING_LENGTH))
+    ? 'state_cnd'
+    : findEarliestMatch(text, TAX_AUTHORITIES);
+}
+
 function readCertificateType(
   text: string,
   heading: string,
@@ -86,7 +105,7 @@ function readCertificateType(
     EXCLUSION,
     '',
   );
-  const taxType = findEarliestMatch(text, TAX_AUTHORITIES);
+  const taxType = readTaxType(text);
   // A company's name may end in "em recuperação judicial".
   if (BANKRUPTCY.test(coveredText) && (COURT.test(heading) || !taxType))
     return 'bankruptcy';
@@ -95,7 +114,7 @@ function readCertificateType(
     !TAX_DEBTS.test(text)
   )
     return null;
-  return taxType ?? (STATE_HINT.test(heading) ? 'state_cnd' : null);
+  return taxType ?? null;
 }
 
 export function readType(normalizedText: string): DocumentType | null {

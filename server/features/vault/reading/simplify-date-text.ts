@@ -8,6 +8,8 @@ const DECEMBER_ABBREVIATION =
 const REPLACEMENTS: [RegExp, string][] = [
   // "90 (90) dias" and "90 (90 dias)"
   [/(?<=\do?) ?\( ?\d+( dias| meses)? ?\)/g, '$1'],
+  // "validade (dias): 90"
+  [/(?:\((?:em )?|\bem )(dias|meses)\)?:? (\d{1,3})\b/g, '$2 $1'],
   // "23 dias do mes de novembro do ano de 2.026"
   [/(?<=\do?)(?: dias?| dia\(s\))? do mes de | do ano de /g, ' de '],
   [/(?<= de 2)\.(?=0\d\d\b)/g, ''],

@@ -57,4 +57,33 @@ Vale Imaginário, 6 de janeiro de 2027
 Válida somente com o selo, que poderá ser conferido em até 90 dias.`,
     expected: { issuedAt: '2027-01-06', expiresAt: null },
   },
+  {
+    layout: 'the date beside its number',
+    text: `TRIBUNAL DE JUSTIÇA DO ESTADO DE GOIÁS\nCERTIDÃO NEGATIVA DE FALÊNCIA\n${HOLDER}\nPesquisa realizada até 08/12/2026.\nCertidão nº 998/2026 de 10/12/2026. Prazo de validade: noventa dias.`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-03-10' },
+  },
+  {
+    layout: 'a print date and two cut-off dates',
+    text: `TRIBUNAL DE JUSTIÇA DO ESTADO DE SÃO PAULO\n10/12/2026 0081234567\nCERTIDÃO ESTADUAL DE DISTRIBUIÇÕES CÍVEIS\nPEDIDOS DE FALÊNCIA, anteriores a 09/12/2026, verificou NADA CONSTAR ${HOLDER}\nNão aponta processos em que a pessoa foi cadastrada antes de 01/01/1994. Esta certidão só tem validade mediante assinatura digital.\nSão Paulo, 10 de dezembro de 2026.`,
+    expected: { issuedAt: '2026-12-10', expiresAt: null },
+  },
+  {
+    layout: 'a case listed without the word positiva',
+    text: `Tribunal de Justiça do Ceará\nCERTIDÃO DE FALÊNCIA (LEI 14.133/21)\nCERTIFICA que verificou CONSTAR, contra ${HOLDER}, o processo abaixo:\n0001-22.2024 Recuperação Judicial Data: 03/04/2024\nEsta certidão terá validade de 30 dias.\nFORTALEZA\nSexta-feira, 27 de Novembro de 2026 às 10:11:12`,
+    expected: {
+      issuedAt: '2026-11-27',
+      expiresAt: '2026-12-27',
+      result: 'positive',
+    },
+  },
+  {
+    layout: 'only an electronic signature date',
+    text: `Poder Judiciário\nCertidão Negativa de Falência\n${HOLDER}\nA pesquisa abrange 10 (dez) anos contados da data de emissão.\nDocumento assinado eletronicamente por Diretor de Secretaria, em 27/11/2026, conforme Lei 11.419/2006.`,
+    expected: { issuedAt: '2026-11-27', expiresAt: null },
+  },
+  {
+    layout: 'an abbreviated month',
+    text: `Poder Judiciário\nCertidão Negativa de Falência\n${HOLDER}\nA certidão deve ser conferida no site e vale 90 dias.\nCertidão emitida em 27 nov. 2026`,
+    expected: { issuedAt: '2026-11-27', expiresAt: '2027-02-25' },
+  },
 ];

@@ -130,4 +130,39 @@ LOCAL E DATA: GOIÂNIA, 7 JANEIRO DE 2027 HORA: 10:05:11`,
       result: 'positive',
     },
   },
+  {
+    layout: 'an issue date in running text',
+    text: `GOVERNO DO ESTADO DO RIO GRANDE DO SUL\nSECRETARIA DA FAZENDA\nRECEITA ESTADUAL\n${HOLDER}\nCertificamos que, aos 10 dias do mês de DEZEMBRO do ano de 2026, revendo os bancos de dados da Secretaria da Fazenda, o titular acima enquadra-se na seguinte situação:\nCERTIDAO NEGATIVA\nEsta certidão NÃO É VÁLIDA para comprovar a quitação de tributos devidos mensalmente no Simples Nacional.\nEsta certidão é válida até 7/2/2027.\nCertidão expedida gratuitamente e com base na IN/DRP n° 45/98`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-02-07' },
+  },
+  {
+    layout: 'only date labels stacked before their values',
+    text: `Secretaria da Fazenda e Planejamento do Estado de São Paulo\nDébitos Tributários Não Inscritos na Dívida Ativa\n${HOLDER}\nNão constam débitos.\nData e hora da emissão\nValidade\n10/12/2026 10:11:12\n6 (seis) meses, contados da data de sua expedição.`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-06-10' },
+  },
+  {
+    layout: 'stacked labels and a period in days',
+    text: `PROCURADORIA GERAL DO ESTADO\nProcuradoria da Dívida Ativa\nCertidão Negativa de Débitos Inscritos\nCNPJ Base: 12.ABC.345\nCertidão nº 5555 Folha 1 de 1\nData e hora da emissão\nValidade\n10/12/2026 08:00:01 (hora de Brasília)\n30 (TRINTA) dias, contados da emissão.`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-01-09' },
+  },
+  {
+    layout: "a town in the holder's address",
+    text: `SECRETARIA DA FAZENDA\nGOVERNO DE SERGIPE\nCertidão Negativa de Débitos\n${HOLDER}\nEndereço: Rua A, Município de Aracaju\nEmissão: 10/12/2026\nValidade: 10/03/2027`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-03-10' },
+  },
+  {
+    layout: 'a note that names the federal authority',
+    text: `ESTADO DO AMAZONAS\nSECRETARIA DA FAZENDA\nCertidão Negativa de Débitos\n${HOLDER}\nO nome deve ser conferido no cadastro da Receita Federal.\nData: 10/12/2026 Hora: 10:11:12\nVálida até: 10/03/2027`,
+    expected: { issuedAt: '2026-12-10', expiresAt: '2027-03-10' },
+  },
+  {
+    layout: 'two laws cited after the word emitida',
+    text: `GOVERNO DO ESTADO DO PARÁ\nSECRETARIA DE ESTADO DA FAZENDA\nCERTIDAO NEGATIVA DE NATUREZA TRIBUTÁRIA\n${HOLDER}\nA presente Certidão, emitida nos termos do Decreto n.º 2.473, de 29 de setembro de 2006, e da Instrução Normativa n.º 0019, de 5 de Outubro de 2006, somente produzirá efeitos após a confirmação.\nEmitida às: 10:11:12 do dia 27/11/2026\nVálida até: 26/05/2027`,
+    expected: { issuedAt: '2026-11-27', expiresAt: '2027-05-26' },
+  },
+  {
+    layout: 'a print date later than its issue',
+    text: `GOVERNO DO ESTADO DO MARANHÃO\nSECRETARIA DE ESTADO DA FAZENDA\nCERTIDÃO NEGATIVA DE DÉBITO\nN° Certidão: 1234/26 Data da Certidão: 27/11/2026 10:00:00\n${HOLDER}\nValidade da Certidão: 120 (cento e vinte) dias: 27/03/2027.\nData Impressão: 05/01/2027`,
+    expected: { issuedAt: '2026-11-27', expiresAt: '2027-03-27' },
+  },
 ];
