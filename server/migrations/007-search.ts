@@ -24,6 +24,10 @@ CREATE TABLE search_tender (
 );
 CREATE INDEX search_tender_closing ON search_tender (proposal_close_at, tender_id)
   INCLUDE (${INCLUDED_COLUMNS});
+CREATE INDEX search_tender_uf ON search_tender (uf, proposal_close_at)
+  INCLUDE (modality_code, estimated_value);
+CREATE INDEX search_tender_modality ON search_tender (modality_code, proposal_close_at)
+  INCLUDE (uf, estimated_value);
 CREATE INDEX search_tender_buyer ON search_tender (buyer_cnpj);
 
 -- One row per term and tender. In each bit string, bit 0 is the object and

@@ -8,7 +8,7 @@ import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
 import { buildValueRangeSql, joinConditions } from './querying/filter-sql';
 import { IS_BOUGHT_SQL } from './querying/match-sql';
-import { runSearch } from './querying/resolve-search';
+import { runSearch } from './querying/run-search';
 
 interface FacetRow {
   uf: string;

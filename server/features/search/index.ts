@@ -18,5 +18,5 @@ export { buildFilterSql, buildRegionSql } from './querying/filter-sql';
 export { buildKeywordMatchesSql } from './querying/match-sql';
 export { createSearchRoutes } from './routes';
 export type * from './tables';
-export { type ResolvedSearch, runSearch } from './querying/resolve-search';
+export { type ResolvedSearch, runSearch } from './querying/run-search';
 export { readSearchPage, searchTenders } from './search-tenders';

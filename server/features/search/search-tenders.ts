@@ -1,4 +1,5 @@
 import type {
+  MatchedItem,
   SearchPage,
   SearchQuery,
   SearchResult,
@@ -8,14 +9,15 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
 import { listTenders } from '../tenders';
+import { buildExcerpt } from './querying/build-excerpt';
 import type { Sql } from './querying/filter-sql';
-import { loadMatchedItems } from './querying/matched-items';
 import {
   buildPageSql,
   encodeCursor,
+  type Hit,
   type PageQuery,
 } from './querying/page-sql';
-import { type ResolvedSearch, runSearch } from './querying/resolve-search';
+import { type ResolvedSearch, runSearch } from './querying/run-search';
 
 /** The response schema drops each result's `id`. */
 export type StoredSearchPage = Omit<SearchPage, 'items'> & {
@@ -29,6 +31,15 @@ const SORT_KEYS: Record<SearchSort, Sql> = {
   value: sql`-coalesce(estimated_value, 0)`,
   newest: sql`-date_part('epoch', published_at)::bigint`,
 };
+
+function toMatchedItem(
+  { item }: Hit,
+  terms: ReadonlySet<string>,
+): MatchedItem | null {
+  if (!item) return null;
+  const { number, description, otherItemCount } = item;
+  return { number, segments: buildExcerpt(description, terms), otherItemCount };
+}
 
 /** `sortKey` is a numeric expression over the columns of `search.matches`. */
 export async function readSearchPage(
@@ -47,15 +58,18 @@ export async function readSearchPage(
     db,
     hits.map(({ tenderId }) => tenderId),
   );
-  const matchedItems = await loadMatchedItems(db, hits, terms);
+  const tendersById = new Map(tenders.map((tender) => [tender.id, tender]));
+  const termSet = new Set(terms);
   return {
-    items: tenders.map((tender) => ({
-      ...tender,
-      matchedItem: matchedItems.get(tender.id) ?? null,
-      isMention: hits.some(
-        (hit) => hit.tenderId === tender.id && hit.isMention,
-      ),
-    })),
+    items: hits.flatMap((hit) => {
+      const tender = tendersById.get(hit.tenderId);
+      if (!tender) return [];
+      return {
+        ...tender,
+        matchedItem: toMatchedItem(hit, termSet),
+        isMention: hit.isMention,
+      };
+    }),
     total,
     nextCursor:
       lastHit && rows.length > query.limit ? encodeCursor(lastHit) : null,

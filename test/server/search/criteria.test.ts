@@ -179,7 +179,9 @@ describe('when the index does not answer', () => {
   }
 
   it('reports a timeout', async () => {
-    const response = await runWithLockedIndex(() => search({ q: 'pneu' }));
+    const response = await runWithLockedIndex(() =>
+      search({ q: 'pneu aro 15' }),
+    );
 
     expect(response).toMatchObject({
       status: 504,

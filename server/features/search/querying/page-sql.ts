@@ -15,8 +15,8 @@ export interface Hit {
   isMention: boolean;
   sortKey: string;
   proposalCloseAt: string;
-  /** One bit per unit: where the query matched or, in a mention, occurs. */
-  unitBits: string | null;
+  /** The first item in which the query matched or, in a mention, occurs. */
+  item: { number: number; description: string; otherItemCount: number } | null;
 }
 
 /** The counts repeat on each row. An empty page has one row with no hit. */
@@ -25,6 +25,15 @@ export type PageRow = (Hit | { tenderId: null }) & {
   mentionCount: number;
   unknownValueCount: number;
 };
+
+const FIRST_ITEM_SQL = sql.raw(`
+  SELECT json_build_object('number', number, 'description', description,
+    'otherItemCount', bit_count(substring(unit_bits FROM 2)) - 1)
+  FROM tender_item
+  WHERE tender_id = page.tender_id AND number = (
+    SELECT item_numbers[position(B'1' IN substring(unit_bits FROM 2))]
+    FROM search_tender WHERE tender_id = page.tender_id
+  )`);
 
 const cursorSchema = z.tuple([
   z.enum(['true', 'false']),
@@ -77,7 +86,8 @@ export function buildPageSql(
         ${buildValueRangeSql(query)} AS is_in_range
       FROM (${matches} ${fence}) search_match
     )
-    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at, unit_bits
+    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at,
+      (${FIRST_ITEM_SQL}) AS item
     FROM (
       SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
         count(*) FILTER (WHERE is_mention AND is_in_range) AS mention_count,

@@ -1,13 +1,7 @@
-import {
-  type SearchCriteria,
-  searchProblems,
-} from '@tender-finder/domain/search';
-import { SECOND_MS } from '@tender-finder/domain/time';
+import type { SearchCriteria } from '@tender-finder/domain/search';
 import { sql } from 'kysely';
-import pg from 'pg';
-import type { Context } from '../../../platform/context';
 import type { Database } from '../../../platform/database';
-import { type Caller, ProblemError } from '../../../platform/http';
+import type { Caller } from '../../../platform/http';
 import { getCompanyProfile, requireMembership } from '../../companies';
 import { readTerms } from '../analysis/thesaurus';
 import { loadKeywords } from '../load-keywords';
@@ -35,23 +29,6 @@ import {
 import { buildObjectContainsSql } from './simplified-sql';
 import type { IndexReader } from './vocabulary';
 
-/** The tenders that meet some criteria, before the value range and with mentions. */
-export interface ResolvedSearch extends ResolvedText {
-  /** The transaction in which `matches` runs under the search timeout. */
-  db: Database;
-}
-
-// Below the app's 8 s, which leaves it time to ask for the simplified search.
-const STATEMENT_TIMEOUT_MS = 3 * SECOND_MS;
-const QUERY_CANCELED_SQLSTATE = '57014';
-
-// Compiling a plan or starting workers takes longer than a search does.
-const SEARCH_SETTINGS = sql.raw(`
-  SET LOCAL statement_timeout = ${STATEMENT_TIMEOUT_MS};
-  SET LOCAL jit = off;
-  SET LOCAL max_parallel_workers_per_gather = 0;
-  SET LOCAL work_mem = '32MB'`);
-
 async function loadCompanyDefaults(
   db: Database,
   caller: Caller,
@@ -77,7 +54,7 @@ function buildReferenceSql(controlNumber: string): Sql {
     ) referenced`;
 }
 
-async function resolveCriteria(
+export async function resolveCriteria(
   reader: IndexReader,
   caller: Caller,
   criteria: SearchCriteria,
@@ -125,29 +102,4 @@ async function resolveCriteria(
     terms: keywords.flatMap(({ label }) => readTerms(label)),
     correctedQuery: null,
   };
-}
-
-/** Resolves `criteria` and calls `read`, all under the search timeout. */
-export async function runSearch<Result>(
-  { db, clock }: Context,
-  { caller, criteria }: { caller: Caller; criteria: SearchCriteria },
-  read: (search: ResolvedSearch) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await db.transaction().execute(async (transaction) => {
-      await SEARCH_SETTINGS.execute(transaction);
-      const reader = { db: transaction, now: clock.now() };
-      const text = await resolveCriteria(reader, caller, criteria);
-      return read({ ...text, db: transaction });
-    });
-  } catch (error) {
-    const isTimeout =
-      error instanceof pg.DatabaseError &&
-      error.code === QUERY_CANCELED_SQLSTATE;
-    if (!isTimeout) throw error;
-    throw new ProblemError(
-      searchProblems.timeout,
-      `A search statement exceeded ${STATEMENT_TIMEOUT_MS} ms`,
-    );
-  }
 }
