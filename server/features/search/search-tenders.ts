@@ -8,7 +8,7 @@ import type {
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
-import { listTenders } from '../tenders';
+import { toStoredTender } from '../tenders';
 import { buildExcerpt } from './querying/build-excerpt';
 import type { Sql } from './querying/filter-sql';
 import {
@@ -50,26 +50,15 @@ export async function readSearchPage(
   const { db, terms, correctedQuery } = search;
   const { rows } = await buildPageSql(search, query, sortKey).execute(db);
   const { total = 0, mentionCount = 0, unknownValueCount = 0 } = rows[0] ?? {};
-  const hits = rows
-    .filter((row) => row.tenderId !== null)
-    .slice(0, query.limit);
+  const hits = rows.filter((row) => row.id !== null).slice(0, query.limit);
   const lastHit = hits.at(-1);
-  const tenders = await listTenders(
-    db,
-    hits.map(({ tenderId }) => tenderId),
-  );
-  const tendersById = new Map(tenders.map((tender) => [tender.id, tender]));
   const termSet = new Set(terms);
   return {
-    items: hits.flatMap((hit) => {
-      const tender = tendersById.get(hit.tenderId);
-      if (!tender) return [];
-      return {
-        ...tender,
-        matchedItem: toMatchedItem(hit, termSet),
-        isMention: hit.isMention,
-      };
-    }),
+    items: hits.map((hit) => ({
+      ...toStoredTender(hit),
+      matchedItem: toMatchedItem(hit, termSet),
+      isMention: hit.isMention,
+    })),
     total,
     nextCursor:
       lastHit && rows.length > query.limit ? encodeCursor(lastHit) : null,

@@ -5,6 +5,8 @@ export {
   listTenders,
   listTendersByControlNumber,
   type StoredTender,
+  TENDER_COLUMNS,
+  toStoredTender,
 } from './queries';
 export {
   deleteTenders,

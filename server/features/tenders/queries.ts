@@ -12,14 +12,16 @@ import type { Database } from '../../platform/database';
 /** A tender with its surrogate key, which never leaves the server. */
 export type StoredTender = Tender & { id: number };
 
-const TENDER_COLUMNS = [
+export const TENDER_COLUMNS = [
   'id',
   ...tenderSchema.omit({ sourceUrl: true }).keyof().options,
 ] as const;
 const ITEM_COLUMNS = tenderItemSchema.keyof().options;
 const ATTACHMENT_COLUMNS = tenderAttachmentSchema.keyof().options;
 
-function toStoredTender(row: Omit<StoredTender, 'sourceUrl'>): StoredTender {
+export function toStoredTender(
+  row: Omit<StoredTender, 'sourceUrl'>,
+): StoredTender {
   return { ...row, sourceUrl: buildPncpPageUrl(row.controlNumber) };
 }
 

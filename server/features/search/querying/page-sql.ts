@@ -4,27 +4,31 @@ import { instantSchema } from '@tender-finder/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { ProblemError } from '../../../platform/http';
+import { type StoredTender, TENDER_COLUMNS } from '../../tenders';
 import { buildValueRangeSql, type Sql } from './filter-sql';
 import { IS_BOUGHT_SQL } from './match-sql';
 import type { ResolvedText } from './resolve-text';
 
 export type PageQuery = SearchCriteria & { limit: number; cursor?: string };
 
-export interface Hit {
-  tenderId: number;
+export interface Hit extends Omit<StoredTender, 'sourceUrl'> {
   isMention: boolean;
   sortKey: string;
-  proposalCloseAt: string;
+
   /** The first item in which the query matched or, in a mention, occurs. */
   item: { number: number; description: string; otherItemCount: number } | null;
 }
 
 /** The counts repeat on each row. An empty page has one row with no hit. */
-export type PageRow = (Hit | { tenderId: null }) & {
+export type PageRow = (Hit | { id: null }) & {
   total: number;
   mentionCount: number;
   unknownValueCount: number;
 };
+
+const TENDER_COLUMNS_SQL = sql.join(
+  TENDER_COLUMNS.map((column) => sql.ref(`tender.${column}`)),
+);
 
 const FIRST_ITEM_SQL = sql.raw(`
   SELECT json_build_object('number', number, 'description', description,
@@ -43,8 +47,7 @@ const cursorSchema = z.tuple([
 ]);
 
 export function encodeCursor(hit: Hit): string {
-  const { isMention, sortKey, proposalCloseAt, tenderId } = hit;
-  const text = [isMention, sortKey, proposalCloseAt, tenderId].join();
+  const text = [hit.isMention, hit.sortKey, hit.proposalCloseAt, hit.id].join();
   return Buffer.from(text).toString('base64url');
 }
 
@@ -86,7 +89,7 @@ export function buildPageSql(
         ${buildValueRangeSql(query)} AS is_in_range
       FROM (${matches} ${fence}) search_match
     )
-    SELECT counts.*, tender_id, is_mention, sort_key::text, proposal_close_at,
+    SELECT counts.*, ${TENDER_COLUMNS_SQL}, is_mention, sort_key::text,
       (${FIRST_ITEM_SQL}) AS item
     FROM (
       SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
@@ -100,5 +103,6 @@ export function buildPageSql(
       ORDER BY ${mentionsLast} sort_key, proposal_close_at, tender_id
       LIMIT ${query.limit + 1}
     ) page ON true
-    ORDER BY is_mention, page.sort_key, proposal_close_at, tender_id`;
+    LEFT JOIN tender ON id = tender_id
+    ORDER BY is_mention, page.sort_key, page.proposal_close_at, tender_id`;
 }
