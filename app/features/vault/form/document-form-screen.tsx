@@ -76,7 +76,7 @@ function DocumentEditor({
       }),
   });
 
-  function queueEdit(fields: DocumentFields): void {
+  function queueEditAndClose(fields: DocumentFields): void {
     const options = { derivedFields: file?.details };
     if (original) {
       const changedFields = pickChangedFields(fields, original);
@@ -84,18 +84,21 @@ function DocumentEditor({
     } else {
       replica.createRow(documentEntity, fields, options);
     }
+    // In the same tick: a refused write opens the paywall right afterwards.
+    allowLeaving();
+    navigation.goBack();
   }
 
   async function saveDocument(fields: DocumentFields): Promise<void> {
     if (file) {
       await sync
         .getFiles(replica)
-        .saveFile(fields.fileRef, file.content, () => queueEdit(fields));
+        .saveFile(fields.fileRef, file.content, () =>
+          queueEditAndClose(fields),
+        );
     } else {
-      queueEdit(fields);
+      queueEditAndClose(fields);
     }
-    allowLeaving();
-    navigation.goBack();
   }
 
   const needsFile = initialInput.fileRef === '';
