@@ -4,7 +4,7 @@ import { instantSchema } from '@tender-finder/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { ProblemError } from '../../../platform/http';
-import { type StoredTender, TENDER_COLUMNS } from '../../tenders';
+import type { StoredTender } from '../../tenders';
 import { buildValueRangeSql, type Sql } from './filter-sql';
 import { IS_BOUGHT_SQL } from './match-sql';
 import type { ResolvedText } from './resolve-text';
@@ -25,10 +25,6 @@ export type PageRow = (Hit | { id: null }) & {
   mentionCount: number;
   unknownValueCount: number;
 };
-
-const TENDER_COLUMNS_SQL = sql.join(
-  TENDER_COLUMNS.map((column) => sql.ref(`tender.${column}`)),
-);
 
 const FIRST_ITEM_SQL = sql.raw(`
   SELECT json_build_object('number', number, 'description', description,
@@ -89,7 +85,7 @@ export function buildPageSql(
         ${buildValueRangeSql(query)} AS is_in_range
       FROM (${matches} ${fence}) search_match
     )
-    SELECT counts.*, ${TENDER_COLUMNS_SQL}, is_mention, sort_key::text,
+    SELECT counts.*, tender.*, is_mention, sort_key::text,
       (${FIRST_ITEM_SQL}) AS item
     FROM (
       SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
