@@ -1,5 +1,9 @@
 import { formatNumber } from '@tender-finder/domain/numbers';
-import { filterItems, type TenderItem } from '@tender-finder/domain/tenders';
+import {
+  filterItems,
+  type TenderItem,
+  toSentenceCase,
+} from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import { type ReactElement, useState } from 'react';
 import {
@@ -16,7 +20,7 @@ const MAX_LISTED_ITEMS = 30;
 const MAX_LABEL_LENGTH = 90;
 
 function formatItemLabel({ number, description }: TenderItem): string {
-  return `${number} · ${truncateText(description, MAX_LABEL_LENGTH)}`;
+  return `${number} · ${toSentenceCase(truncateText(description, MAX_LABEL_LENGTH))}`;
 }
 
 interface ItemFieldProps {
