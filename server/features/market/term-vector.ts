@@ -9,57 +9,86 @@ import {
 
 /*
  * States the search feature's matching rule over a `tsvector`, for history too
- * large for its postings. A lexeme's position is the index of its text, so
- * `a <0> b` means "in the same item". Weight A marks the noun phrase, and a
- * head has a second lexeme, so that the index alone can find it.
+ * large for its postings. Roles are spelled into the lexemes: with weights or
+ * positions, PostgreSQL would read and recheck every vector that the index finds.
  */
 
 type Clause = Keyword['clauses'][number];
 
-const HEAD_PREFIX = '^';
-const SAME_TEXT = ' <0> ';
 // PostgreSQL limits a tsvector to 1 MB.
-const MAX_ENTRY_COUNT = 10_000;
+const MAX_LEXEME_COUNT = 8000;
 
-function quoteLexeme(lexeme: string): string {
-  return `'${lexeme.replace(/['\\]/g, '$&$&')}'`;
+function quoteLexeme(...parts: string[]): string {
+  return `'${parts.join(' ').replace(/['\\]/g, '$&$&')}'`;
 }
 
-export function buildTermVector(texts: AnalyzedText[]): string {
-  const headEntries: string[] = [];
-  const nameEntries: string[] = [];
-  const attributeEntries: string[] = [];
-  for (const [index, text] of texts.entries()) {
-    for (const [term, role] of text) {
-      const entry = `${quoteLexeme(term)}:${index + 1}`;
-      if (role & HEADS)
-        headEntries.push(`${quoteLexeme(HEAD_PREFIX + term)}:${index + 1}`);
-      if (role & NAMES) nameEntries.push(`${entry}A`);
-      else if (role & DESCRIBES) attributeEntries.push(entry);
+function buildQueriesSql(
+  keywords: Keyword[],
+  buildQuery: (clause: Clause) => string,
+): RawBuilder<unknown> {
+  const queries = keywords.flatMap(({ clauses }) => clauses.map(buildQuery));
+  return sql`${[...new Set(queries)]}::tsquery[]`;
+}
+
+/** Each term, with a second lexeme for a head (`^`) and for the noun phrase (`=`). */
+export function buildProductVector(texts: AnalyzedText[]): string {
+  const lexemes: string[] = [];
+  for (const [term, role] of texts.flatMap((text) => [...text])) {
+    if (role & DESCRIBES) lexemes.push(quoteLexeme(term));
+    if (role & HEADS) lexemes.push(quoteLexeme('^', term));
+    if (role & NAMES) lexemes.push(quoteLexeme('=', term));
+  }
+  return lexemes.join(' ');
+}
+
+/** A `tsquery[]` for product vectors, with one element for each distinct clause. */
+export function buildProductQueriesSql(
+  keywords: Keyword[],
+): RawBuilder<unknown> {
+  const joinTerms = (terms: string[], operator: string, ...prefix: string[]) =>
+    `(${terms.map((term) => quoteLexeme(...prefix, term)).join(operator)})`;
+  return buildQueriesSql(keywords, ({ terms, exclusions }) => {
+    const described = `${joinTerms(terms.slice(0, 1), '&', '^')} & ${joinTerms(terms, '&')}`;
+    const named = `${joinTerms(terms, '|', '^')} & ${joinTerms(terms, '&', '=')}`;
+    const refusals = exclusions.map((words) => `!${joinTerms(words, '&')}`);
+    return [`(${described} | ${named})`, ...refusals].join(' & ');
+  });
+}
+
+/**
+ * Each head of the object and the items, alone and paired with the other terms
+ * of its noun phrase, so that two words must meet in one item. Specifications
+ * are left out: they would multiply the size of 1.5 million rows.
+ */
+export function buildTenderVector(texts: AnalyzedText[]): string {
+  const heads = new Set<string>();
+  const pairs = new Set<string>();
+  for (const text of texts) {
+    const entries = [...text].filter(([, role]) => role & (HEADS | NAMES));
+    for (const [head] of entries.filter(([, role]) => role & HEADS)) {
+      heads.add(quoteLexeme(head));
+      for (const [term, role] of entries) {
+        if (role & NAMES && term !== head) pairs.add(quoteLexeme(head, term));
+      }
     }
   }
-  return [...headEntries, ...nameEntries, ...attributeEntries]
-    .slice(0, MAX_ENTRY_COUNT)
-    .join(' ');
+  return [...heads, ...pairs].slice(0, MAX_LEXEME_COUNT).join(' ');
 }
 
-function buildTermQuery({ terms, exclusions }: Clause): string {
-  const alternatives = terms.map((head, index) => {
-    // Only after the first term may the others lie outside the noun phrase.
-    const weight = index === 0 ? '' : ':A';
-    const requiredTerms = index === 0 ? terms.slice(1) : terms;
-    return [
-      quoteLexeme(HEAD_PREFIX + head),
-      ...requiredTerms.map((term) => quoteLexeme(term) + weight),
-      ...exclusions.map(
-        (words) => `!(${words.map(quoteLexeme).join(SAME_TEXT)})`,
-      ),
-    ].join(SAME_TEXT);
+/** A `tsquery[]` for tender vectors. Measures are ignored, like specifications. */
+export function buildTenderQueriesSql(
+  keywords: Keyword[],
+): RawBuilder<unknown> {
+  return buildQueriesSql(keywords, ({ terms, exclusions }) => {
+    const words = terms.filter((term, index) => index === 0 || /^\D/.test(term));
+    const alternatives = words.map((head) => {
+      const toLexeme = (term: string): string =>
+        term === head ? quoteLexeme(head) : quoteLexeme(head, term);
+      const refusals = exclusions.map(
+        (excluded) => `!(${excluded.map(toLexeme).join(' & ')})`,
+      );
+      return [...words.map(toLexeme), ...refusals].join(' & ');
+    });
+    return alternatives.join(' | ');
   });
-  return alternatives.join(' | ');
-}
-
-/** A `tsquery[]` with one element for each distinct clause. */
-export function buildTermQueriesSql(clauses: Clause[]): RawBuilder<unknown> {
-  return sql`${[...new Set(clauses.map(buildTermQuery))]}::tsquery[]`;
 }

@@ -291,6 +291,8 @@ test.each<Endpoint>([
   const company = await createCompany(server, freeUser);
   const options = {
     user: freeUser,
+    query: {},
+    body: undefined,
     params: {
       companyId: company.id,
       supplierId: FIRST_CNPJ,

@@ -10,7 +10,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import { ProblemError } from '../../../platform/http';
 import type { Keyword } from '../../search';
-import { buildTermQueriesSql } from '../term-vector';
+import { buildTenderQueriesSql } from '../term-vector';
 import { getRankingState } from './ranking-state';
 
 const ORDERS_SQL = {
@@ -34,12 +34,11 @@ function buildProductTotalsSql(
   { from, to }: NonNullable<Coverage>,
   uf: string | undefined,
 ): RawBuilder<unknown> {
-  const clauses = keywords.flatMap((keyword) => keyword.clauses);
   return sql`
     SELECT buyer_cnpj AS cnpj, count(*) AS tender_count,
       coalesce(sum(value), 0) AS total_value, max(tender_id) AS sample_tender_id
     FROM ranked_tender
-    WHERE terms @@ ANY(${buildTermQueriesSql(clauses)})
+    WHERE terms @@ ANY(${buildTenderQueriesSql(keywords)})
       AND published_on BETWEEN ${from} AND ${to}
       ${uf === undefined ? sql`` : sql`AND uf = ${uf}`}
     GROUP BY buyer_cnpj`;

@@ -2,12 +2,11 @@ import { toBrasiliaDate } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import { buildInsertSql } from '../../../platform/bulk-insert';
 import type { Database } from '../../../platform/database';
-import { type AnalyzedTender, HEADS, NAMES } from '../../search';
 import { analyzeStoredTenders } from '../analyze-stored-tenders';
 import { buildTenderPurchase } from '../history/award-record';
 import { storePurchases } from '../history/store-purchases';
 import { runHistoryTransaction } from '../history/transaction';
-import { buildTermVector } from '../term-vector';
+import { buildTenderVector } from '../term-vector';
 
 const BATCH_SIZE = 200;
 
@@ -30,17 +29,6 @@ export async function queueAllRankedTenders(db: Database): Promise<void> {
     ON CONFLICT DO NOTHING`.execute(db);
 }
 
-/** Only what names the object and each item: specifications would triple the rows. */
-function buildTenderTerms({ units }: AnalyzedTender): string {
-  const namesByKey = new Map(
-    units.map(({ text }) => {
-      const entries = [...text].filter(([, role]) => role & (NAMES | HEADS));
-      return [entries.join(), new Map(entries)];
-    }),
-  );
-  return buildTermVector([...namesByKey.values()]);
-}
-
 /** Returns how many tenders it took from the queue. */
 async function processBatch(tx: Database): Promise<number> {
   const { rows: queued } = await sql<{ tenderId: number }>`
@@ -59,7 +47,7 @@ async function processBatch(tx: Database): Promise<number> {
     buyerCnpj: tender.buyerCnpj,
     uf: tender.uf,
     value: tender.isValueAbsurd ? null : tender.estimatedValue,
-    terms: buildTenderTerms(analysis),
+    terms: buildTenderVector(analysis.units.map(({ text }) => text)),
   }));
   await sql`
     ${buildInsertSql('rankedTender', rows)}

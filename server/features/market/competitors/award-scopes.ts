@@ -6,7 +6,7 @@ import { ProblemError } from '../../../platform/http';
 import { compileKeyword, type Keyword, loadKeywords } from '../../search';
 import { findTender, listTenderItems } from '../../tenders';
 import { readProductName } from '../product-name';
-import { buildTermQueriesSql } from '../term-vector';
+import { buildProductQueriesSql } from '../term-vector';
 
 /** A FROM clause that yields some awards under the name `award`. */
 export type AwardScope = RawBuilder<unknown>;
@@ -28,10 +28,9 @@ export function buildBuyerScope(buyerCnpj: string): AwardScope {
 }
 
 function buildKeywordScope(keywords: Keyword[]): AwardScope {
-  const clauses = keywords.flatMap((keyword) => keyword.clauses);
   return sql`
     (
-      SELECT DISTINCT id FROM unnest(${buildTermQueriesSql(clauses)}) AS query,
+      SELECT DISTINCT id FROM unnest(${buildProductQueriesSql(keywords)}) AS query,
       LATERAL (SELECT id FROM awarded_product WHERE terms @@ query OFFSET 0) AS matched
       ORDER BY id
     ) AS product

@@ -8,7 +8,7 @@ import {
   type ProductProfile,
 } from '../prices/product-profile';
 import { readProductName } from '../product-name';
-import { buildTermVector } from '../term-vector';
+import { buildProductVector } from '../term-vector';
 import type { Product } from './award-record';
 
 const MAX_NAME_LENGTH = 60;
@@ -33,7 +33,7 @@ function buildProductName(description: string): string {
 
 export function analyzeProduct(product: Product): ProductAnalysis {
   const { units } = analyzeTender({ object: '', items: [product] });
-  const terms = buildTermVector(units.map(({ text }) => text));
+  const terms = buildProductVector(units.map(({ text }) => text));
   const name = buildProductName(product.description);
   const profile = buildProductProfile(product);
   const lookupKeys = listLookupKeys(profile);

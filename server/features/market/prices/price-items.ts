@@ -9,6 +9,8 @@ import { buildProductProfile, type ProductProfile } from './product-profile';
 import { selectVotes, toUnitPrice, type Vote } from './select-votes';
 import { type PriceSummary, summarizeVotes } from './summarize-votes';
 
+const CHUNK_SIZE = 25;
+
 interface ItemPricing {
   price: ReferencePrice;
   votes: Vote[];
@@ -54,10 +56,10 @@ async function fillMissingUnits(
   }));
 }
 
-export async function priceItems(
+async function priceChunk(
   context: Context,
   requestedItems: PricedItem[],
-  uf?: string,
+  uf: string | undefined,
 ): Promise<ItemPricing[]> {
   const items = (await fillMissingUnits(context, requestedItems, uf)).map(
     (item) => ({ ...item, profile: buildItemProfile(item) }),
@@ -81,4 +83,16 @@ export async function priceItems(
     };
     return { price, votes };
   });
+}
+
+/** Works in chunks, so that PostgreSQL reads one while this process scores another. */
+export async function priceItems(
+  context: Context,
+  items: PricedItem[],
+  uf?: string,
+): Promise<ItemPricing[]> {
+  const chunks: Promise<ItemPricing[]>[] = [];
+  for (let start = 0; start < items.length; start += CHUNK_SIZE)
+    chunks.push(priceChunk(context, items.slice(start, start + CHUNK_SIZE), uf));
+  return (await Promise.all(chunks)).flat();
 }

@@ -45,7 +45,7 @@ export function selectVotes(
       continue;
     const price =
       (Number(candidate.unitValue) * unitCount) / candidate.unitCount;
-    votes.push({ ...candidate, score, price });
+    votes.push({ score, price, ...candidate });
   }
   return votes;
 }
