@@ -3,14 +3,10 @@ import { MINUTE_MS } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database';
-import { enqueueJob } from '../../platform/jobs';
+import { enqueueJob, enqueueSingleRun } from '../../platform/jobs';
 import type { StoredTender } from '../tenders';
 import type { IngestContext } from './context';
-import {
-  enqueueSingleRun,
-  openedDetailsJob,
-  queuedDetailsJob,
-} from './job-definitions';
+import { openedDetailsJob, queuedDetailsJob } from './job-definitions';
 import { findTrackedControlNumbers } from './listeners';
 import { getFirstStartInstant } from './state';
 

@@ -1,11 +1,8 @@
 import { z } from 'zod';
 import type { Database } from '../../platform/database';
-import { defineJob, enqueueJob, type Job } from '../../platform/jobs';
+import { defineJob, enqueueSingleRun } from '../../platform/jobs';
 
 const emptyPayloadSchema = z.object({});
-
-/** A job without a payload: it finds its work in the database. */
-export type SingletonJob = Job<z.infer<typeof emptyPayloadSchema>>;
 
 export const ingestJob = defineJob({
   name: 'ingest_lists',
@@ -41,14 +38,6 @@ export const pruneJob = defineJob({
   payloadSchema: emptyPayloadSchema,
   schedule: '40 6 * * *',
 });
-
-/** Uses the key of scheduled runs, so that a job is never pending twice. */
-export function enqueueSingleRun(
-  db: Database,
-  job: SingletonJob,
-): Promise<void> {
-  return enqueueJob(db, job, {}, { key: 'scheduled' });
-}
 
 /** Starts a run without waiting for the schedule. */
 export function enqueueIngestRun(db: Database): Promise<void> {

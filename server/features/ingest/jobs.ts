@@ -1,35 +1,20 @@
-import type { Database } from '../../platform/database';
-import { createJobHandler, type JobHandler } from '../../platform/jobs';
+import {
+  createJobHandler,
+  createResumableHandler,
+  type JobHandler,
+} from '../../platform/jobs';
 import { checkUnlistedTenders } from './check-unlisted';
 import type { IngestContext } from './context';
 import {
-  enqueueSingleRun,
   ingestJob,
   openedDetailsJob,
   pruneJob,
   queuedDetailsJob,
-  type SingletonJob,
   unlistedTendersJob,
 } from './job-definitions';
 import { loadOpenedDetails, loadQueuedDetails } from './load-details';
 import { pruneIngestData } from './prune';
 import { runIngest } from './run-ingest';
-
-/** A shutdown is not a failure: the job is queued again for the next worker. */
-function createResumableHandler(
-  db: Database,
-  job: SingletonJob,
-  runJob: (signal: AbortSignal) => Promise<void>,
-): JobHandler {
-  return createJobHandler(job, async (_payload, { signal }) => {
-    try {
-      await runJob(signal);
-    } catch (error) {
-      if (!signal.aborted) throw error;
-      await enqueueSingleRun(db, job);
-    }
-  });
-}
 
 export function createIngestJobHandlers(context: IngestContext): JobHandler[] {
   const { db } = context;

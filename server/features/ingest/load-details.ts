@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@tender-finder/domain/time';
+import { enqueueSingleRun } from '../../platform/jobs';
 import type { IngestContext } from './context';
 import {
   findStaleTender,
@@ -6,7 +7,7 @@ import {
   type StaleTender,
 } from './detail-queue';
 import { type DetailDownload, downloadDetails } from './download-details';
-import { enqueueSingleRun, queuedDetailsJob } from './job-definitions';
+import { queuedDetailsJob } from './job-definitions';
 import { OUTAGE_FAILURE_COUNT } from './pncp-service';
 import { getIngestState } from './state';
 import { storeDetails } from './store-details';

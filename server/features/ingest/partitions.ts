@@ -6,7 +6,8 @@ import {
 } from '@tender-finder/domain/time';
 import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Database } from '../../platform/database';
-import { enqueueSingleRun, unlistedTendersJob } from './job-definitions';
+import { enqueueSingleRun } from '../../platform/jobs';
+import { unlistedTendersJob } from './job-definitions';
 import { getIngestState } from './state';
 import type { PartitionTable } from './tables';
 

@@ -1,6 +1,7 @@
 import { MINUTE_MS, toBrasiliaDate } from '@tender-finder/domain/time';
+import { enqueueSingleRun } from '../../platform/jobs';
 import type { IngestContext } from './context';
-import { enqueueSingleRun, queuedDetailsJob } from './job-definitions';
+import { queuedDetailsJob } from './job-definitions';
 import type { IngestRun } from './listeners';
 import {
   finishPartition,

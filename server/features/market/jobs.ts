@@ -1,13 +1,12 @@
 import { SECOND_MS } from '@tender-finder/domain/time';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/database';
 import {
-  createJobHandler,
+  createResumableHandler,
   defineJob,
-  enqueueJob,
-  type Job,
+  enqueueSingleRun,
   type JobHandler,
+  type SingletonJob,
 } from '../../platform/jobs';
 import { getIngestState, type IngestListener } from '../ingest';
 import { backfillHeaderWindow } from './buyers/backfill-headers';
@@ -30,7 +29,7 @@ import { deleteSkippedChecks } from './results/result-checks';
 const FIRST_LOAD_POLL_MS = 3 * SECOND_MS;
 
 /** At most one run of such a job is in progress, and one pending. */
-function defineSerialJob(name: string, schedule: string): Job<object> {
+function defineSerialJob(name: string, schedule: string): SingletonJob {
   const payloadSchema = z.object({});
   return defineJob({ name, schedule, payloadSchema, queueName: name });
 }
@@ -46,16 +45,12 @@ export const marketJobs = {
   prune: defineSerialJob('market_prune', '0 7 * * *'),
 };
 
-function enqueueRun(db: Database, job: Job<object>, delayMs = 0) {
-  return enqueueJob(db, job, {}, { key: 'scheduled', delayMs });
-}
-
 /** Starts the history loading without waiting for the schedule. */
 export async function startMarketJobs(context: Context): Promise<void> {
   await planPriceFiles(context);
   const { priceFiles, backfill, ranking, reanalysis } = marketJobs;
   for (const job of [priceFiles, backfill, ranking, reanalysis])
-    await enqueueRun(context.db, job);
+    await enqueueSingleRun(context.db, job);
 }
 
 export const marketIngestListener: IngestListener = {
@@ -70,7 +65,7 @@ export const marketIngestListener: IngestListener = {
       changes.map(({ after }) => after.id),
     );
     if (changes.some(({ items }) => items.updated.length > 0))
-      await enqueueRun(tx, marketJobs.trackedResults);
+      await enqueueSingleRun(tx, marketJobs.trackedResults);
   },
 };
 
@@ -79,11 +74,11 @@ export function createMarketJobHandlers(context: MarketContext): JobHandler[] {
 
   /** Each step is a job of its own, since the queue frees a lock after four hours. */
   function createStepHandler(
-    job: Job<object>,
+    job: SingletonJob,
     runStep: (signal: AbortSignal) => Promise<boolean>,
   ): JobHandler {
-    return createJobHandler(job, async (_payload, { signal }) => {
-      if (await runStep(signal)) await enqueueRun(db, job);
+    return createResumableHandler(db, job, async (signal) => {
+      if (await runStep(signal)) await enqueueSingleRun(db, job);
     });
   }
 
@@ -100,23 +95,23 @@ export function createMarketJobHandlers(context: MarketContext): JobHandler[] {
     ),
     createStepHandler(marketJobs.backfill, async (signal) => {
       if (!(await getIngestState(db)).isFirstLoadDone) {
-        await enqueueRun(db, marketJobs.backfill, FIRST_LOAD_POLL_MS);
+        await enqueueSingleRun(db, marketJobs.backfill, FIRST_LOAD_POLL_MS);
         return false;
       }
       if (!(await backfillHeaderWindow(context, signal))) return false;
-      await enqueueRun(db, marketJobs.ranking);
-      await enqueueRun(db, marketJobs.productResults);
+      await enqueueSingleRun(db, marketJobs.ranking);
+      await enqueueSingleRun(db, marketJobs.productResults);
       return true;
     }),
-    createJobHandler(marketJobs.ranking, (_payload, { signal }) =>
+    createResumableHandler(db, marketJobs.ranking, (signal) =>
       refreshRanking(context, signal),
     ),
-    createJobHandler(marketJobs.reanalysis, async (_payload, { signal }) => {
+    createResumableHandler(db, marketJobs.reanalysis, async (signal) => {
       // The products are a large enough sample to tell that the analyser has changed.
       if ((await reanalyzeProducts(db, signal)) > 0)
         await queueAllRankedTenders(db);
     }),
-    createJobHandler(marketJobs.prune, async () => {
+    createResumableHandler(db, marketJobs.prune, async () => {
       await pruneHistory(context, await listTrackedTenderIds(db));
       await deleteSkippedChecks(db);
       await vacuumHistory(db);

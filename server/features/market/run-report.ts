@@ -17,8 +17,7 @@ export function runReport<Report>(
       await sql`
         SET LOCAL jit = off;
         SET LOCAL max_parallel_workers_per_gather = 0;
-        SET LOCAL work_mem = '32MB';
-        SET LOCAL statement_timeout = '7s'`.execute(tx);
+        SET LOCAL work_mem = '32MB'`.execute(tx);
       return readReport({ ...context, db: tx });
     });
 }

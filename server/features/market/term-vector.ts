@@ -80,7 +80,9 @@ export function buildTenderQueriesSql(
   keywords: Keyword[],
 ): RawBuilder<unknown> {
   return buildQueriesSql(keywords, ({ terms, exclusions }) => {
-    const words = terms.filter((term, index) => index === 0 || /^\D/.test(term));
+    const words = terms.filter(
+      (term, index) => index === 0 || /^\D/.test(term),
+    );
     const alternatives = words.map((head) => {
       const toLexeme = (term: string): string =>
         term === head ? quoteLexeme(head) : quoteLexeme(head, term);

@@ -1,3 +1,4 @@
 export * from './job';
 export * from './prune-jobs';
+export * from './singleton-job';
 export * from './worker';

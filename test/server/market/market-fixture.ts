@@ -1,7 +1,10 @@
 import type { EndpointInput } from '@tender-finder/domain/api';
 import { listCompetitorsEndpoint } from '@tender-finder/domain/market';
 import { sql } from 'kysely';
-import { enqueueJob, type Job } from '../../../server/platform/jobs';
+import {
+  enqueueSingleRun,
+  type SingletonJob,
+} from '../../../server/platform/jobs';
 import { createSubscriber } from '../../support/server/market';
 import type { TestServer } from '../../support/server/test-server';
 import { TEST_NOW } from '../../support/test-clock';
@@ -20,8 +23,8 @@ export async function resetMarket(server: TestServer) {
 }
 
 /** Runs `job` and the steps that follow it, with one attempt each. */
-export async function runJob(server: TestServer, job: Job<object>) {
-  await enqueueJob(server.db, job, {}, { key: 'scheduled' });
+export async function runJob(server: TestServer, job: SingletonJob) {
+  await enqueueSingleRun(server.db, job);
   await server.skipJobDelays();
   const pendingJobsSql = sql`
     SELECT id FROM graphile_worker.jobs WHERE attempts = 0 AND run_at <= now()`;

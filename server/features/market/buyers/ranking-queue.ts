@@ -31,9 +31,12 @@ export async function queueAllRankedTenders(db: Database): Promise<void> {
 
 /** Returns how many tenders it took from the queue. */
 async function processBatch(tx: Database): Promise<number> {
+  // Skips the tenders that ingest is writing: it will wait for their queue rows.
   const { rows: queued } = await sql<{ tenderId: number }>`
     DELETE FROM ranking_queue WHERE tender_id = ANY(ARRAY(
-      SELECT tender_id FROM ranking_queue LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+      SELECT tender_id FROM ranking_queue JOIN tender ON id = tender_id
+      LIMIT ${BATCH_SIZE}
+      FOR UPDATE OF ranking_queue SKIP LOCKED FOR KEY SHARE OF tender SKIP LOCKED
     )) RETURNING tender_id`.execute(tx);
   const entries = await analyzeStoredTenders(
     tx,

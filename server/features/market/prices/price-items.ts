@@ -93,6 +93,8 @@ export async function priceItems(
 ): Promise<ItemPricing[]> {
   const chunks: Promise<ItemPricing[]>[] = [];
   for (let start = 0; start < items.length; start += CHUNK_SIZE)
-    chunks.push(priceChunk(context, items.slice(start, start + CHUNK_SIZE), uf));
+    chunks.push(
+      priceChunk(context, items.slice(start, start + CHUNK_SIZE), uf),
+    );
   return (await Promise.all(chunks)).flat();
 }
