@@ -120,7 +120,7 @@ export const BoardColumn = observer(function BoardColumn({
           align="center"
           style={styles.empty}
         >
-          Arraste um cartão para cá
+          Arraste um cartão para&nbsp;cá
         </Text>
       )}
       <FlashList

@@ -53,7 +53,7 @@ export function Board({
 
   return (
     <>
-      {!layout.isCompact && <ColumnChips viewport={viewport} />}
+      {layout.isScrollable && <ColumnChips viewport={viewport} />}
       <GestureHandlerRootView
         style={[styles.board, isWide && styles.wideBoard]}
         onLayout={({ nativeEvent }) => {

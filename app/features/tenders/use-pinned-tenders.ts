@@ -65,5 +65,6 @@ export function usePinnedTenders(
       return null;
     },
     gcTime: 0,
+    notifyOnChangeProps: [],
   });
 }

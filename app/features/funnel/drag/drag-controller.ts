@@ -7,7 +7,7 @@ import type { BoardViewport, DropTarget, Point } from './board-viewport';
 import { createEdgeScroller, TICK_INTERVAL_MS } from './edge-scroller';
 
 /** `x` and `y` are relative to the card; the absolute pair, to the window. */
-interface DragEvent extends Point {
+export interface DragEvent extends Point {
   absoluteX: number;
   absoluteY: number;
   handlerTag: number;

@@ -1,7 +1,7 @@
 import type { Card } from '@tender-finder/domain/funnel';
 import type { ReactNode } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import type { DragController } from './drag-controller';
+import type { DragController, DragEvent } from './drag-controller';
 
 const LONG_PRESS_MS = 300;
 
@@ -15,10 +15,15 @@ export function createDragGesture(
   drag: DragController,
   card: Card,
 ): PanGesture {
+  // By the time the gesture activates, a fast pointer has left the card.
+  let pressEvent: DragEvent | undefined;
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .onStart((event) => drag.startDrag(card, event))
+    .onBegin((event) => {
+      pressEvent = event;
+    })
+    .onStart((event) => drag.startDrag(card, pressEvent ?? event))
     .onUpdate((event) => {
       if (drag.isDrivenBy(event)) drag.movePointer(event);
     })
