@@ -4,6 +4,7 @@ import { startExpo } from './expo';
 import { countOpenTenders, waitForFirstLoad } from './first-load';
 import { readRunOptions } from './run-options';
 import { SAMPLE_ACCOUNT } from './sample-data/account';
+import { createSampleCards } from './sample-data/cards';
 import { type DevServer, startDevServer } from './server';
 import type { ReceivedMail } from './stand-ins/mail';
 import { LOOPBACK_ADDRESS } from './stand-ins/stand-in';
@@ -49,6 +50,7 @@ async function reportFirstLoad(
     PROGRESS_INTERVAL_MS,
   );
   await waitForFirstLoad(server, signal)
+    .then(() => createSampleCards(server.apiUrl))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);
