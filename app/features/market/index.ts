@@ -1,0 +1,1 @@
+export { useReferencePrices } from './prices/use-reference-prices';
