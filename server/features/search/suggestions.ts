@@ -2,7 +2,9 @@ import { foldText } from '@tender-finder/domain/text';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { FILLER_TERMS } from './analysis/query-lexicon';
+import { CONCEPT_NAMES } from './analysis/thesaurus';
 import { parseQuery } from './matching/parse-query';
+import { IS_BOUGHT_SQL } from './querying/match-sql';
 
 const SUGGESTION_COUNT = 8;
 const MIN_PREFIX_LENGTH = 2;
@@ -10,10 +12,19 @@ const MIN_PREFIX_LENGTH = 2;
 /** Counts the product names of the open tenders. Unchanged rows are not written. */
 export async function rebuildSuggestions(db: Database): Promise<void> {
   await sql`
-    WITH spelling AS (
+    WITH product AS (
+      SELECT unnest(product_names) AS name FROM search_tender
+      UNION ALL
+      SELECT name
+      FROM json_to_recordset(${JSON.stringify(CONCEPT_NAMES)}) AS listed (name text, concept text),
+        LATERAL (
+          SELECT FROM search_posting WHERE term = concept AND ${IS_BOUGHT_SQL}
+          ORDER BY tier LIMIT 1
+        ) bought
+    ), spelling AS (
       SELECT name, count(*) AS tender_count,
         regexp_replace(normalize(name, NFKD), '[\\u0300-\\u036f]', '', 'g') AS folded_name
-      FROM search_tender, unnest(product_names) AS name
+      FROM product
       GROUP BY name
     ), counted AS (
       -- Many buyers omit accents, so an accented spelling is preferred.

@@ -196,6 +196,7 @@ describe('suggestions', () => {
   it.each([
     ['PAP', ['papel', 'papel higiênico', 'papel toalha']],
     ['licitação de papel hig', ['papel higiênico']],
+    ['material de hig', ['material de higiene']],
     ['p', []],
     ['%%', []],
   ])('completes "%s" with the most bought names', async (q, expectedItems) => {

@@ -78,6 +78,7 @@ describe('filler', () => {
     'escola precisa de bebedouros',
     'pregão eletrônico para aquisição de bebedouros novos 2027',
     'registro de preços de bebedouro',
+    'aquisição de bebedouros para atender as escolas',
     'quero vender bebedouro para o governo federal',
   ])('reads "%s" as the product alone', (query) => {
     expect(compileKeyword(query).clauses).toEqual(

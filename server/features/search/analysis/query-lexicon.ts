@@ -5,6 +5,8 @@ export const BUYING_VERBS = parseTerms(`
   adquire adquirir licitando licita licitar precisa precisam precisando quer
   querem querendo procura procurando buscando cotando vender fornecer`);
 
+export const PURPOSE_TERMS = parseTerms('atender destinado visando conforme');
+
 /** Words that describe the search rather than the product. */
 export const FILLER_TERMS: ReadonlySet<string> = new Set([
   ...BUYING_VERBS,

@@ -152,3 +152,11 @@ function collectSpellings(): Map<string, string[]> {
 /** Every term of the table, as the table spells it. None is a typo. */
 export const KNOWN_SPELLINGS: ReadonlyMap<string, string[]> =
   collectSpellings();
+
+/** The synonyms and categories, which a tender may buy without using the word. */
+export const CONCEPT_NAMES = [...SYNONYM_GROUPS, ...CATEGORIES].map(
+  ([name = '']) => ({
+    name: name.trim().toLowerCase(),
+    concept: readConcept(name),
+  }),
+);

@@ -3,6 +3,7 @@ import {
   FILLER_ADJECTIVES,
   FILLER_PHRASES,
   FILLER_TERMS,
+  PURPOSE_TERMS,
 } from '../analysis/query-lexicon';
 import {
   createRuleIndex,
@@ -24,9 +25,15 @@ function removeBuyer(terms: string[]): string[] {
   return following.some((term) => !FILLER_TERMS.has(term)) ? following : terms;
 }
 
+/** A pasted object ends in its purpose: "para atender às necessidades da…". */
+function removePurpose(terms: string[]): string[] {
+  const purposeIndex = terms.findIndex((term) => PURPOSE_TERMS.has(term));
+  return purposeIndex > 0 ? terms.slice(0, purposeIndex) : terms;
+}
+
 /** Drops the words that describe the search rather than the product. */
 export function removeFiller(queryTerms: string[]): string[] {
-  const terms = removeBuyer(queryTerms);
+  const terms = removePurpose(removeBuyer(queryTerms));
   const keptTerms: string[] = [];
   let isFiller = false;
   for (let index = 0; index < terms.length;) {

@@ -5,8 +5,10 @@ import { buildSubstringPattern } from '../matching/phrase-pattern';
 import type { Sql } from './filter-sql';
 
 function buildContainsSql(text: string): Sql {
-  const patterns = parseQuery(text)
-    .words.filter(({ term }) => !FILLER_TERMS.has(term))
+  const { words } = parseQuery(text);
+  if (words.length === 0) return sql`false`;
+  const patterns = words
+    .filter(({ term }) => !FILLER_TERMS.has(term))
     .map(({ start, end }) => buildSubstringPattern(text.slice(start, end)));
   return sql`object ~* ALL(${patterns}::text[])`;
 }
