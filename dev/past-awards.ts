@@ -4,6 +4,7 @@ import {
   type CalendarDate,
   toBrasiliaDate,
 } from '@tender-finder/domain/time';
+import { sql } from 'kysely';
 import { parseTenderItem } from '../server/features/ingest';
 import {
   type AwardRecord,
@@ -56,12 +57,11 @@ export async function importPastAwards(
   { db, clock }: Context,
   tenders: SourceTender[],
 ): Promise<void> {
-  const storedAwards = await db
-    .selectFrom('award')
-    .select('id')
-    .limit(1)
-    .execute();
-  if (storedAwards.length > 0) return;
+  const { rows: markers } = await sql`
+    SELECT 1 FROM pg_tables WHERE tablename = 'dev_past_awards_imported'`.execute(
+    db,
+  );
+  if (markers.length > 0) return;
   const today = toBrasiliaDate(clock.now());
   const records = tenders
     .flatMap((tender) => listSourceAwards(tender, today))
@@ -69,6 +69,7 @@ export async function importPastAwards(
   await runHistoryTransaction(db, async (tx) => {
     while (records.length > 0)
       await storeAwards(tx, records.splice(0, BATCH_SIZE), 'pncp');
+    await sql`CREATE TABLE dev_past_awards_imported ()`.execute(tx);
   });
   await vacuumHistory(db);
 }

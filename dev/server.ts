@@ -5,6 +5,7 @@ import { createServer } from '../server/create-server';
 import { createDependencies } from '../server/dependencies';
 import { migrateDatabase } from '../server/migrations';
 import { startControlServer } from './control-server';
+import { startCorpusAwardImport } from './corpus-awards';
 import {
   prepareDatabase,
   relinkSampleAttachments,
@@ -112,8 +113,17 @@ export async function startDevServer(options: DevServerOptions) {
   await requireMatchingSource(dependencies.db, source);
   await relinkSampleAttachments(dependencies.db, standIns.pncp.url);
   await seedDatabase(dependencies);
-  await importPastAwards(dependencies, sourceData.awardedTenders);
-  const server = await createServer({ ...dependencies, webAppDirectory });
+  const awardImport =
+    source.kind === 'corpus'
+      ? startCorpusAwardImport(source.directory, databaseUrl, clock.now())
+      : undefined;
+  if (!awardImport)
+    await importPastAwards(dependencies, sourceData.awardedTenders);
+  const server = await createServer({
+    ...dependencies,
+    webAppDirectory,
+    isImportRunning: awardImport?.isLoading,
+  });
   await restoreLedger(dependencies.db, standIns.stores.ledger);
   registerStorefront(server.http, {
     db: dependencies.db,
@@ -130,6 +140,7 @@ export async function startDevServer(options: DevServerOptions) {
     standIns,
     dependencies,
     async stop(): Promise<void> {
+      await awardImport?.stop();
       await control.stop();
       await server.stop();
       await Promise.all(

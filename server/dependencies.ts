@@ -33,6 +33,8 @@ export interface ServerDependencies extends Context {
   stores: Stores;
   /** The exported web app. Omit to serve the API alone. */
   webAppDirectory?: string;
+  /** Lets an entry point add an import of its own to the first load. */
+  isImportRunning?: () => Promise<boolean>;
   /** Releases the connections that the adapters hold. */
   close(): Promise<void>;
 }

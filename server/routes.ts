@@ -30,6 +30,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ),
     ...createIngestRoutes(dependencies, [
       () => isHistoryLoading(dependencies.db),
+      async () => (await dependencies.isImportRunning?.()) ?? false,
     ]),
     ...createCatalogRoutes(dependencies),
     ...createMarketRoutes(dependencies),
