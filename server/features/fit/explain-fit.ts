@@ -1,0 +1,61 @@
+import type { Fit } from '@tender-finder/domain/fit';
+import type { Decimal } from '@tender-finder/domain/numbers';
+import {
+  type TenderItem,
+  tenderNotFoundProblem,
+} from '@tender-finder/domain/tenders';
+import Big from 'big.js';
+import type { Context } from '../../platform/context';
+import { ProblemError } from '../../platform/http';
+import { findTender, listTenderItems } from '../tenders';
+import type { FitProfile } from './fit-profile';
+import { listReasons } from './reasons';
+import { scoreTenders } from './score-tenders';
+
+function sumEstimates(items: TenderItem[]): Decimal | null {
+  let total = new Big(0);
+  for (const { estUnitValue, quantity } of items) {
+    if (estUnitValue === null) return null;
+    total = total.plus(new Big(estUnitValue).times(quantity));
+  }
+  return total.gt(0) ? total.toFixed(2) : null;
+}
+
+export async function explainFit(
+  { db, clock }: Context,
+  profile: FitProfile,
+  controlNumber: string,
+): Promise<Fit> {
+  const [tender, [scored]] = await Promise.all([
+    findTender(db, controlNumber),
+    scoreTenders(db, profile, [controlNumber]),
+  ]);
+  if (!tender || !scored) {
+    throw new ProblemError(
+      tenderNotFoundProblem,
+      `No tender has controlNumber ${controlNumber}`,
+    );
+  }
+  const items = await listTenderItems(db, tender.id);
+  const matchedItems = items.filter(
+    (_, index) => scored.itemBits?.[index] === '1',
+  );
+  return {
+    controlNumber,
+    score: scored.score,
+    hasProductMatch: scored.hasProductMatch,
+    reasons: listReasons({
+      profile,
+      tender,
+      scored,
+      itemCount: items.length,
+      matchedItemCount: matchedItems.length,
+    }),
+    matchedKeywords: profile.keywords
+      .filter((_, index) => scored.keywordIndexes?.includes(index))
+      .map(({ label }) => label),
+    itemNumbers: matchedItems.map(({ number }) => number),
+    itemsValue: tender.isValueAbsurd ? null : sumEstimates(matchedItems),
+    computedAt: clock.now().toISOString(),
+  };
+}

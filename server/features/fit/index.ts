@@ -1,0 +1,1 @@
+export { createFitRoutes } from './routes';
