@@ -3,6 +3,7 @@ import { createAccountRoutes } from './features/accounts';
 import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
+import { createFitRoutes } from './features/fit';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
 import { createHealthRoutes } from './features/monitoring';
@@ -20,6 +21,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
+    ...createFitRoutes(dependencies),
     ...createHealthRoutes(dependencies),
     ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),

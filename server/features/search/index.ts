@@ -14,7 +14,12 @@ export {
 } from './matching/keyword';
 export { createKeywordIndex } from './matching/keyword-index';
 export { type KeywordMatch, matchKeyword } from './matching/match-keyword';
-export { buildFilterSql, buildRegionSql } from './querying/filter-sql';
+export {
+  buildFilterSql,
+  buildRegionSql,
+  buildValueRangeSql,
+  type Sql,
+} from './querying/filter-sql';
 export { buildKeywordMatchesSql } from './querying/match-sql';
 export { createSearchRoutes } from './routes';
 export type * from './tables';
