@@ -4,6 +4,8 @@ import { createRunOncePlugin } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#0B5D4B';
 
+const FACE_ID_PERMISSION = 'Use o Face ID para desbloquear o aplicativo.';
+
 const FONTS = Object.entries({
   400: '400Regular',
   600: '600SemiBold',
@@ -43,6 +45,8 @@ export function createExpoConfig({
       package: applicationId,
       // A restored backup would lack the keystore key that decrypts the storage.
       allowBackup: false,
+      // expo-screen-capture asks for it to detect screenshots, which the app never does.
+      blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
       adaptiveIcon: {
         foregroundImage: markImage,
         backgroundColor: BRAND_COLOR,
@@ -72,6 +76,8 @@ export function createExpoConfig({
           microphonePermission: false,
         },
       ],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
       [
         'expo-splash-screen',
         { image: markImage, imageWidth: 200, backgroundColor: BRAND_COLOR },

@@ -1,6 +1,7 @@
 import './platform/api/abort-signal-polyfill';
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
+import { phoneBiometrics } from './platform/biometrics/phone-biometrics';
 import { createStorageCache } from './platform/cache/storage-cache';
 import { phoneFilePicker } from './platform/files/phone-file-picker';
 import { phoneFileSharer } from './platform/files/phone-file-sharer';
@@ -34,5 +35,6 @@ export function createDependencies(): AppDependencies {
     printer: createPhonePrinter(phoneFileSharer),
     secrets: keystoreSecrets,
     billing: storeBilling,
+    biometrics: phoneBiometrics,
   };
 }

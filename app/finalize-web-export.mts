@@ -22,7 +22,11 @@ async function writeServiceWorker(): Promise<void> {
     // A file with a content hash in its name is taken from the HTTP cache.
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/v1\//],
+    // The API, and the pages that the server renders.
+    navigateFallbackDenylist: [
+      /^\/v1\//,
+      /^\/(privacidade|termos|exclusao-de-conta)\b/,
+    ],
     // A new release serves the next page load, without waiting for every tab to close.
     skipWaiting: true,
     clientsClaim: true,

@@ -7,7 +7,9 @@ import { companyScreens } from './features/companies';
 import { declarationScreens } from './features/declarations';
 import { funnelTab } from './features/funnel';
 import { moreTab } from './features/more';
+import { privacyScreens } from './features/privacy';
 import { findTab } from './features/search';
+import { settingsScreens } from './features/settings';
 import { syncScreens } from './features/sync';
 import { teamScreens } from './features/teams';
 import { tenderDetailScreens } from './features/tender-detail';
@@ -30,6 +32,8 @@ export const signedInScreens: ScreenDefinition[] = [
   ...checklistScreens,
   ...companyScreens,
   ...declarationScreens,
+  ...privacyScreens,
+  ...settingsScreens,
   ...syncScreens,
   ...teamScreens,
   ...tenderDetailScreens,

@@ -10,6 +10,7 @@ import { UserContext, useSession } from './features/accounts';
 import { BillingContext, ReadOnlyBanner } from './features/billing';
 import { CompaniesContext } from './features/companies';
 import { TrackedTenderPrefetch } from './features/funnel';
+import { LockProvider } from './features/lock';
 import { SyncBanner, SyncContext } from './features/sync';
 import { QueryProvider } from './platform/api/query-provider';
 import { ApiContext } from './platform/api/use-api';
@@ -55,7 +56,7 @@ export function SignedInProviders({
               <BillingContext value={stores.billing}>
                 <TrackedTenderPrefetch />
                 <ScreenBannerContext value={screenBanner}>
-                  {children}
+                  <LockProvider>{children}</LockProvider>
                 </ScreenBannerContext>
               </BillingContext>
             </CompaniesContext>

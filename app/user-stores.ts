@@ -68,6 +68,7 @@ export function createUserStores(
     },
     async refresh() {
       await Promise.all([
+        session.refreshUser(api),
         sync.syncNow(),
         companies.refresh(),
         billing.refresh(),

@@ -13,6 +13,9 @@ import {
 import { View } from 'react-native';
 import { usePaywallPrompt } from '../features/billing';
 import { CompanyGate, useFirstCompanyPrompt } from '../features/companies';
+import { LockGate, useHeldLinks } from '../features/lock';
+import { useUsageReporting } from '../features/privacy';
+import { systemLinks } from '../platform/links';
 import type { ScreenParamList } from '../platform/navigation';
 import { signedInScreens, tabs } from '../screens';
 import { Row, useIsWide } from '../ui';
@@ -35,7 +38,7 @@ interface SignedInNavigationProps {
   takeDeferredPath: () => string | undefined;
 }
 
-/** Navigates on its own, so it mounts once the navigator is ready. */
+/** Drives and observes navigation, so it mounts once the navigator is ready. */
 function StartupNavigation({
   takeDeferredPath,
 }: SignedInNavigationProps): null {
@@ -47,6 +50,7 @@ function StartupNavigation({
   }, [linkTo, takeDeferredPath]);
   useFirstCompanyPrompt();
   usePaywallPrompt();
+  useUsageReporting();
   return null;
 }
 
@@ -71,36 +75,39 @@ function StackLayout({
 export function SignedInNavigation(
   props: SignedInNavigationProps,
 ): ReactElement {
+  const links = useHeldLinks(systemLinks);
   return (
-    <NavigationRoot
-      linking={{ config: linkingConfig }}
-      whenReady={<StartupNavigation {...props} />}
-    >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => (
-          <StackLayout state={state}>{children}</StackLayout>
-        )}
+    <LockGate>
+      <NavigationRoot
+        linking={{ ...links, config: linkingConfig }}
+        whenReady={<StartupNavigation {...props} />}
       >
-        <Stack.Screen name="Home" component={HomeTabs} />
-        {signedInScreens.map(
-          ({ name, title, component, isCompanyOptional }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component as ComponentType}
-              options={{ title }}
-              layout={({ children }) =>
-                isCompanyOptional ? (
-                  children
-                ) : (
-                  <CompanyGate title={title}>{children}</CompanyGate>
-                )
-              }
-            />
-          ),
-        )}
-      </Stack.Navigator>
-    </NavigationRoot>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => (
+            <StackLayout state={state}>{children}</StackLayout>
+          )}
+        >
+          <Stack.Screen name="Home" component={HomeTabs} />
+          {signedInScreens.map(
+            ({ name, title, component, isCompanyOptional }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component as ComponentType}
+                options={{ title }}
+                layout={({ children }) =>
+                  isCompanyOptional ? (
+                    children
+                  ) : (
+                    <CompanyGate title={title}>{children}</CompanyGate>
+                  )
+                }
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </NavigationRoot>
+    </LockGate>
   );
 }

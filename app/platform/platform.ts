@@ -1,5 +1,6 @@
 import type { Clock } from '@tender-finder/domain/time';
 import { type ApiClient, createApiClient } from './api/api-client';
+import type { Biometrics } from './biometrics/biometrics';
 import type { Cache } from './cache/cache';
 import type { FilePicker } from './files/file-picker';
 import type { FileSharer } from './files/file-sharer';
@@ -32,6 +33,7 @@ export interface AppDependencies {
   printer: Printer;
   secrets?: Secrets;
   billing?: Billing;
+  biometrics?: Biometrics;
   shortcuts?: Shortcuts;
 }
 

@@ -15,6 +15,8 @@ export const accountProblems = {
     401,
     'E-mail ou senha incorretos.',
   ),
+  // Not a 401, which would tell the app that its session has ended.
+  wrongPassword: defineProblem('wrong_password', 422, 'Senha incorreta.'),
   emailTaken: defineProblem(
     'email_taken',
     409,
@@ -139,4 +141,31 @@ export const confirmEmailEndpoint = defineEndpoint({
   body: z.object({ code: emailCodeSchema }),
   response: userSchema,
   problems: [accountProblems.invalidCode],
+});
+
+export const getUserEndpoint = defineEndpoint({
+  method: 'GET',
+  path: '/v1/me',
+  summary: 'Get the signed-in user',
+  access: 'user',
+  response: userSchema,
+});
+
+export const changePasswordEndpoint = defineEndpoint({
+  method: 'POST',
+  path: '/v1/me/password',
+  summary: 'Change the password and revoke every other session',
+  access: 'user',
+  body: z.object({
+    currentPassword: currentPasswordSchema,
+    newPassword: newPasswordSchema,
+  }),
+  problems: [accountProblems.wrongPassword, accountProblems.commonPassword],
+});
+
+export const revokeOtherSessionsEndpoint = defineEndpoint({
+  method: 'DELETE',
+  path: '/v1/me/other-sessions',
+  summary: 'Sign out of every other device',
+  access: 'user',
 });

@@ -1,1 +1,3 @@
+export * from './api';
+export * from './lock-timeout';
 export * from './user-settings';

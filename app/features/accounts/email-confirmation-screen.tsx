@@ -32,7 +32,7 @@ export function EmailConfirmationScreen({
     defaultValues: { code: '' },
     fieldProblems: { code: accountProblems.invalidCode },
     async onSubmit(body) {
-      session.setUser(await api.call(confirmEmailEndpoint, { body }));
+      session.updateUser(await api.call(confirmEmailEndpoint, { body }));
       showToast('E-mail confirmado');
       navigation.goBack();
     },

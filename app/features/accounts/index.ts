@@ -1,6 +1,11 @@
 export { createAuthenticatedApi } from './authenticated-api';
-export { EmailField } from './credential-fields';
+export {
+  ACCOUNT_FORM_MAX_WIDTH,
+  EmailField,
+  PasswordField,
+} from './credential-fields';
 export { EmailConfirmationNotice } from './email-confirmation-screen';
+export { LegalLinks } from './legal-links';
 export { accountScreens, signedOutScreens } from './screens';
 export {
   SessionContext,
@@ -9,4 +14,5 @@ export {
   useUser,
 } from './session-context';
 export { SessionStore } from './session-store';
+export { SignOutRow } from './sign-out-row';
 export { useSignOut } from './use-sign-out';

@@ -1,4 +1,5 @@
 import {
+  getUserEndpoint,
   type PasswordResetInput,
   refreshSessionEndpoint,
   resetPasswordEndpoint,
@@ -13,6 +14,7 @@ import {
 } from '@tender-finder/domain/accounts';
 import { commonProblems } from '@tender-finder/domain/api';
 import { action, makeObservable, observableRef } from 'mobx';
+import type { ApiClient } from '../../platform/api/api-client';
 import { ApiError, isProblem } from '../../platform/api/errors';
 import { removeCachedKeys } from '../../platform/cache/cache';
 import type { Platform } from '../../platform/platform';
@@ -61,11 +63,10 @@ export class SessionStore {
     );
   }
 
-  /** Erases the user's data from the device, unsent edits included. */
-  async signOut(): Promise<void> {
-    if (!this.user) return;
+  /** Erases the user's data from the device, unsent edits included, even after a forced sign-out. */
+  async signOut(userId: string): Promise<void> {
     const { storage, cache, localFiles, fileSharer, locks } = this.platform;
-    const keyPrefix = getUserKeyPrefix(this.user.id);
+    const keyPrefix = getUserKeyPrefix(userId);
     // The lock keeps a refresh in flight from restoring the user.
     await locks.runExclusively(SESSION_LOCK, async () => {
       removeKeys(storage, keyPrefix);
@@ -85,9 +86,17 @@ export class SessionStore {
       .catch(() => undefined);
   }
 
-  setUser(user: User | null): void {
-    this.platform.storage.set(USER_KEY, user);
-    this.reloadUser();
+  /** Ignores a reply that arrives after its user has signed out. */
+  updateUser(user: User): void {
+    if (user.id === this.user?.id) this.setUser(user);
+  }
+
+  /** Learns of a name changed or an address confirmed on another device. Never rejects. */
+  async refreshUser(api: ApiClient): Promise<void> {
+    await api
+      .call(getUserEndpoint, {})
+      .then((user) => this.updateUser(user))
+      .catch(() => undefined);
   }
 
   /** Returns the current access token, refreshing it if it is absent or `rejectedToken`. */
@@ -101,6 +110,11 @@ export class SessionStore {
         async () => findUsableToken() ?? this.refreshSession(),
       )
     );
+  }
+
+  private setUser(user: User | null): void {
+    this.platform.storage.set(USER_KEY, user);
+    this.reloadUser();
   }
 
   private reloadUser(): void {

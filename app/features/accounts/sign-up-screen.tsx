@@ -1,11 +1,20 @@
 import { accountProblems, signUpSchema } from '@tender-finder/domain/accounts';
 import type { ReactElement } from 'react';
-import { Button, FormTextField, Notice, Screen, useSchemaForm } from '../../ui';
+import {
+  Button,
+  Column,
+  FormTextField,
+  Notice,
+  Screen,
+  Text,
+  useSchemaForm,
+} from '../../ui';
 import {
   ACCOUNT_FORM_MAX_WIDTH,
   EmailField,
   PasswordField,
 } from './credential-fields';
+import { LegalLinks } from './legal-links';
 import { useSession } from './session-context';
 
 export function SignUpScreen(): ReactElement {
@@ -50,6 +59,13 @@ export function SignUpScreen(): ReactElement {
         onPress={form.submit}
         isLoading={form.formState.isSubmitting}
       />
+      <Column gap={0}>
+        <Text variant="caption" color="muted" align="center">
+          Ao criar a conta, você aceita os termos de uso e confirma que leu o
+          aviso de privacidade.
+        </Text>
+        <LegalLinks />
+      </Column>
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { formatCount } from '@tender-finder/domain/numbers';
 import { useConfirm } from '../../ui';
 import { useSync } from '../sync';
-import { useSession } from './session-context';
+import { useSession, useUser } from './session-context';
 
 /** Sends the queued edits, asks before discarding any that remain, and signs out. */
 export function useSignOut(): () => Promise<void> {
   const session = useSession();
+  const user = useUser();
   const sync = useSync();
   const confirm = useConfirm();
 
@@ -27,6 +28,6 @@ export function useSignOut(): () => Promise<void> {
       if (!isConfirmed) return;
     }
     sync.stop();
-    await session.signOut();
+    await session.signOut(user.id);
   };
 }

@@ -1,4 +1,4 @@
-import { PRODUCT_NAME } from '@tender-finder/domain/text';
+import { PRODUCT_NAME, SOURCE_DISCLAIMER } from '@tender-finder/domain/text';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
@@ -61,8 +61,7 @@ export function WelcomeScreen({
           />
         </Column>
         <Text variant="caption" color="muted" align="center">
-          Dados do Portal Nacional de Contratações Públicas (PNCP). Este
-          aplicativo não é oficial nem representa o governo.
+          {SOURCE_DISCLAIMER}
         </Text>
       </ScrollView>
     </SafeAreaView>

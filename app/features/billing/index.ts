@@ -5,4 +5,5 @@ export { ReadOnlyBanner } from './read-only-banner';
 export { billingScreens } from './screens';
 export { SubscriptionRow } from './subscription-row';
 export { useEntitlement } from './use-entitlement';
+export { useManagementUrl } from './use-management-url';
 export { usePaywallPrompt } from './use-paywall-prompt';

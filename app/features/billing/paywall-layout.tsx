@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { usePlatform } from '../../platform/platform';
 import {
   Button,
   Column,
@@ -13,6 +12,7 @@ import {
   Text,
   useOpenUrl,
 } from '../../ui';
+import { LegalLinks } from '../accounts';
 import { useCompanies } from '../companies';
 import { useSync } from '../sync';
 import { useBilling } from './billing-context';
@@ -47,7 +47,6 @@ export const PaywallLayout = observer(function PaywallLayout({
   children,
   footer,
 }: PaywallLayoutProps) {
-  const { apiUrl } = usePlatform();
   const { entitlementStore } = useBilling();
   const { isReadOnly } = useEntitlement();
   const companyId = useCompanies().current?.id;
@@ -106,18 +105,7 @@ export const PaywallLayout = observer(function PaywallLayout({
               onPress={() => openUrl(managementUrl)}
             />
           )}
-          <Row gap={0} justify="center" wrap>
-            <Button
-              variant="text"
-              label="Termos de uso"
-              onPress={() => openUrl(`${apiUrl}/termos`)}
-            />
-            <Button
-              variant="text"
-              label="Privacidade"
-              onPress={() => openUrl(`${apiUrl}/privacidade`)}
-            />
-          </Row>
+          <LegalLinks />
         </Row>
       </Screen>
     </ScreenBannerContext>

@@ -1,39 +1,16 @@
-import { formatCnpj } from '@tender-finder/domain/companies';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../platform/navigation';
-import {
-  CheckRow,
-  Icon,
-  ListCard,
-  ListRow,
-  MIN_TARGET_SIZE,
-  RADIUS,
-  Sheet,
-  Text,
-  Touchable,
-} from '../../ui';
+import { Icon, MIN_TARGET_SIZE, RADIUS, Text, Touchable } from '../../ui';
 import { useCompanies } from './company-context';
+import { CompanySheet } from './company-sheet';
 
 /** The `overline` of every tab's header. */
 export const CompanySwitcher = observer(function CompanySwitcher() {
   const store = useCompanies();
-  const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const companyName = store.current?.legalName ?? 'Nenhuma empresa';
-
-  function selectCompany(companyId: string): void {
-    setIsOpen(false);
-    store.selectCompany(companyId);
-  }
-
-  function addCompany(): void {
-    setIsOpen(false);
-    navigation.navigate('CompanySetup');
-  }
 
   return (
     <>
@@ -47,28 +24,7 @@ export const CompanySwitcher = observer(function CompanySwitcher() {
         </Text>
         <Icon source={ChevronDown} size={14} />
       </Touchable>
-      {isOpen && (
-        <Sheet title="Suas empresas" onClose={() => setIsOpen(false)}>
-          <ListCard>
-            {store.companies.map(({ id, legalName, cnpj }) => (
-              <CheckRow
-                key={id}
-                role="radio"
-                title={legalName}
-                description={formatCnpj(cnpj)}
-                value={id === store.current?.id}
-                onChange={() => selectCompany(id)}
-              />
-            ))}
-            <ListRow
-              icon={Plus}
-              color="primary"
-              title="Adicionar empresa"
-              onPress={addCompany}
-            />
-          </ListCard>
-        </Sheet>
-      )}
+      {isOpen && <CompanySheet onClose={() => setIsOpen(false)} />}
     </>
   );
 });

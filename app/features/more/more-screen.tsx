@@ -1,21 +1,18 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calculator from 'lucide-react-native/icons/calculator';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
-import { ListCard, ListRow, Screen, Section, useActionRunner } from '../../ui';
-import { EmailConfirmationNotice, useSignOut, useUser } from '../accounts';
+import { ListCard, ListRow, Screen, Section } from '../../ui';
+import { EmailConfirmationNotice, SignOutRow } from '../accounts';
 import { SubscriptionRow } from '../billing';
 import { CompanySwitcher } from '../companies';
 import { InvitationsNotice } from '../teams';
 
 export function MoreScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const user = useUser();
-  const signOut = useSignOut();
-  const runAction = useActionRunner();
   return (
     <Screen title="Mais" overline={<CompanySwitcher />}>
       <EmailConfirmationNotice />
@@ -56,12 +53,12 @@ export function MoreScreen(): ReactElement {
         <ListCard>
           <SubscriptionRow />
           <ListRow
-            icon={LogOut}
-            title="Sair"
-            description={user.email}
-            trailing={null}
-            onPress={() => runAction(signOut)}
+            icon={Settings}
+            title="Configurações"
+            description="Notificações, segurança e privacidade"
+            onPress={() => navigation.navigate('Settings')}
           />
+          <SignOutRow />
         </ListCard>
       </Section>
     </Screen>

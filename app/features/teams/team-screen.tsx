@@ -56,6 +56,7 @@ function LeaveButton(): ReactElement {
 
 export const TeamScreen = observer(function TeamScreen() {
   const user = useUser();
+  const navigation = useAppNavigation();
   const { company, replica } = useCompany();
   const [isInviting, setIsInviting] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
@@ -90,7 +91,14 @@ export const TeamScreen = observer(function TeamScreen() {
       </Section>
       {isAdmin && <PendingInvitations companyId={company.id} />}
       {isLastAdmin(members, user.id) ? (
-        <Notice message="Só você administra esta empresa. Para sair dela, promova outra pessoa antes." />
+        <>
+          <Notice message="Só você administra esta empresa. Para sair dela, promova outra pessoa antes." />
+          <Button
+            label="Excluir esta empresa"
+            variant="danger"
+            onPress={() => navigation.navigate('CompanyDeletion')}
+          />
+        </>
       ) : (
         <LeaveButton />
       )}

@@ -21,7 +21,7 @@ import {
   pressAlertButton,
   pressControl,
 } from '../../support/app/interactions';
-import { TEST_COMPANY } from '../../support/app/render-app';
+import { TEST_COMPANY, TEST_USER } from '../../support/app/render-app';
 import { buildFileContent } from '../../support/builders/vault';
 import { buildCardClosingAt, createVaultApp, mockReading } from './vault-app';
 
@@ -244,7 +244,9 @@ describe('a stored document', () => {
   test('leaves the device on sign-out', async () => {
     const app = await viewDocument();
 
-    await new SessionStore(createPlatform(app.dependencies)).signOut();
+    await new SessionStore(createPlatform(app.dependencies)).signOut(
+      TEST_USER.id,
+    );
 
     expect(await app.dependencies.localFiles.listKeys('')).toEqual([]);
   });

@@ -1,0 +1,3 @@
+export { ExportRow } from './export-row';
+export { privacyScreens } from './screens';
+export { useUsageReporting } from './use-usage-reporting';
