@@ -7,6 +7,7 @@ import { SAMPLE_ACCOUNT } from './sample-data/account';
 import { createSampleCards } from './sample-data/cards';
 import { type DevServer, startDevServer } from './server';
 import type { ReceivedMail } from './stand-ins/mail';
+import type { ReceivedPush } from './stand-ins/push';
 import { LOOPBACK_ADDRESS } from './stand-ins/stand-in';
 import { StartupError } from './startup-error';
 import { STOREFRONT_PATH } from './storefront/protocol';
@@ -18,11 +19,18 @@ function printMail({ to, subject, text }: ReceivedMail): void {
   console.log(`\n--- Mail to ${to}: ${subject}\n${text.trim()}\n---\n`);
 }
 
+function printPush({ provider, title, body, link }: ReceivedPush): void {
+  console.log(
+    `\n--- Push via ${provider}: ${title}\n${body}\nOpens ${link}\n---\n`,
+  );
+}
+
 function printAddresses(server: DevServer, hasApp: boolean): void {
   const lines = [
     ...(hasApp ? [`App      ${server.appUrl}`] : []),
     `API      ${server.apiUrl}`,
     `Mail     ${server.standIns.mail.url}`,
+    `Pushes   ${server.standIns.push.url}`,
     `Store    ${server.apiUrl}${STOREFRONT_PATH}`,
     `Control  ${server.controlUrl}`,
     `Sign in  ${SAMPLE_ACCOUNT.email} / ${SAMPLE_ACCOUNT.password}`,
@@ -85,6 +93,7 @@ async function runDevelopment(): Promise<number> {
     ...options,
     appPort,
     onMail: printMail,
+    onPush: printPush,
   });
   const expo =
     appPort === undefined

@@ -1,6 +1,7 @@
 import type { ServerDependencies } from '../server/dependencies';
 import { createSampleAccount } from './sample-data/account';
 import { createSampleCompanyRows } from './sample-data/company-rows';
+import { createSampleDevices } from './sample-data/devices';
 import { createSampleDocuments } from './sample-data/documents';
 
 /** Fills a new database. Later starts keep what the developer has changed. */
@@ -10,5 +11,6 @@ export async function seedDatabase(
   const account = await createSampleAccount(dependencies);
   if (!account) return;
   await createSampleCompanyRows(dependencies, account);
+  await createSampleDevices(dependencies, account.userId);
   await createSampleDocuments(dependencies, account.companyId);
 }

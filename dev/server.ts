@@ -21,6 +21,7 @@ import {
 } from './stand-ins/comprasgov';
 import { type ReceivedMail, startMailStandIn } from './stand-ins/mail';
 import { startPncpStandIn } from './stand-ins/pncp';
+import { type ReceivedPush, startPushStandIns } from './stand-ins/push';
 import { LOOPBACK_ADDRESS, type StandIn } from './stand-ins/stand-in';
 import { startStoresStandIn } from './stand-ins/stores';
 import { registerStorefront, restoreLedger } from './storefront';
@@ -41,6 +42,7 @@ export interface DevServerOptions {
   /** Take precedence over the development defaults. */
   settings?: Settings;
   onMail?: (message: ReceivedMail) => void;
+  onPush?: (push: ReceivedPush) => void;
 }
 
 function createClock(startInstant?: Date): Clock {
@@ -65,11 +67,12 @@ async function startSourceStandIns(
 }
 
 async function startServiceStandIns(
-  { onMail }: DevServerOptions,
+  { onMail, onPush }: DevServerOptions,
   clock: Clock,
 ) {
   return {
     mail: await startMailStandIn(onMail),
+    push: await startPushStandIns(clock, onPush),
     stores: await startStoresStandIn(clock),
   };
 }

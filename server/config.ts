@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { storeConfigSchema } from './features/billing';
+import { pushConfigSchema } from './features/notifications';
 import { s3ConfigSchema } from './platform/files';
 import { requiredText } from './platform/setting-schemas';
 
@@ -93,6 +94,7 @@ const coreConfigSchema = settingsSchema.transform((settings) => ({
 }));
 
 const configSchema = coreConfigSchema
+  .and(pushConfigSchema)
   .and(s3ConfigSchema)
   .and(storeConfigSchema);
 

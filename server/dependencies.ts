@@ -4,6 +4,7 @@ import type { Config } from './config';
 import { type AccessTokens, createAccessTokens } from './features/accounts';
 import { createStores, type Stores } from './features/billing';
 import { createPncpClient, type PncpClient } from './features/ingest';
+import { createPushSenders, type PushSenders } from './features/notifications';
 import type { Context } from './platform/context';
 import { createDatabase, createPool, type Database } from './platform/database';
 import {
@@ -30,6 +31,7 @@ export interface ServerDependencies extends Context {
   fileStore: FileStore;
   mailer: Mailer;
   pncp: PncpClient;
+  pushSenders: PushSenders;
   stores: Stores;
   /** The exported web app. Omit to serve the API alone. */
   webAppDirectory?: string;
@@ -57,6 +59,7 @@ export function createDependencies(
     log,
   );
   const db = createDatabase(pool);
+  const pushSenders = createPushSenders(config, clock);
   return {
     config,
     clock,
@@ -71,8 +74,10 @@ export function createDependencies(
       : createDiskFileStore(config.filesDirectory),
     mailer: createSmtpMailer(config.smtp),
     pncp: createPncpClient({ db, log }, config.pncp),
+    pushSenders,
     stores: createStores(config, clock),
     async close() {
+      for (const sender of pushSenders.values()) sender.close();
       await Promise.all([pool.end(), requestPool.end()]);
     },
   };

@@ -5,6 +5,7 @@ import { createBillingJobHandlers } from './features/billing';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
+import { createNotificationJobHandlers } from './features/notifications';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createVaultJobHandlers } from './features/vault';
@@ -24,6 +25,7 @@ export function createJobHandlers(
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),
+    ...createNotificationJobHandlers(dependencies),
     ...createQueueJobHandlers(dependencies),
     ...createRateLimitJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),

@@ -7,6 +7,7 @@ import { createFitRoutes } from './features/fit';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
 import { createHealthRoutes } from './features/monitoring';
+import { createNotificationRoutes } from './features/notifications';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
@@ -23,6 +24,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createCompanyRoutes(dependencies),
     ...createFitRoutes(dependencies),
     ...createHealthRoutes(dependencies),
+    ...createNotificationRoutes(dependencies),
     ...createPlaceRoutes(),
     ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),

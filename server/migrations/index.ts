@@ -18,6 +18,7 @@ import { agendaSql } from './014-agenda';
 import { declarationsSql } from './015-declarations';
 import { calculatorSql } from './016-calculator';
 import { teamsSql } from './017-teams';
+import { notificationsSql } from './019-notifications';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -38,6 +39,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '015-declarations': declarationsSql,
   '016-calculator': calculatorSql,
   '017-teams': teamsSql,
+  '019-notifications': notificationsSql,
 };
 
 function createMigrations(): Record<string, Migration> {

@@ -67,18 +67,27 @@ export function createGoogleAuth(
   clock: Clock,
 ): GoogleAuth {
   let token: { value: string; renewAtMs: number } | undefined;
+  let renewal: Promise<string> | undefined;
+
+  async function renewToken(now: Date): Promise<string> {
+    const response = await fetchAccessToken(account, scope, now);
+    token = {
+      value: response.access_token,
+      renewAtMs:
+        now.getTime() + response.expires_in * SECOND_MS - RENEWAL_MARGIN_MS,
+    };
+    return token.value;
+  }
+
   return {
     async getAccessToken() {
       const now = clock.now();
-      if (!token || token.renewAtMs <= now.getTime()) {
-        const response = await fetchAccessToken(account, scope, now);
-        token = {
-          value: response.access_token,
-          renewAtMs:
-            now.getTime() + response.expires_in * SECOND_MS - RENEWAL_MARGIN_MS,
-        };
-      }
-      return token.value;
+      if (token && now.getTime() < token.renewAtMs) return token.value;
+      // Concurrent callers share one request.
+      renewal ??= renewToken(now).finally(() => {
+        renewal = undefined;
+      });
+      return renewal;
     },
   };
 }

@@ -5,6 +5,7 @@ export interface Metrics {
   registry: Registry;
   requestDuration: Histogram<'method' | 'route' | 'status'>;
   jobFailures: Counter<'task'>;
+  pushFailures: Counter<'provider' | 'reason'>;
 }
 
 export function createMetrics(): Metrics {
@@ -16,6 +17,12 @@ export function createMetrics(): Metrics {
       name: 'http_request_duration_seconds',
       help: 'Time to answer a request',
       labelNames: ['method', 'route', 'status'],
+      registers,
+    }),
+    pushFailures: new Counter({
+      name: 'push_failures_total',
+      help: 'Push attempts that the provider did not accept',
+      labelNames: ['provider', 'reason'],
       registers,
     }),
     jobFailures: new Counter({

@@ -37,6 +37,7 @@ export const ACCESS_TABLE: Record<
   'GET /v1/companies/:companyId/suppliers/:supplierId': 'paidMembers',
   'POST /v1/companies/:companyId/sync': 'members',
   'GET /v1/companies/:companyId/tenders': 'paidMembers',
+  'PUT /v1/me/device': 'signedIn',
   'POST /v1/me/email-confirmation': 'signedIn',
   'POST /v1/me/email-confirmation-code': 'signedIn',
   'GET /v1/me/entitlements': 'signedIn',
