@@ -1,0 +1,5 @@
+export { FitBadge, FitPaywallOverlay } from './fit-badge';
+export { FitCard } from './fit-card';
+export { FitScoresProvider } from './fit-scores-provider';
+export { NoProductCaption, ScoredTenderRow } from './scored-tender-row';
+export { useFit } from './use-fit';
