@@ -6,6 +6,7 @@ import { checklistScreens } from './features/checklist';
 import { companyScreens } from './features/companies';
 import { declarationScreens } from './features/declarations';
 import { funnelTab } from './features/funnel';
+import { marketScreens } from './features/market';
 import { moreTab } from './features/more';
 import { privacyScreens } from './features/privacy';
 import { findTab } from './features/search';
@@ -32,6 +33,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...checklistScreens,
   ...companyScreens,
   ...declarationScreens,
+  ...marketScreens,
   ...privacyScreens,
   ...settingsScreens,
   ...syncScreens,

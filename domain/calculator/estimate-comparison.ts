@@ -1,20 +1,10 @@
 import Big from 'big.js';
-import { type Decimal, formatNumber } from '../numbers';
+import { type Decimal, describeDifference } from '../numbers';
 import type { TenderItem } from '../tenders';
 
 export interface EstimateComparison {
   status: 'above' | 'within' | 'low_for_engineering' | 'below_half';
   message: string;
-}
-
-function describeDifference(price: Big, estimate: Decimal): string {
-  if (price.eq(estimate)) return 'Igual ao valor estimado pelo órgão.';
-  const percent = price.minus(estimate).abs().times(100).div(estimate);
-  const percentText = percent.lt('0.1')
-    ? 'Menos de 0,1'
-    : formatNumber(percent, { maxPlaces: 1 });
-  const direction = price.gt(estimate) ? 'acima' : 'abaixo';
-  return `${percentText}% ${direction} do valor estimado pelo órgão.`;
 }
 
 /**
@@ -28,7 +18,11 @@ export function compareWithEstimate(
   kind: TenderItem['kind'],
 ): EstimateComparison {
   const amount = new Big(price);
-  const difference = describeDifference(amount, estimate);
+  const difference = describeDifference(
+    amount,
+    estimate,
+    'valor estimado pelo órgão',
+  );
   const isBelowShare = (share: Decimal): boolean =>
     amount.lt(new Big(estimate).times(share));
 

@@ -22,7 +22,13 @@ export function compareWithReference(
   { status, median, q1, q3 }: ReferencePrice,
 ): { position: ReferencePosition; message: string } | undefined {
   if (status !== 'ok' || !median || !q1 || !q3) return undefined;
+  // A median under R$ 0,00005 is rounded to zero.
+  if (new Big(median).eq(0)) return undefined;
   const position = getPosition(new Big(unitPrice), q1, q3);
-  const difference = describeDifference(unitPrice, median, 'preço de referência');
+  const difference = describeDifference(
+    unitPrice,
+    median,
+    'preço de referência',
+  );
   return { position, message: `${difference} ${POSITION_TEXTS[position]}` };
 }

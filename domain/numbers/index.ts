@@ -1,4 +1,5 @@
 export * from './decimal';
+export * from './describe-difference';
 export * from './format-number';
 export * from './parse-decimal';
 export * from './value-range';

@@ -17,6 +17,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { useCompany } from '../companies';
+import { ReferenceComparison } from '../market';
 import { TrackedTenderField, useTender } from '../tenders';
 import { useCalculatorForm } from './calculator-form';
 import { CostFields } from './cost-fields';
@@ -116,6 +117,11 @@ export const CalculatorScreen = observer(function CalculatorScreen({
           ) : (
             <Notice message="Preencha o custo e a quantidade para ver o preço, o lucro e o menor lance sem prejuízo." />
           )}
+          <ReferenceComparison
+            unitPrice={price?.unitPrice}
+            tender={tender}
+            item={item}
+          />
           <ListCard>
             <SwitchRow
               title="Quatro casas decimais"

@@ -7,13 +7,24 @@ import { FitRing } from './fit-ring';
 import { FitScoresContext } from './fit-scores-provider';
 
 /** A tender's score from the enclosing `FitScoresProvider`, or a lock. */
-export function FitBadge({ controlNumber, size = 42 }: { controlNumber: string; size?: number }): ReactElement {
+export function FitBadge({
+  controlNumber,
+  size = 42,
+}: {
+  controlNumber: string;
+  size?: number;
+}): ReactElement {
   const styles = useStyles();
   const { isLocked, scoresByNumber } = use(FitScoresContext);
   const fitScore = scoresByNumber[controlNumber];
   if (fitScore) return <FitRing score={fitScore.score} size={size} />;
   return (
-    <View style={[styles.emptyRing, { width: size, height: size, borderRadius: size / 2 }]}>
+    <View
+      style={[
+        styles.emptyRing,
+        { width: size, height: size, borderRadius: size / 2 },
+      ]}
+    >
       {isLocked && <Icon source={Lock} size={size * 0.4} />}
     </View>
   );
@@ -23,7 +34,11 @@ export function FitBadge({ controlNumber, size = 42 }: { controlNumber: string; 
  * Makes the locked badge at the top right of `children` open the paywall. The
  * button is a sibling, because screen readers cannot reach one inside another.
  */
-export function FitPaywallOverlay({ children }: { children: ReactNode }): ReactElement {
+export function FitPaywallOverlay({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isLocked } = use(FitScoresContext);
@@ -44,6 +59,18 @@ export function FitPaywallOverlay({ children }: { children: ReactNode }): ReactE
 }
 
 const useStyles = createStyles((colors) => ({
-  emptyRing: { borderWidth: 3, borderColor: colors.border, alignItems: 'center', justifyContent: 'center' },
-  paywallButton: { position: 'absolute', top: 6, right: 6, width: 52, height: 52, borderRadius: RADIUS.card },
+  emptyRing: {
+    borderWidth: 3,
+    borderColor: colors.border,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  paywallButton: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    width: 52,
+    height: 52,
+    borderRadius: RADIUS.card,
+  },
 }));

@@ -3,7 +3,15 @@ import { formatMoney } from '@tender-finder/domain/numbers';
 import { capitalize, formatList } from '@tender-finder/domain/text';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
-import { Card, Column, InlineButton, Notice, Row, Skeleton, Text } from '../../ui';
+import {
+  Card,
+  Column,
+  InlineButton,
+  Notice,
+  Row,
+  Skeleton,
+  Text,
+} from '../../ui';
 import { PaidGate } from '../billing';
 import { FitRing } from './fit-ring';
 import { ReasonRow } from './reason-row';
@@ -18,21 +26,33 @@ const BAND_HEADLINES: Record<FitBand, string> = {
 function FitActions({ fit }: { fit: Fit }): ReactElement | null {
   const navigation = useAppNavigation();
   const { controlNumber, reasons } = fit;
-  const missedParts = reasons.filter(({ points }) => points === 0).map(({ part }) => part);
+  const missedParts = reasons
+    .filter(({ points }) => points === 0)
+    .map(({ part }) => part);
   if (missedParts.length === 0) return null;
   return (
     <Row gap={20} wrap>
       {missedParts.some((part) => part !== 'documents') && (
-        <InlineButton label="Ajustar perfil" onPress={() => navigation.navigate('CompanyProfile')} />
+        <InlineButton
+          label="Ajustar perfil"
+          onPress={() => navigation.navigate('CompanyProfile')}
+        />
       )}
       {missedParts.includes('documents') && (
-        <InlineButton label="Ver pendências" onPress={() => navigation.navigate('Checklist', { controlNumber })} />
+        <InlineButton
+          label="Ver pendências"
+          onPress={() => navigation.navigate('Checklist', { controlNumber })}
+        />
       )}
     </Row>
   );
 }
 
-function FitContent({ query: { data: fit, error, refetch } }: { query: FitQuery }): ReactElement {
+function FitContent({
+  query: { data: fit, error, refetch },
+}: {
+  query: FitQuery;
+}): ReactElement {
   if (!fit && !error) return <Skeleton cardCount={1} />;
   if (!fit)
     return (
@@ -48,7 +68,9 @@ function FitContent({ query: { data: fit, error, refetch } }: { query: FitQuery 
         <Column gap={0} grow>
           <Text variant="strong">{BAND_HEADLINES[getFitBand(fit.score)]}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {fit.hasProductMatch ? capitalize(formatList(fit.matchedKeywords)) : 'Não tem nenhum produto seu'}
+            {fit.hasProductMatch
+              ? capitalize(formatList(fit.matchedKeywords))
+              : 'Não tem nenhum produto seu'}
           </Text>
           {fit.itemsValue ? (
             <Text variant="caption" color="muted">

@@ -1,6 +1,14 @@
-import { type FitScore, listFitScoresEndpoint } from '@tender-finder/domain/fit';
+import {
+  type FitScore,
+  listFitScoresEndpoint,
+} from '@tender-finder/domain/fit';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactElement, type ReactNode, useMemo } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+} from 'react';
 import { useApi } from '../../platform/api/use-api';
 import { useEntitlement } from '../billing';
 import { useFitQueryOptions } from './use-fit-query-options';
@@ -9,14 +17,21 @@ const SEARCH_PAGE_SIZE = 20;
 
 type ScoresByNumber = Record<string, FitScore | undefined>;
 
-export const FitScoresContext = createContext<{ isLocked: boolean; scoresByNumber: ScoresByNumber }>({
+export const FitScoresContext = createContext<{
+  isLocked: boolean;
+  scoresByNumber: ScoresByNumber;
+}>({
   isLocked: false,
   scoresByNumber: {},
 });
 
-function combineBatches(queries: UseQueryResult<{ items: FitScore[] }>[]): ScoresByNumber {
+function combineBatches(
+  queries: UseQueryResult<{ items: FitScore[] }>[],
+): ScoresByNumber {
   return Object.fromEntries(
-    queries.flatMap(({ data }) => data?.items ?? []).map((score) => [score.controlNumber, score]),
+    queries
+      .flatMap(({ data }) => data?.items ?? [])
+      .map((score) => [score.controlNumber, score]),
   );
 }
 
@@ -43,16 +58,25 @@ export function FitScoresProvider({
 
   const scoresByNumber = useQueries({
     queries: Array.from({ length: batchCount }, (_, index) => {
-      const body = { controlNumbers: controlNumbers.slice(index * batchSize, (index + 1) * batchSize) };
+      const body = {
+        controlNumbers: controlNumbers.slice(
+          index * batchSize,
+          (index + 1) * batchSize,
+        ),
+      };
       return buildQueryOptions({
         key: [listFitScoresEndpoint.path, body],
         storageKey: `${listName}/${index}`,
-        fetchValue: (companyId) => api.call(listFitScoresEndpoint, { params: { companyId }, body }),
+        fetchValue: (companyId) =>
+          api.call(listFitScoresEndpoint, { params: { companyId }, body }),
       });
     }),
     combine: combineBatches,
   });
   const isLocked = status !== undefined && !isPaid;
-  const value = useMemo(() => ({ isLocked, scoresByNumber }), [isLocked, scoresByNumber]);
+  const value = useMemo(
+    () => ({ isLocked, scoresByNumber }),
+    [isLocked, scoresByNumber],
+  );
   return <FitScoresContext value={value}>{children}</FitScoresContext>;
 }

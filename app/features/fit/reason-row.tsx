@@ -12,7 +12,11 @@ const PART_LABELS: Record<FitPart, string> = {
   documents: 'Documentos em dia',
 };
 
-export function ReasonRow({ reason: { part, points, maxPoints, text } }: { reason: FitReason }): ReactElement {
+export function ReasonRow({
+  reason: { part, points, maxPoints, text },
+}: {
+  reason: FitReason;
+}): ReactElement {
   const isEarned = points > 0;
   return (
     <Row
@@ -21,7 +25,11 @@ export function ReasonRow({ reason: { part, points, maxPoints, text } }: { reaso
       role="group"
       aria-label={`${PART_LABELS[part]}: ${points} de ${maxPoints} pontos. ${text}`}
     >
-      <Icon source={isEarned ? Check : X} size={18} color={isEarned ? 'success' : 'danger'} />
+      <Icon
+        source={isEarned ? Check : X}
+        size={18}
+        color={isEarned ? 'success' : 'danger'}
+      />
       <Column gap={0} grow>
         <Text variant="caption">{PART_LABELS[part]}</Text>
         {(part === 'products' || !isEarned) && (

@@ -4,7 +4,11 @@ import { TenderRow } from '../tenders';
 import { FitBadge, FitPaywallOverlay } from './fit-badge';
 import { FitScoresContext } from './fit-scores-provider';
 
-export function NoProductCaption({ controlNumber }: { controlNumber: string }): ReactElement | null {
+export function NoProductCaption({
+  controlNumber,
+}: {
+  controlNumber: string;
+}): ReactElement | null {
   const fitScore = use(FitScoresContext).scoresByNumber[controlNumber];
   if (!fitScore || fitScore.hasProductMatch) return null;
   return (
@@ -15,7 +19,10 @@ export function NoProductCaption({ controlNumber }: { controlNumber: string }): 
 }
 
 /** A `TenderRow` with its score from the enclosing `FitScoresProvider`. */
-export function ScoredTenderRow({ children, ...props }: Omit<ComponentProps<typeof TenderRow>, 'badge'>): ReactElement {
+export function ScoredTenderRow({
+  children,
+  ...props
+}: Omit<ComponentProps<typeof TenderRow>, 'badge'>): ReactElement {
   const { controlNumber } = props.tender;
   return (
     <FitPaywallOverlay>

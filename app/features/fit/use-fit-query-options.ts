@@ -1,23 +1,8 @@
-import { companyEntity } from '@tender-finder/domain/companies';
-import { toBrasiliaDate } from '@tender-finder/domain/time';
-import { checklistSwitchEntity, documentEntity } from '@tender-finder/domain/vault';
-import { reaction } from 'mobx';
-import { useCallback, useSyncExternalStore } from 'react';
 import { useOfflineFallback } from '../../platform/cache/use-offline-fallback';
-import { useNow } from '../../platform/use-now';
 import { useCompany } from '../companies';
-import type { Replica } from '../sync';
+import { useFitVersion } from './use-fit-version';
 
 const MAX_STORED_REPLY_COUNT = 200;
-const SCORED_ENTITIES = [companyEntity, documentEntity, checklistSwitchEntity];
-
-/** Changes when the server confirms a write to, or a deletion of, a row that scores depend on. */
-function getInputsVersion({ confirmed }: Replica): string {
-  const versions = SCORED_ENTITIES.flatMap(({ name }) =>
-    [...(confirmed.rowsByEntity.get(name)?.values() ?? [])].map(({ version }) => version),
-  );
-  return `${versions.length}:${Math.max(...versions)}`;
-}
 
 interface FitRequest<Value> {
   key: unknown[];
@@ -31,17 +16,16 @@ type BuildQueryOptions = <Value>(request: FitRequest<Value>) => {
   queryFn: () => Promise<Value>;
 };
 
-/** Builds queries that follow the profile, the vault and the date, and are kept for offline reading. */
+/** Builds queries that follow `useFitVersion` and are kept for offline reading. */
 export function useFitQueryOptions(): BuildQueryOptions {
   const { company, replica } = useCompany();
-  const today = toBrasiliaDate(useNow());
-  const inputsVersion = useSyncExternalStore(
-    useCallback((onChange) => reaction(() => getInputsVersion(replica), onChange), [replica]),
-    () => getInputsVersion(replica),
+  const fitVersion = useFitVersion();
+  const fetchWithFallback = useOfflineFallback(
+    `${replica.keyPrefix}fit/`,
+    MAX_STORED_REPLY_COUNT,
   );
-  const fetchWithFallback = useOfflineFallback(`${replica.keyPrefix}fit/`, MAX_STORED_REPLY_COUNT);
   return ({ key, storageKey, fetchValue }) => ({
-    queryKey: [...key, company.id, inputsVersion, today],
+    queryKey: [...key, fitVersion],
     queryFn: () => fetchWithFallback(storageKey, () => fetchValue(company.id)),
   });
 }

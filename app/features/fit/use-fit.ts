@@ -12,7 +12,10 @@ export interface FitQuery {
   refetch: () => void;
 }
 
-export function useFit({ controlNumber, itemCount }: Pick<Tender, 'controlNumber' | 'itemCount'>): FitQuery {
+export function useFit({
+  controlNumber,
+  itemCount,
+}: Pick<Tender, 'controlNumber' | 'itemCount'>): FitQuery {
   const api = useApi();
   const { isPaid } = useEntitlement();
   const buildQueryOptions = useFitQueryOptions();
@@ -21,9 +24,14 @@ export function useFit({ controlNumber, itemCount }: Pick<Tender, 'controlNumber
       // The score changes when the items arrive from the source.
       key: [getFitEndpoint.path, controlNumber, itemCount],
       storageKey: controlNumber,
-      fetchValue: (companyId) => api.call(getFitEndpoint, { params: { companyId, controlNumber } }),
+      fetchValue: (companyId) =>
+        api.call(getFitEndpoint, { params: { companyId, controlNumber } }),
     }),
     enabled: isPaid,
   });
-  return { data: isPaid ? data : undefined, error, refetch: () => void refetch() };
+  return {
+    data: isPaid ? data : undefined,
+    error,
+    refetch: () => void refetch(),
+  };
 }

@@ -8,6 +8,7 @@ import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { Card as Surface, Column, Row, Tag, Text } from '../../ui';
 import { useCompany } from '../companies';
+import { FitBadge, FitPaywallOverlay, NoProductCaption } from '../fit';
 import { DeadlineTag } from '../tenders';
 import { CardLine } from './card-line';
 import { ChecklistLine } from './checklist-line';
@@ -33,46 +34,57 @@ export const FunnelCard = observer(function FunnelCard({
   const isPublished = tender.status === 'published';
 
   return (
-    <Surface
-      testID="funnel-card"
-      onPress={onOpen && (() => onOpen(card.id))}
-      style={isCompact && styles.compact}
-    >
-      <Column gap={6} style={styles.content}>
-        {!isPublished && (
-          <Row>
-            <DeadlineTag tender={tender} now={now} />
-          </Row>
-        )}
-        <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
-          {tender.summary}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={2}>
-          {formatCardBuyer(tender)}
-        </Text>
-        {isCardActive(card) && <ChecklistLine card={card} now={now} />}
-        {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
-        {notes ? <CardLine icon={StickyNote} text={notes} /> : null}
-        <Row justify="space-between" gap={6} wrap>
-          {bidValue === null ? (
-            <Text variant={emphasis}>{formatTenderValue(tender)}</Text>
-          ) : (
-            <Text variant={emphasis}>
-              {formatMoney(bidValue)}{' '}
-              <Text variant="caption" color="muted">
-                proposta
+    <FitPaywallOverlay>
+      <Surface
+        testID="funnel-card"
+        onPress={onOpen && (() => onOpen(card.id))}
+        style={isCompact && styles.compact}
+      >
+        <Column gap={6} style={styles.content}>
+          <Row align="flex-start" gap={6}>
+            <Column gap={6} grow>
+              {!isPublished && (
+                <Row>
+                  <DeadlineTag tender={tender} now={now} />
+                </Row>
+              )}
+              <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
+                {tender.summary}
               </Text>
-            </Text>
-          )}
-          {bidValue === null && tender.isValueAbsurd && (
-            <Tag label="Valor suspeito" tone="warning" />
-          )}
-          {isPublished && isCardActive(card) && (
-            <DeadlineTag tender={tender} now={now} />
-          )}
-        </Row>
-      </Column>
-    </Surface>
+            </Column>
+            <FitBadge
+              controlNumber={card.controlNumber}
+              size={isCompact ? 30 : 38}
+            />
+          </Row>
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {formatCardBuyer(tender)}
+          </Text>
+          <NoProductCaption controlNumber={card.controlNumber} />
+          {isCardActive(card) && <ChecklistLine card={card} now={now} />}
+          {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
+          {notes ? <CardLine icon={StickyNote} text={notes} /> : null}
+          <Row justify="space-between" gap={6} wrap>
+            {bidValue === null ? (
+              <Text variant={emphasis}>{formatTenderValue(tender)}</Text>
+            ) : (
+              <Text variant={emphasis}>
+                {formatMoney(bidValue)}{' '}
+                <Text variant="caption" color="muted">
+                  proposta
+                </Text>
+              </Text>
+            )}
+            {bidValue === null && tender.isValueAbsurd && (
+              <Tag label="Valor suspeito" tone="warning" />
+            )}
+            {isPublished && isCardActive(card) && (
+              <DeadlineTag tender={tender} now={now} />
+            )}
+          </Row>
+        </Column>
+      </Surface>
+    </FitPaywallOverlay>
   );
 });
 

@@ -1,3 +1,4 @@
+import { MAX_SCORED_TENDER_COUNT } from '@tender-finder/domain/fit';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import Columns3 from 'lucide-react-native/icons/columns-3';
@@ -7,6 +8,7 @@ import type { TabParamList } from '../../platform/navigation';
 import { useNow } from '../../platform/use-now';
 import { EmptyState, Screen } from '../../ui';
 import { CompanySwitcher } from '../companies';
+import { FitScoresProvider } from '../fit';
 import { Board } from './board';
 import { CardSheet } from './sheet/card-sheet';
 import { useFunnel } from './use-funnel';
@@ -43,11 +45,17 @@ export const FunnelScreen = observer(function FunnelScreen({
           }}
         />
       ) : (
-        <Board
-          now={now}
-          revealedColumn={openCard?.placement.column}
-          onOpenCard={setOpenCardId}
-        />
+        <FitScoresProvider
+          listName="funnel"
+          controlNumbers={cards.map(({ controlNumber }) => controlNumber)}
+          batchSize={MAX_SCORED_TENDER_COUNT}
+        >
+          <Board
+            now={now}
+            revealedColumn={openCard?.placement.column}
+            onOpenCard={setOpenCardId}
+          />
+        </FitScoresProvider>
       )}
       {openCard && isFocused && (
         <CardSheet

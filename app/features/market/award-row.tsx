@@ -1,6 +1,14 @@
 import type { Award } from '@tender-finder/domain/market';
-import { type Decimal, formatNumber, formatUnitPrice } from '@tender-finder/domain/numbers';
-import { formatBuyerAndPlace, toSentenceCase, toTitleCase } from '@tender-finder/domain/tenders';
+import {
+  type Decimal,
+  formatNumber,
+  formatUnitPrice,
+} from '@tender-finder/domain/numbers';
+import {
+  formatBuyerAndPlace,
+  toSentenceCase,
+  toTitleCase,
+} from '@tender-finder/domain/tenders';
 import { formatDate } from '@tender-finder/domain/time';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
@@ -13,7 +21,10 @@ interface AwardRowProps {
   isSupplierShown?: boolean;
 }
 
-export function AwardRow({ award, isSupplierShown }: AwardRowProps): ReactElement {
+export function AwardRow({
+  award,
+  isSupplierShown,
+}: AwardRowProps): ReactElement {
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { supplier, unitValue, comparableUnitValue = unitValue } = award;
@@ -34,7 +45,8 @@ export function AwardRow({ award, isSupplierShown }: AwardRowProps): ReactElemen
         {toSentenceCase(award.description)}
       </Text>
       <Text variant="caption" color="muted">
-        {formatNumber(award.quantity)} × {award.unit.toLowerCase() || 'unidade não informada'} a {paidPrice}
+        {formatNumber(award.quantity)} ×{' '}
+        {award.unit.toLowerCase() || 'unidade não informada'} a {paidPrice}
       </Text>
       <Text variant="caption" color="muted">
         {formatBuyerAndPlace({ ...award, city: '' })}
@@ -44,14 +56,22 @@ export function AwardRow({ award, isSupplierShown }: AwardRowProps): ReactElemen
           <Column grow>
             <InlineButton
               label={`Venceu: ${toTitleCase(supplier.name)}`}
-              onPress={() => navigation.navigate('Supplier', { supplierId: supplier.id })}
+              onPress={() =>
+                navigation.navigate('Supplier', { supplierId: supplier.id })
+              }
             />
           </Column>
         )}
-        <InlineButton label="Ver na fonte" trailingIcon={ExternalLink} onPress={() => openUrl(award.sourceUrl)} />
+        <InlineButton
+          label="Ver na fonte"
+          trailingIcon={ExternalLink}
+          onPress={() => openUrl(award.sourceUrl)}
+        />
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: 14, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: 12 },
+});

@@ -1,7 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Column, createStyles, Icon, ListCard, Row, Text, Touchable } from '../../ui';
+import {
+  Column,
+  createStyles,
+  Icon,
+  ListCard,
+  Row,
+  Text,
+  Touchable,
+} from '../../ui';
 
 export interface BarEntry {
   title: string;
@@ -33,7 +41,12 @@ function BarRow({ entry, position, maxAmount }: BarRowProps): ReactElement {
           </Text>
         </Row>
         <View style={styles.track}>
-          <View style={[styles.bar, { width: `${(100 * entry.amount) / maxAmount}%` }]} />
+          <View
+            style={[
+              styles.bar,
+              { width: `${(100 * entry.amount) / maxAmount}%` },
+            ]}
+          />
         </View>
         <Row>
           <Column gap={2} grow>
@@ -48,7 +61,11 @@ function BarRow({ entry, position, maxAmount }: BarRowProps): ReactElement {
       </Column>
     </Row>
   );
-  return entry.onPress ? <Touchable onPress={entry.onPress}>{content}</Touchable> : content;
+  return entry.onPress ? (
+    <Touchable onPress={entry.onPress}>{content}</Touchable>
+  ) : (
+    content
+  );
 }
 
 /** A ranking, in the order of `entries`. */
@@ -57,7 +74,12 @@ export function BarList({ entries }: { entries: BarEntry[] }): ReactElement {
   return (
     <ListCard>
       {entries.map((entry, index) => (
-        <BarRow key={index} entry={entry} position={index + 1} maxAmount={maxAmount} />
+        <BarRow
+          key={index}
+          entry={entry}
+          position={index + 1}
+          maxAmount={maxAmount}
+        />
       ))}
     </ListCard>
   );
@@ -68,5 +90,10 @@ const useStyles = createStyles((colors) => ({
   position: { minWidth: 20, flexShrink: 0 },
   amount: { flexShrink: 0, paddingTop: 2 },
   track: { marginVertical: 4, borderRadius: 3, backgroundColor: colors.inset },
-  bar: { height: 6, minWidth: 6, borderRadius: 3, backgroundColor: colors.primary },
+  bar: {
+    height: 6,
+    minWidth: 6,
+    borderRadius: 3,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -2,7 +2,11 @@ import { type Coverage, formatCoverage } from '@tender-finder/domain/market';
 import type { ReactElement } from 'react';
 import { Text } from '../../ui';
 
-export function CoverageCaption({ coverage }: { coverage: Coverage }): ReactElement | null {
+export function CoverageCaption({
+  coverage,
+}: {
+  coverage: Coverage;
+}): ReactElement | null {
   if (!coverage) return null;
   return (
     <Text variant="caption" color="muted">

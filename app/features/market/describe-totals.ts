@@ -1,5 +1,8 @@
 import type { RankingSort } from '@tender-finder/domain/market';
-import { type Decimal, formatCompactMoney } from '@tender-finder/domain/numbers';
+import {
+  type Decimal,
+  formatCompactMoney,
+} from '@tender-finder/domain/numbers';
 
 interface Totals {
   count: number;
@@ -13,7 +16,8 @@ export function describeTotals(
   sort: RankingSort,
 ): { amount: number; amountText: string; otherText: string } {
   const value = Number(totalValue);
-  const valueText = value > 0 ? formatCompactMoney(totalValue) : 'Valor não informado';
+  const valueText =
+    value > 0 ? formatCompactMoney(totalValue) : 'Valor não informado';
   return sort === 'count'
     ? { amount: count, amountText: countText, otherText: valueText }
     : { amount: value, amountText: valueText, otherText: countText };

@@ -1,5 +1,9 @@
 export { BuyerLink } from './buyers/buyer-link';
-export { ItemReferencePrice, ReferencePriceFilter } from './prices/item-reference-price';
+export { MarketSection } from './market-section';
+export {
+  ItemReferencePrice,
+  ReferencePriceFilter,
+} from './prices/item-reference-price';
 export { ReferenceComparison } from './prices/reference-comparison';
 export { useReferencePrices } from './prices/use-reference-prices';
 export { marketScreens } from './screens';

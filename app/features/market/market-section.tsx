@@ -10,9 +10,24 @@ export function MarketSection(): ReactElement {
   return (
     <Section title="Mercado">
       <ListCard>
-        <ListRow icon={Tags} title="Consultar preços" description="Quanto o governo já pagou por um produto" onPress={() => navigation.navigate('PriceLookup')} />
-        <ListRow icon={Trophy} title="Concorrentes" description="Quem vence, onde e por quanto" onPress={() => navigation.navigate('Competitors')} />
-        <ListRow icon={Landmark} title="Maiores compradores" description="Os órgãos que mais licitam" onPress={() => navigation.navigate('Buyers')} />
+        <ListRow
+          icon={Tags}
+          title="Consultar preços"
+          description="Quanto o governo já pagou por um produto"
+          onPress={() => navigation.navigate('PriceLookup')}
+        />
+        <ListRow
+          icon={Trophy}
+          title="Concorrentes"
+          description="Quem vence, onde e por quanto"
+          onPress={() => navigation.navigate('Competitors')}
+        />
+        <ListRow
+          icon={Landmark}
+          title="Maiores compradores"
+          description="Os órgãos que mais licitam"
+          onPress={() => navigation.navigate('Buyers')}
+        />
       </ListCard>
     </Section>
   );

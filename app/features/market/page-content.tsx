@@ -12,13 +12,32 @@ interface PageContentProps<Data> {
 }
 
 /** `QueryContent` for a page whose link may hold an unknown or malformed id, which no retry fixes. */
-export function PageContent<Data>({ query, notFoundProblem, children }: PageContentProps<Data>): ReactElement {
-  const isNotFound = [notFoundProblem, commonProblems.invalidRequest].some((problem) => isProblem(query.error, problem));
-  if (isNotFound) return <EmptyState icon={SearchX} title="Nada encontrado" message={notFoundProblem.message} />;
+export function PageContent<Data>({
+  query,
+  notFoundProblem,
+  children,
+}: PageContentProps<Data>): ReactElement {
+  const isNotFound = [notFoundProblem, commonProblems.invalidRequest].some(
+    (problem) => isProblem(query.error, problem),
+  );
+  if (isNotFound)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Nada encontrado"
+        message={notFoundProblem.message}
+      />
+    );
   return <QueryContent query={query}>{children}</QueryContent>;
 }
 
-export function PageHeading({ title, caption }: { title: string; caption: string | null }): ReactElement {
+export function PageHeading({
+  title,
+  caption,
+}: {
+  title: string;
+  caption: string | null;
+}): ReactElement {
   return (
     <Column gap={4}>
       <Text variant="title" role="heading" aria-level={2} numberOfLines={4}>

@@ -9,7 +9,9 @@ const MAX_QUERY_LENGTH = 300;
 
 /** Reads `226698`, `CATMAT 226698` and `BR0226698`. Any other text is a product's name. */
 export function parseCatalogCode(query: string): string | undefined {
-  return catalogCodeSchema.safeParse(query.replace(/^(catmat|catser|br)?[\s:]*0*/i, '')).data;
+  return catalogCodeSchema.safeParse(
+    query.replace(/^(catmat|catser|br)?[\s:]*0*/i, ''),
+  ).data;
 }
 
 interface ProductSearchProps {
@@ -18,7 +20,10 @@ interface ProductSearchProps {
   onSearch: (query: string) => void;
 }
 
-export function ProductSearchField({ query, onSearch }: ProductSearchProps): ReactElement {
+export function ProductSearchField({
+  query,
+  onSearch,
+}: ProductSearchProps): ReactElement {
   const [draft, setDraft] = useState<string>();
   const text = draft ?? query;
 
@@ -39,13 +44,18 @@ export function ProductSearchField({ query, onSearch }: ProductSearchProps): Rea
       maxLength={MAX_QUERY_LENGTH}
       enterKeyHint="search"
       autoCorrect={false}
-      trailing={<IconButton icon={Search} label="Consultar" onPress={submitText} />}
+      trailing={
+        <IconButton icon={Search} label="Consultar" onPress={submitText} />
+      }
     />
   );
 }
 
 /** The field, with the company's own products as shortcuts until there is a query. */
-export function ProductSearch({ query, onSearch }: ProductSearchProps): ReactElement {
+export function ProductSearch({
+  query,
+  onSearch,
+}: ProductSearchProps): ReactElement {
   const { keywords, catalogCodes } = useCompany().company;
   const products = [...keywords, ...catalogCodes];
   return (
@@ -55,7 +65,11 @@ export function ProductSearch({ query, onSearch }: ProductSearchProps): ReactEle
         <Section title="O que você vende">
           <Row wrap>
             {products.map((product) => (
-              <Chip key={product} label={product} onPress={() => onSearch(product)} />
+              <Chip
+                key={product}
+                label={product}
+                onPress={() => onSearch(product)}
+              />
             ))}
           </Row>
         </Section>

@@ -1,4 +1,7 @@
-import { type RankingQuery, rankingSortSchema } from '@tender-finder/domain/market';
+import {
+  type RankingQuery,
+  rankingSortSchema,
+} from '@tender-finder/domain/market';
 import type { ReactElement, ReactNode } from 'react';
 import { Column, Row, SegmentedControl } from '../../ui';
 import { parseUf, StateChip } from './state-chip';
@@ -11,7 +14,11 @@ export interface RankingParams {
 }
 
 export function parseRankingParams({ uf, sort }: RankingParams): RankingQuery {
-  return { uf: parseUf(uf), sort: rankingSortSchema.catch('count').parse(sort), limit: RANKING_LENGTH };
+  return {
+    uf: parseUf(uf),
+    sort: rankingSortSchema.catch('count').parse(sort),
+    limit: RANKING_LENGTH,
+  };
 }
 
 interface RankingFiltersProps {
@@ -22,7 +29,12 @@ interface RankingFiltersProps {
   children?: ReactNode;
 }
 
-export function RankingFilters({ ranking, countLabel, onChange, children }: RankingFiltersProps): ReactElement {
+export function RankingFilters({
+  ranking,
+  countLabel,
+  onChange,
+  children,
+}: RankingFiltersProps): ReactElement {
   return (
     <Column gap={8}>
       <Row wrap>

@@ -12,7 +12,13 @@ declare module '../../platform/navigation' {
     ItemPrices: { controlNumber: string; itemNumber: string; uf?: string };
     /** `q` is a product or a catalogue code. */
     PriceLookup: { q?: string; unit?: string; uf?: string } | undefined;
-    Competitors: (RankingParams & { q?: string; controlNumber?: string; itemNumber?: string }) | undefined;
+    Competitors:
+      | (RankingParams & {
+          q?: string;
+          controlNumber?: string;
+          itemNumber?: string;
+        })
+      | undefined;
     Supplier: { supplierId: string };
     Buyers: (RankingParams & { products?: 'mine' }) | undefined;
     Buyer: { buyerCnpj: string };
@@ -20,10 +26,40 @@ declare module '../../platform/navigation' {
 }
 
 export const marketScreens: ScreenDefinition[] = [
-  { name: 'ItemPrices', path: 'precos/:controlNumber/:itemNumber', title: 'Preço de referência', component: ItemPricesScreen },
-  { name: 'PriceLookup', path: 'precos', title: 'Consultar preços', component: PriceLookupScreen },
-  { name: 'Competitors', path: 'concorrentes', title: 'Concorrentes', component: CompetitorsScreen },
-  { name: 'Supplier', path: 'fornecedor/:supplierId', title: 'Fornecedor', component: SupplierScreen },
-  { name: 'Buyers', path: 'compradores', title: 'Maiores compradores', component: BuyersScreen },
-  { name: 'Buyer', path: 'orgao/:buyerCnpj', title: 'Órgão comprador', component: BuyerScreen },
+  {
+    name: 'ItemPrices',
+    path: 'precos/:controlNumber/:itemNumber',
+    title: 'Preço de referência',
+    component: ItemPricesScreen,
+  },
+  {
+    name: 'PriceLookup',
+    path: 'precos',
+    title: 'Consultar preços',
+    component: PriceLookupScreen,
+  },
+  {
+    name: 'Competitors',
+    path: 'concorrentes',
+    title: 'Concorrentes',
+    component: CompetitorsScreen,
+  },
+  {
+    name: 'Supplier',
+    path: 'fornecedor/:supplierId',
+    title: 'Fornecedor',
+    component: SupplierScreen,
+  },
+  {
+    name: 'Buyers',
+    path: 'compradores',
+    title: 'Maiores compradores',
+    component: BuyersScreen,
+  },
+  {
+    name: 'Buyer',
+    path: 'orgao/:buyerCnpj',
+    title: 'Órgão comprador',
+    component: BuyerScreen,
+  },
 ];

@@ -1,10 +1,18 @@
-import { STATE_NAMES, type Uf, UFS, ufSchema } from '@tender-finder/domain/places';
+import {
+  STATE_NAMES,
+  type Uf,
+  UFS,
+  ufSchema,
+} from '@tender-finder/domain/places';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { Chip, OptionSheet } from '../../ui';
 
 const ALL_STATES = { value: '', label: 'Todo o Brasil' };
-const STATE_OPTIONS = [ALL_STATES, ...UFS.map((uf) => ({ value: uf, label: STATE_NAMES[uf] }))];
+const STATE_OPTIONS = [
+  ALL_STATES,
+  ...UFS.map((uf) => ({ value: uf, label: STATE_NAMES[uf] })),
+];
 
 /** Any text that is not a state's code means the whole country. */
 export function parseUf(text: string | undefined): Uf | undefined {

@@ -9,7 +9,10 @@ interface TotalsCardProps {
   coverage: Coverage;
 }
 
-export function TotalsCard({ totals, coverage }: TotalsCardProps): ReactElement {
+export function TotalsCard({
+  totals,
+  coverage,
+}: TotalsCardProps): ReactElement {
   return (
     <Card>
       <Row align="flex-start" gap={12} wrap>

@@ -9,6 +9,7 @@ import { ListCard, ListRow, Screen, Section } from '../../ui';
 import { EmailConfirmationNotice, SignOutRow } from '../accounts';
 import { SubscriptionRow } from '../billing';
 import { CompanySwitcher } from '../companies';
+import { MarketSection } from '../market';
 import { InvitationsNotice } from '../teams';
 
 export function MoreScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function MoreScreen(): ReactElement {
     <Screen title="Mais" overline={<CompanySwitcher />}>
       <EmailConfirmationNotice />
       <InvitationsNotice />
+      <MarketSection />
       <Section title="Ferramentas">
         <ListCard>
           <ListRow

@@ -18,6 +18,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { CompanySwitcher } from '../companies';
+import { FitScoresProvider } from '../fit';
 import { TenderDetailPane } from '../tender-detail';
 import { AllFiltersButton } from './filters/filter-chips';
 import { ResultList } from './result-list';
@@ -62,7 +63,10 @@ function SearchResults(props: SearchStateProps): ReactElement {
   }
 
   return (
-    <>
+    <FitScoresProvider
+      listName="search"
+      controlNumbers={tenders.map(({ controlNumber }) => controlNumber)}
+    >
       {isWide && (
         <View style={styles.wideToolbar}>
           <SearchToolbar {...props} />
@@ -97,7 +101,7 @@ function SearchResults(props: SearchStateProps): ReactElement {
           </View>
         )}
       </Row>
-    </>
+    </FitScoresProvider>
   );
 }
 

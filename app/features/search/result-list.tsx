@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getUserMessage } from '../../platform/api/errors';
 import { useShortcuts } from '../../platform/shortcuts/use-shortcuts';
 import { Notice, PAGE_PADDING, Skeleton, Text } from '../../ui';
-import { TenderRow } from '../tenders';
+import { ScoredTenderRow } from '../fit';
 import type { SearchState } from './search-state';
 import type { PagesQuery, Search } from './use-search';
 
@@ -103,7 +103,7 @@ export function ResultList({
       keyExtractor={(tender) => tender.controlNumber}
       renderItem={({ item: tender }) => (
         <View style={styles.row}>
-          <TenderRow
+          <ScoredTenderRow
             tender={tender}
             now={now}
             isSelected={tender.controlNumber === selectedNumber}
@@ -114,7 +114,7 @@ export function ResultList({
                 Menção: cita o termo, mas parece comprar outra coisa.
               </Text>
             )}
-          </TenderRow>
+          </ScoredTenderRow>
         </View>
       )}
       ListHeaderComponent={header}

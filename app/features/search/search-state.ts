@@ -12,7 +12,7 @@ const searchStateSchema = searchCriteriaSchema
   .extend({
     /** Without text, `all` lifts the default of the company's own profile. */
     scope: z.literal('all').optional(),
-    sort: searchSortSchema.optional(),
+    sort: searchSortSchema.or(z.literal('fit')).optional(),
     view: z.enum(['list', 'map', 'calendar']).optional(),
     /** The day chosen in the calendar. */
     day: calendarDateSchema.optional(),
@@ -23,6 +23,7 @@ const searchStateSchema = searchCriteriaSchema
 /** Everything that the Find tab shows. It lives in the URL. */
 export type SearchState = z.output<typeof searchStateSchema>;
 export type SearchParams = Partial<Record<keyof SearchState, string>>;
+export type SortOrder = NonNullable<SearchState['sort']>;
 
 export interface SearchStateProps {
   state: SearchState;
@@ -43,6 +44,14 @@ export function formatSearchParams(state: SearchState): SearchParams {
       .map(([name, value]) => [name, String(value || '')] as const)
       .filter(([, text]) => text !== ''),
   );
+}
+
+/** A link may ask for the sort by fit, which needs a subscription. */
+export function resolveSort(
+  { sort }: SearchState,
+  isPaid: boolean,
+): SortOrder | undefined {
+  return sort === 'fit' && !isPaid ? undefined : sort;
 }
 
 export function buildCriteria(

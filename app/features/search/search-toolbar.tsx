@@ -1,7 +1,7 @@
-import type { SearchSort } from '@tender-finder/domain/search';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../platform/navigation';
 import {
   Chip,
   Column,
@@ -12,8 +12,13 @@ import {
   SegmentedControl,
   useIsWide,
 } from '../../ui';
+import { useEntitlement } from '../billing';
 import { FilterChips } from './filters/filter-chips';
-import type { SearchStateProps } from './search-state';
+import {
+  resolveSort,
+  type SearchStateProps,
+  type SortOrder,
+} from './search-state';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'Lista' },
@@ -21,8 +26,9 @@ const VIEW_OPTIONS = [
   { value: 'calendar', label: 'Calendário' },
 ] as const;
 
-const SORT_OPTIONS: Option<SearchSort>[] = [
+const SORT_OPTIONS: Option<SortOrder>[] = [
   { value: 'relevance', label: 'Relevância' },
+  { value: 'fit', label: 'Maior aderência' },
   { value: 'deadline', label: 'Prazo mais próximo' },
   { value: 'value', label: 'Maior valor' },
   { value: 'newest', label: 'Mais recentes' },
@@ -31,7 +37,9 @@ const SORT_OPTIONS: Option<SearchSort>[] = [
 function SortButton({ state, onChange }: SearchStateProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const isWide = useIsWide();
-  const { sort = 'relevance' } = state;
+  const navigation = useAppNavigation();
+  const { isPaid } = useEntitlement();
+  const sort = resolveSort(state, isPaid) ?? 'relevance';
   const label = SORT_OPTIONS.find(({ value }) => value === sort)?.label ?? '';
   const accessibilityLabel = `Ordenar por: ${label}`;
   const buttonProps = { icon: ArrowUpDown, onPress: () => setIsOpen(true) };
@@ -51,7 +59,11 @@ function SortButton({ state, onChange }: SearchStateProps): ReactElement {
           title="Ordenar por"
           options={SORT_OPTIONS}
           value={sort}
-          onChange={(value) => onChange({ sort: value })}
+          onChange={(value) =>
+            value === 'fit' && !isPaid
+              ? navigation.navigate('Paywall', { reason: 'fit' })
+              : onChange({ sort: value })
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

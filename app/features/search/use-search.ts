@@ -1,10 +1,10 @@
+import { searchByFitEndpoint } from '@tender-finder/domain/fit';
 import {
   getSearchFacetsEndpoint,
   type SearchCriteria,
   type SearchFacets,
   type SearchPage,
   searchProblems,
-  type SearchSort,
   searchTendersEndpoint,
 } from '@tender-finder/domain/search';
 import {
@@ -16,8 +16,15 @@ import {
 import { useState } from 'react';
 import { isProblem, NetworkError } from '../../platform/api/errors';
 import { useApi, useApiQuery } from '../../platform/api/use-api';
+import { useEntitlement } from '../billing';
 import { useCompany } from '../companies';
-import { buildCriteria, type SearchState } from './search-state';
+import { useFitVersion } from '../fit';
+import {
+  buildCriteria,
+  resolveSort,
+  type SearchState,
+  type SortOrder,
+} from './search-state';
 import {
   FIRST_LOAD_POLL_INTERVAL_MS,
   useSourceStatus,
@@ -54,18 +61,27 @@ function mergePages({ pages }: InfiniteData<SearchPage>): SearchPage {
 }
 
 function useSearchPages(
-  query: SearchCriteria & { sort?: SearchSort },
+  { sort, ...criteria }: SearchCriteria & { sort?: SortOrder },
   options: QueryOptions,
 ): PagesQuery {
   const api = useApi();
+  const params = { companyId: useCompany().company.id };
+  const fitVersion = useFitVersion();
+  const sortKey = sort === 'fit' ? fitVersion : sort;
   return useInfiniteQuery({
-    queryKey: [searchTendersEndpoint.path, 'pages', query],
+    queryKey: [searchTendersEndpoint.path, 'pages', criteria, sortKey],
     queryFn: ({ pageParam: cursor, signal }) =>
-      api.call(
-        searchTendersEndpoint,
-        { query: { ...query, cursor } },
-        { signal },
-      ),
+      sort === 'fit'
+        ? api.call(
+            searchByFitEndpoint,
+            { params, query: { ...criteria, cursor } },
+            { signal },
+          )
+        : api.call(
+            searchTendersEndpoint,
+            { query: { ...criteria, sort, cursor } },
+            { signal },
+          ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: mergePages,
@@ -82,7 +98,8 @@ function isTimeoutError(error: unknown): boolean {
 
 /** After a timeout every view falls back to the simplified search, so that their totals agree. */
 export function useSearch(state: SearchState): Search {
-  const { view = 'list', sort, day } = state;
+  const { view = 'list', day } = state;
+  const sort = resolveSort(state, useEntitlement().isPaid);
   const fullCriteria = buildCriteria(state, useCompany().company.id);
   const criteriaKey = JSON.stringify(fullCriteria);
   const [timedOutKey, setTimedOutKey] = useState<string>();

@@ -15,6 +15,10 @@ export function ActionChips({
   return (
     <Row wrap>
       <Chip
+        label="Concorrentes"
+        onPress={() => navigation.navigate('Competitors', { controlNumber })}
+      />
+      <Chip
         label="Checklist"
         onPress={() => navigation.navigate('Checklist', { controlNumber })}
       />

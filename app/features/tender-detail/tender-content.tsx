@@ -1,4 +1,4 @@
-import { formatNumber } from '@tender-finder/domain/numbers';
+import type { Uf } from '@tender-finder/domain/places';
 import {
   filterItems,
   moveItemFirst,
@@ -13,29 +13,22 @@ import {
   Column,
   Icon,
   Notice,
-  type Option,
   PAGE_PADDING,
   SegmentedControl,
   Skeleton,
   TextField,
 } from '../../ui';
 import { ChallengeNotice } from '../agenda';
+import { FitCard, useFit } from '../fit';
+import { ItemReferencePrice, ReferencePriceFilter } from '../market';
 import { ActionChips } from './action-chips';
 import { AttachmentList } from './attachment-list';
 import { ItemCard } from './item-card';
 import { OfficialRecord } from './official-record';
 import { TenderSummary } from './tender-summary';
+import { useSections } from './use-sections';
 
 const MIN_FILTERABLE_ITEM_COUNT = 6;
-
-type Section = 'items' | 'attachments';
-
-function listSections(tender: TenderDetail): Option<Section>[] {
-  return [
-    { value: 'items', label: `Itens (${formatNumber(tender.items.length)})` },
-    { value: 'attachments', label: `Anexos (${tender.attachments.length})` },
-  ];
-}
 
 export function TenderContent({
   tender,
@@ -45,16 +38,22 @@ export function TenderContent({
   firstItemNumber: string | undefined;
 }): ReactElement {
   const now = useNow();
-  const [section, setSection] = useState<Section>('items');
+  const fitQuery = useFit(tender);
+  const { options, section, setSection, sectionItems } = useSections(
+    tender,
+    fitQuery.data?.itemNumbers,
+    firstItemNumber,
+  );
+  const [priceUf, setPriceUf] = useState<Uf>();
   const [filterText, setFilterText] = useState('');
   const deferredFilterText = useDeferredValue(filterText);
   const items = useMemo(
     () =>
       moveItemFirst(
-        filterItems(tender.items, deferredFilterText),
+        filterItems(sectionItems, deferredFilterText),
         firstItemNumber,
       ),
-    [tender.items, deferredFilterText, firstItemNumber],
+    [sectionItems, deferredFilterText, firstItemNumber],
   );
   const areItemsLoaded = tender.itemCount !== null;
   const isItemSection = section !== 'attachments';
@@ -87,18 +86,21 @@ export function TenderContent({
       keyExtractor={(item) => String(item.number)}
       renderItem={({ item }) => (
         <View style={styles.row}>
-          <ItemCard controlNumber={tender.controlNumber} item={item} />
+          <ItemCard controlNumber={tender.controlNumber} item={item}>
+            <ItemReferencePrice tender={tender} item={item} uf={priceUf} />
+          </ItemCard>
         </View>
       )}
       ListHeaderComponent={
         <Column style={styles.header}>
           <TenderSummary tender={tender} now={now} />
+          <FitCard query={fitQuery} />
           <ActionChips tender={tender} />
           <OfficialRecord tender={tender} />
           <ChallengeNotice tender={tender} now={now} />
           {areItemsLoaded && (
             <SegmentedControl
-              options={listSections(tender)}
+              options={options}
               value={section}
               onChange={setSection}
             />
@@ -115,6 +117,9 @@ export function TenderContent({
                 leading={<Icon source={Search} size={18} />}
               />
             )}
+          {isItemSection && tender.items.length > 0 && (
+            <ReferencePriceFilter uf={priceUf} onChange={setPriceUf} />
+          )}
         </Column>
       }
       ListEmptyComponent={renderEmptyList()}

@@ -1,7 +1,6 @@
 import { formatMoney } from '@tender-finder/domain/numbers';
 import {
   describeDeadline,
-  formatBuyerAndPlace,
   isTenderOpen,
   summarizeObject,
   type Tender,
@@ -10,6 +9,7 @@ import { formatDateTime } from '@tender-finder/domain/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, type ColorName, Column, Notice, Row, Text } from '../../ui';
+import { BuyerLink } from '../market';
 
 interface TileProps {
   label: string;
@@ -74,9 +74,7 @@ export function TenderSummary({
         <Text variant="title" role="heading" aria-level={2}>
           {summarizeObject(tender.object)}
         </Text>
-        <Text variant="caption" color="muted">
-          {formatBuyerAndPlace(tender)}
-        </Text>
+        <BuyerLink tender={tender} />
       </Column>
       <Row align="stretch" wrap>
         <Tile

@@ -12,7 +12,11 @@ interface Sections {
   sectionItems: TenderItem[];
 }
 
-function buildOption(value: Section, name: string, rows: unknown[]): Option<Section> {
+function buildOption(
+  value: Section,
+  name: string,
+  rows: unknown[],
+): Option<Section> {
   return { value, label: `${name} (${formatNumber(rows.length)})` };
 }
 
@@ -33,8 +37,18 @@ export function useSections(
     buildOption('items', hasOwnSection ? 'Todos' : 'Itens', items),
     buildOption('attachments', 'Anexos', attachments),
   ];
-  const isOtherItemMatched = firstItemNumber !== undefined && !ownItemNumbers?.includes(Number(firstItemNumber));
-  const defaultSection = hasOwnSection && !isOtherItemMatched ? 'ownItems' : 'items';
-  const section = options.find(({ value }) => value === chosenSection)?.value ?? defaultSection;
-  return { options, section, setSection, sectionItems: section === 'ownItems' ? ownItems : items };
+  const isOtherItemMatched =
+    firstItemNumber !== undefined &&
+    !ownItemNumbers?.includes(Number(firstItemNumber));
+  const defaultSection =
+    hasOwnSection && !isOtherItemMatched ? 'ownItems' : 'items';
+  const section =
+    options.find(({ value }) => value === chosenSection)?.value ??
+    defaultSection;
+  return {
+    options,
+    section,
+    setSection,
+    sectionItems: section === 'ownItems' ? ownItems : items,
+  };
 }

@@ -1,4 +1,7 @@
-import { formatBuyerAndPlace, type Tender } from '@tender-finder/domain/tenders';
+import {
+  formatBuyerAndPlace,
+  type Tender,
+} from '@tender-finder/domain/tenders';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../platform/navigation';
@@ -10,7 +13,9 @@ export function BuyerLink({ tender }: { tender: Tender }): ReactElement {
     <InlineButton
       label={formatBuyerAndPlace(tender)}
       trailingIcon={ChevronRight}
-      onPress={() => navigation.navigate('Buyer', { buyerCnpj: tender.buyerCnpj })}
+      onPress={() =>
+        navigation.navigate('Buyer', { buyerCnpj: tender.buyerCnpj })
+      }
     />
   );
 }

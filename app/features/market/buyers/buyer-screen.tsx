@@ -1,12 +1,25 @@
 import { formatCnpj } from '@tender-finder/domain/companies';
-import { type BuyerProfile, getBuyerEndpoint, listBuyerSuppliersEndpoint, marketProblems } from '@tender-finder/domain/market';
-import { formatCompactMoney, formatNumber } from '@tender-finder/domain/numbers';
+import {
+  type BuyerProfile,
+  getBuyerEndpoint,
+  listBuyerSuppliersEndpoint,
+  marketProblems,
+} from '@tender-finder/domain/market';
+import {
+  formatCompactMoney,
+  formatNumber,
+} from '@tender-finder/domain/numbers';
 import { formatCity } from '@tender-finder/domain/places';
 import { formatBuyerName } from '@tender-finder/domain/tenders';
 import { type ReactElement, useState } from 'react';
 import { useApiQuery } from '../../../platform/api/use-api';
 import type { ScreenProps } from '../../../platform/navigation';
-import { type Option, QueryContent, Screen, SegmentedControl } from '../../../ui';
+import {
+  type Option,
+  QueryContent,
+  Screen,
+  SegmentedControl,
+} from '../../../ui';
 import { PaidGate } from '../../billing';
 import { useCompany } from '../../companies';
 import { CompetitorRanking } from '../competitors/competitor-ranking';
@@ -23,10 +36,19 @@ const SECTIONS: Option<Section>[] = [
 
 function BuyerSuppliers({ buyerCnpj }: { buyerCnpj: string }): ReactElement {
   const companyId = useCompany().company.id;
-  const query = useApiQuery(listBuyerSuppliersEndpoint, { params: { companyId, buyerCnpj }, query: { sort: 'count' } });
+  const query = useApiQuery(listBuyerSuppliersEndpoint, {
+    params: { companyId, buyerCnpj },
+    query: { sort: 'count' },
+  });
   return (
     <QueryContent query={query}>
-      {(list) => <CompetitorRanking list={list} sort="count" emptyMessage="Ainda não temos resultados de compras deste órgão." />}
+      {(list) => (
+        <CompetitorRanking
+          list={list}
+          sort="count"
+          emptyMessage="Ainda não temos resultados de compras deste órgão."
+        />
+      )}
     </QueryContent>
   );
 }
@@ -36,17 +58,29 @@ function BuyerContent({ buyer }: { buyer: BuyerProfile }): ReactElement {
   const { cnpj, city, uf, totalValue } = buyer;
   return (
     <>
-      <PageHeading title={formatBuyerName(buyer.name, city)} caption={`${formatCity({ name: city, uf })} · ${formatCnpj(cnpj)}`} />
+      <PageHeading
+        title={formatBuyerName(buyer.name, city)}
+        caption={`${formatCity({ name: city, uf })} · ${formatCnpj(cnpj)}`}
+      />
       {buyer.coverage && (
         <TotalsCard
           totals={[
             ['Licitações publicadas', formatNumber(buyer.tenderCount)],
-            ['Valor estimado', Number(totalValue) > 0 ? formatCompactMoney(totalValue) : 'Não informado'],
+            [
+              'Valor estimado',
+              Number(totalValue) > 0
+                ? formatCompactMoney(totalValue)
+                : 'Não informado',
+            ],
           ]}
           coverage={buyer.coverage}
         />
       )}
-      <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+      <SegmentedControl
+        options={SECTIONS}
+        value={section}
+        onChange={setSection}
+      />
       {section === 'tenders' ? (
         <OpenTenders buyerCnpj={cnpj} />
       ) : (
@@ -58,7 +92,9 @@ function BuyerContent({ buyer }: { buyer: BuyerProfile }): ReactElement {
   );
 }
 
-export function BuyerScreen({ route: { params } }: ScreenProps<'Buyer'>): ReactElement {
+export function BuyerScreen({
+  route: { params },
+}: ScreenProps<'Buyer'>): ReactElement {
   const query = useApiQuery(getBuyerEndpoint, { params });
   return (
     <Screen title="Órgão comprador">

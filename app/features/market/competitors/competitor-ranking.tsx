@@ -1,5 +1,13 @@
-import type { Competitor, CompetitorList, RankingSort } from '@tender-finder/domain/market';
-import { formatCompactMoney, formatNumber, formatUnitPrice } from '@tender-finder/domain/numbers';
+import type {
+  Competitor,
+  CompetitorList,
+  RankingSort,
+} from '@tender-finder/domain/market';
+import {
+  formatCompactMoney,
+  formatNumber,
+  formatUnitPrice,
+} from '@tender-finder/domain/numbers';
 import { toSentenceCase, toTitleCase } from '@tender-finder/domain/tenders';
 import { formatList, truncateText } from '@tender-finder/domain/text';
 import { formatDate } from '@tender-finder/domain/time';
@@ -17,13 +25,22 @@ const AWARD_EXCERPT_LENGTH = 40;
 function formatStates(ufs: string[]): string {
   const otherCount = ufs.length - MAX_LISTED_STATE_COUNT;
   if (otherCount <= 0) return formatList(ufs);
-  return formatList([...ufs.slice(0, MAX_LISTED_STATE_COUNT), `mais ${otherCount}`]);
+  return formatList([
+    ...ufs.slice(0, MAX_LISTED_STATE_COUNT),
+    `mais ${otherCount}`,
+  ]);
 }
 
 function buildEntry(competitor: Competitor, sort: RankingSort): BarEntry {
   const { winCount, totalValue, typicalDiscountPercent: discount } = competitor;
-  const { otherText, ...amount } = describeTotals({ count: winCount, countText: formatWinCount(winCount), totalValue }, sort);
-  const details = [otherText, discount !== null && `desconto típico de ${formatDiscount(discount)}`];
+  const { otherText, ...amount } = describeTotals(
+    { count: winCount, countText: formatWinCount(winCount), totalValue },
+    sort,
+  );
+  const details = [
+    otherText,
+    discount !== null && `desconto típico de ${formatDiscount(discount)}`,
+  ];
   const lastAwardTexts = competitor.recentAwards
     .slice(0, 1)
     .map(
@@ -33,7 +50,11 @@ function buildEntry(competitor: Competitor, sort: RankingSort): BarEntry {
   return {
     ...amount,
     title: toTitleCase(competitor.supplier.name),
-    captions: [details.filter(Boolean).join(' · '), `Vence em ${formatStates(competitor.ufs)}`, ...lastAwardTexts],
+    captions: [
+      details.filter(Boolean).join(' · '),
+      `Vence em ${formatStates(competitor.ufs)}`,
+      ...lastAwardTexts,
+    ],
   };
 }
 
@@ -43,7 +64,11 @@ interface CompetitorRankingProps {
   emptyMessage: string;
 }
 
-export function CompetitorRanking({ list, sort, emptyMessage }: CompetitorRankingProps): ReactElement {
+export function CompetitorRanking({
+  list,
+  sort,
+  emptyMessage,
+}: CompetitorRankingProps): ReactElement {
   const navigation = useAppNavigation();
   const { items, supplierCount } = list;
   if (items.length === 0) return <Notice message={emptyMessage} />;
@@ -60,12 +85,17 @@ export function CompetitorRanking({ list, sort, emptyMessage }: CompetitorRankin
       <BarList
         entries={items.map((competitor) => ({
           ...buildEntry(competitor, sort),
-          onPress: () => navigation.navigate('Supplier', { supplierId: competitor.supplier.id }),
+          onPress: () =>
+            navigation.navigate('Supplier', {
+              supplierId: competitor.supplier.id,
+            }),
         }))}
       />
       <Text variant="caption" color="muted">
-        {supplierCount > items.length && `Mostramos os ${items.length} primeiros. `}
-        Cada item ganho conta como uma vitória. As fontes não mostram quem perdeu.
+        {supplierCount > items.length &&
+          `Mostramos os ${items.length} primeiros. `}
+        Cada item ganho conta como uma vitória. As fontes não mostram quem
+        perdeu.
       </Text>
     </>
   );

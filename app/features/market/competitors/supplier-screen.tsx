@@ -1,10 +1,26 @@
-import { getSupplierEndpoint, marketProblems, type SupplierProfile } from '@tender-finder/domain/market';
-import { type Decimal, formatCompactMoney, formatNumber } from '@tender-finder/domain/numbers';
+import {
+  getSupplierEndpoint,
+  marketProblems,
+  type SupplierProfile,
+} from '@tender-finder/domain/market';
+import {
+  type Decimal,
+  formatCompactMoney,
+  formatNumber,
+} from '@tender-finder/domain/numbers';
 import { STATE_NAMES } from '@tender-finder/domain/places';
-import { formatBuyerName, toSentenceCase, toTitleCase } from '@tender-finder/domain/tenders';
+import {
+  formatBuyerName,
+  toSentenceCase,
+  toTitleCase,
+} from '@tender-finder/domain/tenders';
 import { type ReactElement, useState } from 'react';
 import { useApiQuery } from '../../../platform/api/use-api';
-import { type AppNavigation, type ScreenProps, useAppNavigation } from '../../../platform/navigation';
+import {
+  type AppNavigation,
+  type ScreenProps,
+  useAppNavigation,
+} from '../../../platform/navigation';
 import { ListCard, type Option, Screen, SegmentedControl } from '../../../ui';
 import { PaidGate } from '../../billing';
 import { useCompany } from '../../companies';
@@ -25,11 +41,22 @@ const SECTIONS: Option<Section>[] = [
   { value: 'states', label: 'Estados' },
 ];
 
-function buildEntry(title: string, { winCount, totalValue }: { winCount: number; totalValue: Decimal }): BarEntry {
-  return { title, amount: winCount, amountText: formatWinCount(winCount), captions: [formatCompactMoney(totalValue)] };
+function buildEntry(
+  title: string,
+  { winCount, totalValue }: { winCount: number; totalValue: Decimal },
+): BarEntry {
+  return {
+    title,
+    amount: winCount,
+    amountText: formatWinCount(winCount),
+    captions: [formatCompactMoney(totalValue)],
+  };
 }
 
-function buildBreakdowns(profile: SupplierProfile, navigation: AppNavigation): Record<Breakdown, BarEntry[]> {
+function buildBreakdowns(
+  profile: SupplierProfile,
+  navigation: AppNavigation,
+): Record<Breakdown, BarEntry[]> {
   return {
     products: profile.topProducts.map(({ name, ...totals }) => ({
       ...buildEntry(toSentenceCase(name), totals),
@@ -37,7 +64,9 @@ function buildBreakdowns(profile: SupplierProfile, navigation: AppNavigation): R
     })),
     buyers: profile.topBuyers.map(({ name, cnpj, ...totals }) => ({
       ...buildEntry(formatBuyerName(name), totals),
-      onPress: cnpj ? () => navigation.navigate('Buyer', { buyerCnpj: cnpj }) : undefined,
+      onPress: cnpj
+        ? () => navigation.navigate('Buyer', { buyerCnpj: cnpj })
+        : undefined,
     })),
     states: profile.states.map((state) => {
       const uf = parseUf(state.uf);
@@ -46,22 +75,36 @@ function buildBreakdowns(profile: SupplierProfile, navigation: AppNavigation): R
   };
 }
 
-function SupplierContent({ profile }: { profile: SupplierProfile }): ReactElement {
+function SupplierContent({
+  profile,
+}: {
+  profile: SupplierProfile;
+}): ReactElement {
   const navigation = useAppNavigation();
   const [section, setSection] = useState<Section>('awards');
   const { supplier, typicalDiscountPercent: discount } = profile;
   return (
     <>
-      <PageHeading title={toTitleCase(supplier.name)} caption={supplier.taxId} />
+      <PageHeading
+        title={toTitleCase(supplier.name)}
+        caption={supplier.taxId}
+      />
       <TotalsCard
         totals={[
           ['Vitórias', formatNumber(profile.winCount)],
           ['Valor ganho', formatCompactMoney(profile.totalValue)],
-          ['Desconto típico', discount === null ? 'Sem dados' : formatDiscount(discount)],
+          [
+            'Desconto típico',
+            discount === null ? 'Sem dados' : formatDiscount(discount),
+          ],
         ]}
         coverage={profile.coverage}
       />
-      <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
+      <SegmentedControl
+        options={SECTIONS}
+        value={section}
+        onChange={setSection}
+      />
       {section === 'awards' ? (
         <ListCard>
           {profile.recentAwards.map((award) => (
@@ -77,15 +120,22 @@ function SupplierContent({ profile }: { profile: SupplierProfile }): ReactElemen
 
 function SupplierPage({ supplierId }: { supplierId: string }): ReactElement {
   const companyId = useCompany().company.id;
-  const query = useApiQuery(getSupplierEndpoint, { params: { companyId, supplierId } });
+  const query = useApiQuery(getSupplierEndpoint, {
+    params: { companyId, supplierId },
+  });
   return (
-    <PageContent query={query} notFoundProblem={marketProblems.supplierNotFound}>
+    <PageContent
+      query={query}
+      notFoundProblem={marketProblems.supplierNotFound}
+    >
       {(profile) => <SupplierContent profile={profile} />}
     </PageContent>
   );
 }
 
-export function SupplierScreen({ route }: ScreenProps<'Supplier'>): ReactElement {
+export function SupplierScreen({
+  route,
+}: ScreenProps<'Supplier'>): ReactElement {
   return (
     <Screen title="Fornecedor">
       <PaidGate feature="competitors">

@@ -1,4 +1,7 @@
-import type { PriceEvidence, ReferencePriceStatus } from '@tender-finder/domain/market';
+import type {
+  PriceEvidence,
+  ReferencePriceStatus,
+} from '@tender-finder/domain/market';
 import { formatCount } from '@tender-finder/domain/numbers';
 import type { ReactElement } from 'react';
 import { Card, ListCard, Section, Text } from '../../../ui';
@@ -9,8 +12,10 @@ import { PriceSummary } from './price-summary';
 
 const STATUS_EXPLANATIONS: Record<ReferencePriceStatus, string> = {
   ok: 'É a mediana das compras abaixo. Metade delas fica dentro da faixa.',
-  too_varied: 'Estas compras não dão um preço seguro. Confira as descrições e use só as que são do mesmo produto.',
-  not_enough_data: 'Um preço de referência precisa de 3 compras do mesmo produto, em unidade comparável, nos últimos 24 meses.',
+  too_varied:
+    'Estas compras não dão um preço seguro. Confira as descrições e use só as que são do mesmo produto.',
+  not_enough_data:
+    'Um preço de referência precisa de 3 compras do mesmo produto, em unidade comparável, nos últimos 24 meses.',
 };
 
 interface EvidenceContentProps {
@@ -19,7 +24,10 @@ interface EvidenceContentProps {
 }
 
 /** A reference price and the purchases behind it. */
-export function EvidenceContent({ evidence, marker }: EvidenceContentProps): ReactElement {
+export function EvidenceContent({
+  evidence,
+  marker,
+}: EvidenceContentProps): ReactElement {
   const { purchases, unit } = evidence;
   const purchaseCountText = formatCount(purchases.length, 'compra', 'compras');
   return (
@@ -30,7 +38,13 @@ export function EvidenceContent({ evidence, marker }: EvidenceContentProps): Rea
       </Card>
       <ExpectedPriceBox expectedPrice={evidence.expectedPrice} isExplained />
       {purchases.length > 0 && (
-        <Section title={unit ? `${purchaseCountText} · preço por ${unit.toLowerCase()}` : purchaseCountText}>
+        <Section
+          title={
+            unit
+              ? `${purchaseCountText} · preço por ${unit.toLowerCase()}`
+              : purchaseCountText
+          }
+        >
           <ListCard>
             {purchases.map((purchase) => (
               <AwardRow key={purchase.id} award={purchase} isSupplierShown />

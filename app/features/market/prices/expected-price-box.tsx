@@ -4,9 +4,11 @@ import { Column, createStyles, RADIUS, Row, Text } from '../../../ui';
 import { formatPrice, formatPriceRange } from './format-price';
 
 const BASIS_TEXTS: Record<ExpectedPrice['basis'], string> = {
-  estimate: 'Parte do valor estimado pelo órgão e do desconto típico das disputas.',
+  estimate:
+    'Parte do valor estimado pelo órgão e do desconto típico das disputas.',
   history: 'Parte só de compras anteriores.',
-  estimate_and_history: 'Combina o valor estimado pelo órgão, o desconto típico das disputas e compras anteriores.',
+  estimate_and_history:
+    'Combina o valor estimado pelo órgão, o desconto típico das disputas e compras anteriores.',
 };
 
 interface ExpectedPriceBoxProps {
@@ -15,7 +17,10 @@ interface ExpectedPriceBoxProps {
 }
 
 /** Our own estimate, set apart from the prices that were really paid. */
-export function ExpectedPriceBox({ expectedPrice, isExplained }: ExpectedPriceBoxProps): ReactElement | null {
+export function ExpectedPriceBox({
+  expectedPrice,
+  isExplained,
+}: ExpectedPriceBoxProps): ReactElement | null {
   const styles = useStyles();
   if (!expectedPrice) return null;
   const { value, low, high, basis } = expectedPrice;
@@ -27,7 +32,8 @@ export function ExpectedPriceBox({ expectedPrice, isExplained }: ExpectedPriceBo
       </Row>
       {isExplained && (
         <Text variant="caption" color="muted">
-          Faixa provável: {formatPriceRange(low, high)}. {BASIS_TEXTS[basis]} Não é um preço pago nem uma garantia.
+          Faixa provável: {formatPriceRange(low, high)}. {BASIS_TEXTS[basis]}{' '}
+          Não é um preço pago nem uma garantia.
         </Text>
       )}
     </Column>
@@ -35,5 +41,10 @@ export function ExpectedPriceBox({ expectedPrice, isExplained }: ExpectedPriceBo
 }
 
 const useStyles = createStyles((colors) => ({
-  box: { paddingHorizontal: 10, paddingVertical: 8, borderRadius: RADIUS.tag, backgroundColor: colors.inset },
+  box: {
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    borderRadius: RADIUS.tag,
+    backgroundColor: colors.inset,
+  },
 }));

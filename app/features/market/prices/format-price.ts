@@ -1,4 +1,8 @@
-import { type Decimal, formatMoney, formatUnitPrice } from '@tender-finder/domain/numbers';
+import {
+  type Decimal,
+  formatMoney,
+  formatUnitPrice,
+} from '@tender-finder/domain/numbers';
 
 /** A statistic shows fractions of a cent only under R$ 1, where they matter. */
 export function formatPrice(value: Decimal): string {

@@ -14,27 +14,49 @@ import { toPricedItem } from './use-reference-prices';
 
 function describeItem({ number, unit, estUnitValue }: TenderItem): string {
   const estimate = estUnitValue && `estimado ${formatUnitPrice(estUnitValue)}`;
-  return [`Item ${number}`, unit.toLowerCase(), estimate].filter(Boolean).join(' · ');
+  return [`Item ${number}`, unit.toLowerCase(), estimate]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-function ItemEvidence({ navigation, route: { params }, item }: ScreenProps<'ItemPrices'> & { item: TenderItem }): ReactElement {
+function ItemEvidence({
+  navigation,
+  route: { params },
+  item,
+}: ScreenProps<'ItemPrices'> & { item: TenderItem }): ReactElement {
   const uf = parseUf(params.uf);
   const query = usePriceEvidence(toPricedItem(item), uf);
   return (
     <>
-      <PageHeading title={toSentenceCase(item.description)} caption={describeItem(item)} />
+      <PageHeading
+        title={toSentenceCase(item.description)}
+        caption={describeItem(item)}
+      />
       <Row wrap>
-        <StateChip uf={uf} onChange={(value) => navigation.setParams({ uf: value })} />
-        <Chip label="Quem vence este item" onPress={() => navigation.navigate('Competitors', params)} />
+        <StateChip
+          uf={uf}
+          onChange={(value) => navigation.setParams({ uf: value })}
+        />
+        <Chip
+          label="Quem vence este item"
+          onPress={() => navigation.navigate('Competitors', params)}
+        />
       </Row>
       <QueryContent query={query}>
-        {(evidence) => <EvidenceContent evidence={evidence} marker={toEstimateMarker(item.estUnitValue)} />}
+        {(evidence) => (
+          <EvidenceContent
+            evidence={evidence}
+            marker={toEstimateMarker(item.estUnitValue)}
+          />
+        )}
       </QueryContent>
     </>
   );
 }
 
-export function ItemPricesScreen(props: ScreenProps<'ItemPrices'>): ReactElement {
+export function ItemPricesScreen(
+  props: ScreenProps<'ItemPrices'>,
+): ReactElement {
   const { controlNumber, itemNumber } = props.route.params;
   const tenderQuery = useTender(controlNumber);
   return (
@@ -42,8 +64,14 @@ export function ItemPricesScreen(props: ScreenProps<'ItemPrices'>): ReactElement
       <PaidGate feature="referencePrices">
         <QueryContent query={tenderQuery}>
           {({ items }) => {
-            const item = items.find(({ number }) => String(number) === itemNumber);
-            return item ? <ItemEvidence {...props} item={item} /> : <Notice message="Este item não está na licitação." />;
+            const item = items.find(
+              ({ number }) => String(number) === itemNumber,
+            );
+            return item ? (
+              <ItemEvidence {...props} item={item} />
+            ) : (
+              <Notice message="Este item não está na licitação." />
+            );
           }}
         </QueryContent>
       </PaidGate>

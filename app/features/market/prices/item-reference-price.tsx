@@ -32,7 +32,11 @@ export function ItemReferencePrice({
   const navigation = useAppNavigation();
   const { isPaid } = useEntitlement();
   const neededItems = useMemo(() => [item], [item]);
-  const { findPrice, isLoading, refetch } = useReferencePrices(tender, neededItems, uf);
+  const { findPrice, isLoading, refetch } = useReferencePrices(
+    tender,
+    neededItems,
+    uf,
+  );
   const price = findPrice(item);
 
   if (!isPaid)
@@ -40,7 +44,9 @@ export function ItemReferencePrice({
       <InlineButton
         label="Ver quanto já pagaram"
         trailingIcon={Lock}
-        onPress={() => navigation.navigate('Paywall', { reason: 'referencePrices' })}
+        onPress={() =>
+          navigation.navigate('Paywall', { reason: 'referencePrices' })
+        }
       />
     );
   if (isLoading)
@@ -49,14 +55,24 @@ export function ItemReferencePrice({
         Buscando preços já pagos…
       </Text>
     );
-  if (!price) return <InlineButton label="Preços não carregados. Recarregar" onPress={refetch} />;
+  if (!price)
+    return (
+      <InlineButton
+        label="Preços não carregados. Recarregar"
+        onPress={refetch}
+      />
+    );
   return (
     <>
       <PriceSummary
         price={price}
         marker={marker}
         onOpenPurchases={() =>
-          navigation.navigate('ItemPrices', { controlNumber: tender.controlNumber, itemNumber: String(item.number), uf })
+          navigation.navigate('ItemPrices', {
+            controlNumber: tender.controlNumber,
+            itemNumber: String(item.number),
+            uf,
+          })
         }
       />
       {renderComparison?.(price)}
@@ -66,7 +82,9 @@ export function ItemReferencePrice({
 }
 
 /** Chooses the state whose purchases price a tender's items. */
-export function ReferencePriceFilter(props: StateChipProps): ReactElement | null {
+export function ReferencePriceFilter(
+  props: StateChipProps,
+): ReactElement | null {
   if (!useEntitlement().isPaid) return null;
   return (
     <Row justify="space-between">

@@ -10,7 +10,10 @@ import { EvidenceContent } from './evidence-content';
 import { UnitChips } from './unit-chips';
 import { buildLookupItem, usePriceEvidence } from './use-price-evidence';
 
-function LookupResult({ navigation, route: { params = {} } }: ScreenProps<'PriceLookup'>): ReactElement {
+function LookupResult({
+  navigation,
+  route: { params = {} },
+}: ScreenProps<'PriceLookup'>): ReactElement {
   const { q = '' } = params;
   const uf = parseUf(params.uf);
   const item = buildLookupItem(q, params.unit);
@@ -18,16 +21,28 @@ function LookupResult({ navigation, route: { params = {} } }: ScreenProps<'Price
   return (
     <>
       <Row wrap>
-        <StateChip uf={uf} onChange={(value) => navigation.setParams({ uf: value })} />
-        <Chip label="Quem vence" onPress={() => navigation.navigate('Competitors', { q, uf })} />
+        <StateChip
+          uf={uf}
+          onChange={(value) => navigation.setParams({ uf: value })}
+        />
+        <Chip
+          label="Quem vence"
+          onPress={() => navigation.navigate('Competitors', { q, uf })}
+        />
       </Row>
       <QueryContent query={query}>
         {(evidence) => (
           <>
             {item.catalogCode ? (
-              <Text variant="strong">{toSentenceCase(evidence.description) || 'Código sem compras conhecidas'}</Text>
+              <Text variant="strong">
+                {toSentenceCase(evidence.description) ||
+                  'Código sem compras conhecidas'}
+              </Text>
             ) : null}
-            <UnitChips evidence={evidence} onChange={(unit) => navigation.setParams({ unit })} />
+            <UnitChips
+              evidence={evidence}
+              onChange={(unit) => navigation.setParams({ unit })}
+            />
             <EvidenceContent evidence={evidence} />
           </>
         )}
@@ -36,12 +51,17 @@ function LookupResult({ navigation, route: { params = {} } }: ScreenProps<'Price
   );
 }
 
-export function PriceLookupScreen(props: ScreenProps<'PriceLookup'>): ReactElement {
+export function PriceLookupScreen(
+  props: ScreenProps<'PriceLookup'>,
+): ReactElement {
   const query = props.route.params?.q ?? '';
   return (
     <Screen title="Consultar preços">
       <PaidGate feature="referencePrices">
-        <ProductSearch query={query} onSearch={(q) => props.navigation.setParams({ q, unit: undefined })} />
+        <ProductSearch
+          query={query}
+          onSearch={(q) => props.navigation.setParams({ q, unit: undefined })}
+        />
         {query ? (
           <LookupResult {...props} />
         ) : (

@@ -13,7 +13,9 @@ export interface PriceMarker {
   value: Decimal;
 }
 
-export function toEstimateMarker(estimate: Decimal | null | undefined): PriceMarker | undefined {
+export function toEstimateMarker(
+  estimate: Decimal | null | undefined,
+): PriceMarker | undefined {
   return estimate ? { label: 'estimado', value: estimate } : undefined;
 }
 
@@ -26,7 +28,13 @@ function createScale(prices: Decimal[]): (price: Decimal) => number {
   return (price) => (100 * (Number(price) - start)) / (end - start);
 }
 
-function LegendEntry({ swatch, label }: { swatch: StyleProp<ViewStyle>; label: string }): ReactElement {
+function LegendEntry({
+  swatch,
+  label,
+}: {
+  swatch: StyleProp<ViewStyle>;
+  label: string;
+}): ReactElement {
   return (
     <Row gap={4}>
       <View style={swatch} />
@@ -43,7 +51,10 @@ interface PriceRangeBarProps {
 }
 
 /** The interquartile range with the median and one other price marked. */
-export function PriceRangeBar({ price: { status, q1, median, q3 }, marker }: PriceRangeBarProps): ReactElement | null {
+export function PriceRangeBar({
+  price: { status, q1, median, q3 },
+  marker,
+}: PriceRangeBarProps): ReactElement | null {
   const styles = useStyles();
   if (!q1 || !median || !q3) return null;
   const isFirm = status === 'ok';
@@ -51,19 +62,44 @@ export function PriceRangeBar({ price: { status, q1, median, q3 }, marker }: Pri
   const shownMarker = isFirm ? marker : undefined;
   const getPercent = createScale([q1, q3, shownMarker?.value ?? median]);
   const fill = isFirm ? styles.firm : styles.varied;
-  const buildPosition = (price: Decimal): ViewStyle => ({ position: 'absolute', left: `${getPercent(price)}%` });
+  const buildPosition = (price: Decimal): ViewStyle => ({
+    position: 'absolute',
+    left: `${getPercent(price)}%`,
+  });
   return (
     <Column gap={4}>
       <View style={styles.bar} aria-hidden>
         <View style={styles.track} />
-        <View style={[styles.range, fill, buildPosition(q1), { width: `${getPercent(q3) - getPercent(q1)}%` }]} />
-        <View style={[styles.median, fill, buildPosition(median), styles.centered]} />
-        {shownMarker && <View style={[styles.marker, buildPosition(shownMarker.value), styles.centered]} />}
+        <View
+          style={[
+            styles.range,
+            fill,
+            buildPosition(q1),
+            { width: `${getPercent(q3) - getPercent(q1)}%` },
+          ]}
+        />
+        <View
+          style={[styles.median, fill, buildPosition(median), styles.centered]}
+        />
+        {shownMarker && (
+          <View
+            style={[
+              styles.marker,
+              buildPosition(shownMarker.value),
+              styles.centered,
+            ]}
+          />
+        )}
       </View>
       <Row wrap style={styles.legend}>
-        <LegendEntry swatch={[styles.range, fill]} label={formatPriceRange(q1, q3)} />
+        <LegendEntry
+          swatch={[styles.range, fill]}
+          label={formatPriceRange(q1, q3)}
+        />
         <LegendEntry swatch={[styles.median, fill]} label="mediana" />
-        {shownMarker && <LegendEntry swatch={styles.marker} label={shownMarker.label} />}
+        {shownMarker && (
+          <LegendEntry swatch={styles.marker} label={shownMarker.label} />
+        )}
       </Row>
     </Column>
   );
@@ -76,7 +112,14 @@ const useStyles = createStyles((colors) => ({
   varied: { backgroundColor: colors.warning },
   range: { width: 14, height: 10, borderRadius: 5, opacity: 0.35 },
   median: { width: 3, height: 16, borderRadius: 2 },
-  marker: { width: 12, height: 12, borderRadius: 6, borderWidth: 2, borderColor: colors.text, backgroundColor: colors.card },
+  marker: {
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    borderWidth: 2,
+    borderColor: colors.text,
+    backgroundColor: colors.card,
+  },
   centered: { transform: [{ translateX: '-50%' }] },
   legend: { columnGap: 10, rowGap: 2 },
 }));

@@ -6,9 +6,16 @@ import { CoverageCaption } from '../coverage-caption';
 import { formatPrice } from './format-price';
 import { type PriceMarker, PriceRangeBar } from './price-range-bar';
 
-function PriceHeadline({ price: { status, median } }: { price: ReferencePrice }): ReactElement {
+function PriceHeadline({
+  price: { status, median },
+}: {
+  price: ReferencePrice;
+}): ReactElement {
   if (!median) return <Tag label="Dados insuficientes" />;
-  if (status === 'too_varied') return <Tag label="Preços muito variados" tone="warning" icon={TriangleAlert} />;
+  if (status === 'too_varied')
+    return (
+      <Tag label="Preços muito variados" tone="warning" icon={TriangleAlert} />
+    );
   return (
     <Text>
       Já pagaram <Text variant="strong">{formatPrice(median)}</Text>
@@ -23,7 +30,11 @@ interface PriceSummaryProps {
 }
 
 /** What public bodies paid, with the period and sources that it covers. */
-export function PriceSummary({ price, marker, onOpenPurchases }: PriceSummaryProps): ReactElement {
+export function PriceSummary({
+  price,
+  marker,
+  onOpenPurchases,
+}: PriceSummaryProps): ReactElement {
   const { purchaseCount } = price;
   return (
     <>
@@ -31,7 +42,11 @@ export function PriceSummary({ price, marker, onOpenPurchases }: PriceSummaryPro
         <PriceHeadline price={price} />
         {onOpenPurchases && purchaseCount > 0 && (
           <InlineButton
-            label={purchaseCount === 1 ? 'ver a única compra' : `ver as ${purchaseCount} compras`}
+            label={
+              purchaseCount === 1
+                ? 'ver a única compra'
+                : `ver as ${purchaseCount} compras`
+            }
             onPress={onOpenPurchases}
           />
         )}

@@ -1,4 +1,8 @@
-import { compareWithReference, type ReferencePosition, type ReferencePrice } from '@tender-finder/domain/market';
+import {
+  compareWithReference,
+  type ReferencePosition,
+  type ReferencePrice,
+} from '@tender-finder/domain/market';
 import type { Decimal } from '@tender-finder/domain/numbers';
 import type { TenderItem } from '@tender-finder/domain/tenders';
 import { type ReactElement, useState } from 'react';
@@ -13,15 +17,36 @@ import { UnitChips } from './unit-chips';
 import { buildLookupItem, usePriceEvidence } from './use-price-evidence';
 import type { PricedTender } from './use-reference-prices';
 
-const POSITION_TONES: Record<ReferencePosition, Tone> = { below: 'neutral', within: 'success', above: 'warning' };
+const POSITION_TONES: Record<ReferencePosition, Tone> = {
+  below: 'neutral',
+  within: 'success',
+  above: 'warning',
+};
 
-function ComparisonNotice({ marker, price }: { marker: PriceMarker | undefined; price: ReferencePrice }): ReactElement | null {
+function ComparisonNotice({
+  marker,
+  price,
+}: {
+  marker: PriceMarker | undefined;
+  price: ReferencePrice;
+}): ReactElement | null {
   const comparison = marker && compareWithReference(marker.value, price);
   if (!comparison) return null;
-  return <Notice tone={POSITION_TONES[comparison.position]} message={comparison.message} />;
+  return (
+    <Notice
+      tone={POSITION_TONES[comparison.position]}
+      message={comparison.message}
+    />
+  );
 }
 
-function LookupComparison({ product, marker }: { product: string; marker: PriceMarker | undefined }): ReactElement {
+function LookupComparison({
+  product,
+  marker,
+}: {
+  product: string;
+  marker: PriceMarker | undefined;
+}): ReactElement {
   const navigation = useAppNavigation();
   const [unit, setUnit] = useState<string>();
   const query = usePriceEvidence(buildLookupItem(product, unit));
@@ -33,7 +58,9 @@ function LookupComparison({ product, marker }: { product: string; marker: PriceM
           <PriceSummary
             price={evidence}
             marker={marker}
-            onOpenPurchases={() => navigation.navigate('PriceLookup', { q: product, unit })}
+            onOpenPurchases={() =>
+              navigation.navigate('PriceLookup', { q: product, unit })
+            }
           />
           <ComparisonNotice marker={marker} price={evidence} />
         </>
@@ -50,9 +77,15 @@ interface ReferenceComparisonProps {
 }
 
 /** Compares a unit price with the item's reference price or, without an item, with any product's. */
-export function ReferenceComparison({ unitPrice, tender, item }: ReferenceComparisonProps): ReactElement {
+export function ReferenceComparison({
+  unitPrice,
+  tender,
+  item,
+}: ReferenceComparisonProps): ReactElement {
   const [product, setProduct] = useState('');
-  const marker = unitPrice ? { label: 'seu preço', value: unitPrice } : undefined;
+  const marker = unitPrice
+    ? { label: 'seu preço', value: unitPrice }
+    : undefined;
   return (
     <PaidGate feature="referencePrices">
       <Card>
@@ -64,12 +97,20 @@ export function ReferenceComparison({ unitPrice, tender, item }: ReferenceCompar
             tender={tender}
             item={item}
             marker={marker}
-            renderComparison={(price) => <ComparisonNotice marker={marker} price={price} />}
+            renderComparison={(price) => (
+              <ComparisonNotice marker={marker} price={price} />
+            )}
           />
         ) : (
           <>
             <ProductSearchField query={product} onSearch={setProduct} />
-            {product ? <LookupComparison key={product} product={product} marker={marker} /> : null}
+            {product ? (
+              <LookupComparison
+                key={product}
+                product={product}
+                marker={marker}
+              />
+            ) : null}
           </>
         )}
       </Card>

@@ -8,8 +8,13 @@ interface UnitChipsProps {
 }
 
 /** The units in which the product was bought, with the priced one selected. */
-export function UnitChips({ evidence, onChange }: UnitChipsProps): ReactElement | null {
-  const units = [...new Set([...evidence.units, evidence.unit])].filter(Boolean);
+export function UnitChips({
+  evidence,
+  onChange,
+}: UnitChipsProps): ReactElement | null {
+  const units = [...new Set([...evidence.units, evidence.unit])].filter(
+    Boolean,
+  );
   if (units.length === 0) return null;
   return (
     <Row wrap role="radiogroup" aria-label="Unidade">
