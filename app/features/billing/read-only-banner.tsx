@@ -12,7 +12,7 @@ export function ReadOnlyBanner(): ReactElement | null {
     <View style={styles.banner}>
       <Notice
         tone="warning"
-        message="Assinatura vencida · somente leitura"
+        message="Assinatura vencida. Dados em modo somente leitura."
         action={{
           label: 'Ver opções',
           onPress: () => navigation.navigate('Paywall', { reason: 'expired' }),

@@ -3,6 +3,8 @@ import { storeNameSchema } from '@tender-finder/domain/billing';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { describe, expect, test } from 'vitest';
 import { createAppleSigner } from '../../../dev/stand-ins/stores/apple-signer';
+import { createLedger } from '../../../dev/stand-ins/stores/ledger';
+import { restoreLedger } from '../../../dev/storefront';
 import { refreshPurchase } from '../../../server/features/billing/refresh-purchase';
 import { createUser } from '../../support/server/accounts';
 import { startStoreFixture } from './store-fixture';
@@ -92,6 +94,18 @@ describe.each(storeNameSchema.options)('a receipt from %s', (store) => {
     await submitReceipt(user, store, receipt);
 
     expect(await getSubscription(user)).toMatchObject({ status: 'expired' });
+  });
+
+  test('is known to the development store after a restart', async () => {
+    const { purchase } = await createSubscriber(store);
+    const ledger = createLedger(server.clock);
+
+    await restoreLedger(server.db, ledger);
+
+    expect(ledger.findPurchase(store, purchase.id)).toEqual({
+      ...purchase,
+      isAcknowledged: true,
+    });
   });
 
   test('gets a retryable error while the store is down', async () => {
