@@ -38,7 +38,10 @@ export async function explainFit(
   }
   const items = await listTenderItems(db, tender.id);
   const matchedItems = items.filter(
-    (_, index) => scored.itemBits?.[index] === '1',
+    (_, index) => scored.itemBits[index] === '1',
+  );
+  const matchedKeywords = profile.keywords.filter(
+    (_, index) => scored.keywordBits[index] === '1',
   );
   return {
     controlNumber,
@@ -50,10 +53,9 @@ export async function explainFit(
       scored,
       itemCount: items.length,
       matchedItemCount: matchedItems.length,
+      matchedKeywordCount: matchedKeywords.length,
     }),
-    matchedKeywords: profile.keywords
-      .filter((_, index) => scored.keywordIndexes?.includes(index))
-      .map(({ label }) => label),
+    matchedKeywords: matchedKeywords.map(({ label }) => label),
     itemNumbers: matchedItems.map(({ number }) => number),
     itemsValue: tender.isValueAbsurd ? null : sumEstimates(matchedItems),
     computedAt: clock.now().toISOString(),

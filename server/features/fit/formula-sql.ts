@@ -13,32 +13,20 @@ export const MAX_POINTS: Record<FitPart, number> = {
   documents: 10,
 };
 
-/**
- * One row per tender of `keywordMatches`, which has the columns `tender_id`,
- * `keyword_index` and `matched`. Where only the object matches, it counts as
- * the tender's only item.
- */
-export function buildProductFitSql(
-  { keywords }: FitProfile,
-  keywordMatches: Sql,
-): Sql {
-  return sql`
-    SELECT tender_id, keyword_indexes, item_bits,
-      keyword_share > item_share AS is_keyword_share_larger,
-      round(${sql.lit(MAX_POINTS.products)} * greatest(keyword_share, item_share))::integer AS points
-    FROM (
-      SELECT tender_id, array_agg(DISTINCT keyword_index) AS keyword_indexes,
-        substring(bit_or(matched) FROM 2) AS item_bits
-      FROM (${keywordMatches}) keyword_match
-      GROUP BY tender_id
-    ) tender_match, LATERAL (
-      SELECT cardinality(keyword_indexes) / ${keywords.length}::numeric AS keyword_share,
-        CASE bit_count(item_bits)
-          WHEN 0 THEN 1
-          ELSE bit_count(item_bits) / length(item_bits)::numeric
-        END AS item_share
-    ) shares`;
-}
+// These three read the bit strings `keyword_bits` and `item_bits`.
+export const KEYWORD_SHARE_SQL = sql`
+  bit_count(keyword_bits)::numeric / greatest(length(keyword_bits), 1)`;
+
+/** Where the object matches but no item does, the object counts as the only item. */
+export const ITEM_SHARE_SQL = sql`CASE
+  WHEN bit_count(item_bits) > 0 THEN bit_count(item_bits)::numeric / length(item_bits)
+  WHEN bit_count(keyword_bits) > 0 THEN 1
+  ELSE 0
+END`;
+
+export const PRODUCT_POINTS_SQL = sql`round(
+  ${sql.lit(MAX_POINTS.products)} * greatest(${KEYWORD_SHARE_SQL}, ${ITEM_SHARE_SQL})
+)::integer`;
 
 function buildHasNoRedItemsSql(profile: FitProfile): Sql {
   const isTrueByDefault = profile.countRedItems() === 0;
@@ -73,7 +61,7 @@ export function buildPointsSql(
       ? sql`modality_code = ANY(${company.modalities}::integer[])`
       : sql`true`;
   return {
-    products: sql`coalesce(${productPoints}, 0)`,
+    products: productPoints,
     region: awardPoints('region', buildRegionSql(company)),
     value: awardPoints('value', isValueInRange),
     modality: awardPoints('modality', isModalityPreferred),

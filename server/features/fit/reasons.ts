@@ -16,6 +16,7 @@ interface ReasonInput {
   scored: ScoredTender;
   itemCount: number;
   matchedItemCount: number;
+  matchedKeywordCount: number;
 }
 
 function describeProducts({
@@ -23,15 +24,16 @@ function describeProducts({
   scored,
   itemCount,
   matchedItemCount,
+  matchedKeywordCount,
 }: ReasonInput): string {
   if (keywords.length === 0) return 'Seu perfil ainda não diz o que você vende';
-  if (!scored.keywordIndexes)
+  if (matchedKeywordCount === 0)
     return 'Nem o objeto nem os itens pedem o que você vende';
   if (matchedItemCount === 0) return 'O objeto pede o que você vende';
   if (scored.isKeywordShareLarger) {
-    return scored.keywordIndexes.length === keywords.length
+    return matchedKeywordCount === keywords.length
       ? 'Pede tudo o que você vende'
-      : `Pede ${scored.keywordIndexes.length} dos seus ${keywords.length} produtos`;
+      : `Pede ${matchedKeywordCount} dos seus ${keywords.length} produtos`;
   }
   if (itemCount === 1) return 'O único item é seu';
   const verb = matchedItemCount === 1 ? 'é seu' : 'são seus';

@@ -5,77 +5,67 @@ import {
 } from '@tender-finder/domain/fit';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
-import { buildKeywordMatchesSql, type Sql } from '../search';
+import { matchStoredTenders, type TenderMatches } from '../search';
 import type { FitProfile } from './fit-profile';
 import {
   buildPointsSql,
-  buildProductFitSql,
   buildScoreSql,
+  ITEM_SHARE_SQL,
+  KEYWORD_SHARE_SQL,
+  PRODUCT_POINTS_SQL,
 } from './formula-sql';
-import { matchUnindexedTenders } from './match-unindexed';
+
+/** One digit per keyword and per item, in order: 1 for a match. */
+interface MatchBits {
+  keywordBits: string;
+  itemBits: string;
+}
 
 /** A score with each part's points and the match behind the products' part. */
-export interface ScoredTender extends FitScore, Record<FitPart, number> {
-  keywordIndexes: number[] | null;
-  /** One digit per item in the order of their numbers: 1 for a match. */
-  itemBits: string | null;
-  isKeywordShareLarger: boolean | null;
+export interface ScoredTender
+  extends FitScore, Record<FitPart, number>, MatchBits {
+  isKeywordShareLarger: boolean;
 }
 
-/** `productFit` may refer to the tender as `scored`. */
-async function readScores(
-  db: Database,
-  profile: FitProfile,
-  { tenderFilter, productFit }: { tenderFilter: Sql; productFit: Sql },
-): Promise<ScoredTender[]> {
-  const points = buildPointsSql(profile, sql`product_fit.points`);
-  const { rows } = await sql<ScoredTender>`
-    SELECT control_number, ${buildScoreSql(points)} AS score,
-      ${sql.join(FIT_PARTS.map((part) => sql`${points[part]} AS ${sql.id(part)}`))},
-      keyword_indexes IS NOT NULL AS has_product_match,
-      keyword_indexes, item_bits, is_keyword_share_larger
-    FROM (SELECT id AS tender_id, * FROM tender WHERE ${tenderFilter}) scored
-    LEFT JOIN LATERAL (${productFit}) product_fit USING (tender_id)`.execute(
-    db,
-  );
-  return rows;
+function toMatchBits({ matches, itemCount }: TenderMatches): MatchBits {
+  const itemBits = new Uint8Array(itemCount);
+  for (const itemIndex of matches.flatMap((match) => match?.itemIndexes ?? []))
+    itemBits[itemIndex] = 1;
+  return {
+    keywordBits: matches.map((match) => (match ? 1 : 0)).join(''),
+    itemBits: itemBits.join(''),
+  };
 }
-
-const IS_SCORED_POSTING_SQL = sql`
-  proposal_close_at = scored.proposal_close_at AND tender_id = scored.tender_id`;
 
 /** Scores the tenders that exist, in no particular order. */
 export async function scoreTenders(
   db: Database,
-  companyProfile: FitProfile,
+  profile: FitProfile,
   controlNumbers: string[],
 ): Promise<ScoredTender[]> {
-  const { keywords, switchedControlNumbers } = companyProfile;
-  const profile = {
-    ...companyProfile,
-    switchedControlNumbers: switchedControlNumbers.filter((controlNumber) =>
-      controlNumbers.includes(controlNumber),
-    ),
-  };
-  const indexedScores = await readScores(db, profile, {
-    tenderFilter: sql`control_number = ANY(${controlNumbers})
-      AND id IN (SELECT tender_id FROM search_tender)`,
-    productFit: buildProductFitSql(
-      profile,
-      buildKeywordMatchesSql(keywords, IS_SCORED_POSTING_SQL),
-    ),
-  });
-
-  const unindexedNumbers = controlNumbers.filter((controlNumber) =>
-    indexedScores.every((score) => score.controlNumber !== controlNumber),
+  const tenders = await matchStoredTenders(
+    db,
+    profile.keywords,
+    controlNumbers,
   );
-  if (unindexedNumbers.length === 0) return indexedScores;
-  const unindexedScores = await readScores(db, profile, {
-    tenderFilter: sql`control_number = ANY(${unindexedNumbers})`,
-    productFit: buildProductFitSql(
-      profile,
-      await matchUnindexedTenders(db, keywords, unindexedNumbers),
-    ),
-  });
-  return [...indexedScores, ...unindexedScores];
+  const bits = tenders.map(toMatchBits);
+  const switchedControlNumbers = profile.switchedControlNumbers.filter(
+    (controlNumber) => controlNumbers.includes(controlNumber),
+  );
+  const points = buildPointsSql(
+    { ...profile, switchedControlNumbers },
+    PRODUCT_POINTS_SQL,
+  );
+  const { rows } = await sql<ScoredTender>`
+    SELECT control_number, ${buildScoreSql(points)} AS score,
+      ${sql.join(FIT_PARTS.map((part) => sql`${points[part]} AS ${sql.id(part)}`))},
+      keyword_bits, item_bits, bit_count(keyword_bits) > 0 AS has_product_match,
+      ${KEYWORD_SHARE_SQL} > ${ITEM_SHARE_SQL} AS is_keyword_share_larger
+    FROM unnest(
+      ${tenders.map(({ tenderId }) => tenderId)}::integer[],
+      ${bits.map(({ keywordBits }) => keywordBits)}::varbit[],
+      ${bits.map(({ itemBits }) => itemBits)}::varbit[]
+    ) tender_match (tender_id, keyword_bits, item_bits)
+    JOIN tender ON id = tender_id`.execute(db);
+  return rows;
 }

@@ -6,6 +6,7 @@ export type { Token } from './analysis/tokenize';
 export { indexTenders } from './indexing/index-tenders';
 export { createSearchJobHandlers, requestReindex } from './jobs';
 export { loadKeywords } from './load-keywords';
+export { matchStoredTenders, type TenderMatches } from './match-stored-tenders';
 export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
 export {
   compileCatalogCode,

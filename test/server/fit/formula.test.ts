@@ -90,6 +90,18 @@ describe.each(['published', 'suspended'] as const)(
         text: 'Nem o objeto nem os itens pedem o que você vende',
       },
       {
+        keywords: ['detergente -neutro', 'pneu', 'cadeira'],
+        items: ['Detergente neutro', 'Detergente de coco'],
+        points: 20,
+        text: '1 de 2 itens é seu',
+      },
+      {
+        keywords: ['"luva azul"', 'pneu', 'cadeira'],
+        items: ['Luva azul', 'Luva nitrílica azul'],
+        points: 20,
+        text: '1 de 2 itens é seu',
+      },
+      {
         keywords: [],
         items: ['Arroz'],
         points: 0,

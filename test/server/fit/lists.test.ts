@@ -57,3 +57,14 @@ it('keeps the text and the filters when it sorts', async () => {
 
   expect(await client.listScores(items)).toEqual([70, 70, 50]);
 });
+
+it('sorts for a company that lists no products', async () => {
+  const otherClient = await createFitClient(server, {
+    keywords: [],
+    regionUfs: ['SP'],
+  });
+
+  const { items } = await otherClient.search({ limit: 3 });
+
+  expect(items.map(({ uf }) => uf)).toEqual(['SP', 'SP', 'MG']);
+});
