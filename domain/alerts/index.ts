@@ -1,0 +1,2 @@
+export * from './alert-profile';
+export * from './api';
