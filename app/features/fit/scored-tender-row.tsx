@@ -13,7 +13,7 @@ export function NoProductCaption({
   if (!fitScore || fitScore.hasProductMatch) return null;
   return (
     <Text variant="caption" color="muted">
-      Nota {fitScore.score}, mas nenhum produto seu
+      Não tem nenhum produto seu
     </Text>
   );
 }

@@ -25,7 +25,7 @@ export function useFitQueryOptions(): BuildQueryOptions {
     MAX_STORED_REPLY_COUNT,
   );
   return ({ key, storageKey, fetchValue }) => ({
-    queryKey: [...key, fitVersion],
+    queryKey: [fitVersion, ...key],
     queryFn: () => fetchWithFallback(storageKey, () => fetchValue(company.id)),
   });
 }

@@ -51,16 +51,19 @@ export function AwardRow({
       <Text variant="caption" color="muted">
         {formatBuyerAndPlace({ ...award, city: '' })}
       </Text>
-      <Row gap={16}>
+      {isSupplierShown && (
+        <Text variant="caption" color="muted">
+          Venceu: {toTitleCase(supplier.name)}
+        </Text>
+      )}
+      <Row gap={20} wrap>
         {isSupplierShown && (
-          <Column grow>
-            <InlineButton
-              label={`Venceu: ${toTitleCase(supplier.name)}`}
-              onPress={() =>
-                navigation.navigate('Supplier', { supplierId: supplier.id })
-              }
-            />
-          </Column>
+          <InlineButton
+            label="Ver fornecedor"
+            onPress={() =>
+              navigation.navigate('Supplier', { supplierId: supplier.id })
+            }
+          />
         )}
         <InlineButton
           label="Ver na fonte"

@@ -13,7 +13,7 @@ const COVERAGE: Coverage = {
   to: '2026-12-18',
   sources: ['pncp'],
 };
-export const COVERAGE_TEXT = 'De 02/03/2026 a 18/12/2026 · Fonte: PNCP';
+export const COVERAGE_TEXT = '02/03/2026 a 18/12/2026 · PNCP';
 
 const AWARD: Award = {
   id: 1,

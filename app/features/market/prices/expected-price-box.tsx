@@ -27,7 +27,7 @@ export function ExpectedPriceBox({
   return (
     <Column gap={4} style={styles.box}>
       <Row justify="space-between" gap={4} wrap>
-        <Text variant="caption">Nossa estimativa do vencedor</Text>
+        <Text variant="caption">Nossa estimativa do preço vencedor</Text>
         <Text variant="label">≈ {formatPrice(value)}</Text>
       </Row>
       {isExplained && (

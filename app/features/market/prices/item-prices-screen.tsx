@@ -1,5 +1,6 @@
 import { formatUnitPrice } from '@tender-finder/domain/numbers';
 import { type TenderItem, toSentenceCase } from '@tender-finder/domain/tenders';
+import { truncateText } from '@tender-finder/domain/text';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../platform/navigation';
 import { Chip, Notice, QueryContent, Row, Screen } from '../../../ui';
@@ -11,6 +12,8 @@ import { EvidenceContent } from './evidence-content';
 import { toEstimateMarker } from './price-range-bar';
 import { usePriceEvidence } from './use-price-evidence';
 import { toPricedItem } from './use-reference-prices';
+
+const LOOKUP_QUERY_LENGTH = 80;
 
 function describeItem({ number, unit, estUnitValue }: TenderItem): string {
   const estimate = estUnitValue && `estimado ${formatUnitPrice(estUnitValue)}`;
@@ -40,6 +43,15 @@ function ItemEvidence({
         <Chip
           label="Quem vence este item"
           onPress={() => navigation.navigate('Competitors', params)}
+        />
+        <Chip
+          label="Consultar com outras palavras"
+          onPress={() =>
+            navigation.navigate('PriceLookup', {
+              q: truncateText(item.description, LOOKUP_QUERY_LENGTH),
+              uf,
+            })
+          }
         />
       </Row>
       <QueryContent query={query}>

@@ -23,6 +23,13 @@ function PriceHeadline({
   );
 }
 
+function formatLinkLabel(purchaseCount: number): string {
+  if (purchaseCount === 0) return 'pesquisar mais';
+  return purchaseCount === 1
+    ? 'ver a única compra'
+    : `ver as ${purchaseCount} compras`;
+}
+
 interface PriceSummaryProps {
   price: ReferencePrice;
   marker: PriceMarker | undefined;
@@ -35,18 +42,13 @@ export function PriceSummary({
   marker,
   onOpenPurchases,
 }: PriceSummaryProps): ReactElement {
-  const { purchaseCount } = price;
   return (
     <>
       <Row justify="space-between" wrap>
         <PriceHeadline price={price} />
-        {onOpenPurchases && purchaseCount > 0 && (
+        {onOpenPurchases && (
           <InlineButton
-            label={
-              purchaseCount === 1
-                ? 'ver a única compra'
-                : `ver as ${purchaseCount} compras`
-            }
+            label={formatLinkLabel(price.purchaseCount)}
             onPress={onOpenPurchases}
           />
         )}
