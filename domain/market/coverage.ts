@@ -23,7 +23,7 @@ export const coverageSchema = z
   .nullable();
 export type Coverage = z.infer<typeof coverageSchema>;
 
-/** `De 03/02/2025 a 18/12/2026 · Fontes: PNCP e Compras.gov.br` */
+/** `03/02/2025 a 18/12/2026 · PNCP e Compras.gov.br` */
 export function formatCoverage({
   from,
   to,
@@ -32,8 +32,7 @@ export function formatCoverage({
   const period =
     from === to
       ? `Em ${formatDate(from)}`
-      : `De ${formatDate(from)} a ${formatDate(to)}`;
-  const label = sources.length === 1 ? 'Fonte' : 'Fontes';
+      : `${formatDate(from)} a ${formatDate(to)}`;
   const names = sources.map((source) => MARKET_SOURCE_NAMES[source]);
-  return `${period} · ${label}: ${formatList(names)}`;
+  return `${period} · ${formatList(names)}`;
 }
