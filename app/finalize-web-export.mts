@@ -25,6 +25,7 @@ async function writeServiceWorker(): Promise<void> {
     // The API, and the pages that the server renders.
     navigateFallbackDenylist: [
       /^\/v1\//,
+      /^\/(healthz|readyz)\b/,
       /^\/(privacidade|termos|exclusao-de-conta)\b/,
     ],
     // A new release serves the next page load, without waiting for every tab to close.
