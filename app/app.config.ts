@@ -43,6 +43,10 @@ export function createExpoConfig({
     },
     android: {
       package: applicationId,
+      // Without it the app gets no pushes. See docs/push.md.
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+      // Lets a local reminder fire on time.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // A restored backup would lack the keystore key that decrypts the storage.
       allowBackup: false,
       // expo-screen-capture asks for it to detect screenshots, which the app never does.
@@ -77,6 +81,14 @@ export function createExpoConfig({
         },
       ],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+      [
+        'expo-notifications',
+        {
+          icon: require.resolve('./assets/notification-icon.png'),
+          color: BRAND_COLOR,
+          defaultChannel: 'alerts',
+        },
+      ],
       ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
       [
         'expo-splash-screen',

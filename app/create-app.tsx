@@ -1,10 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
+import { autorun } from 'mobx';
 import type { ComponentType } from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { SessionContext, SessionStore } from './features/accounts';
+import { eraseReminders } from './features/notifications';
 import { Navigation } from './navigation';
 import {
   type AppDependencies,
@@ -16,6 +18,9 @@ import { ConfirmProvider, ThemeProvider, ToastProvider } from './ui';
 export function createApp(dependencies: AppDependencies): ComponentType {
   const platform = createPlatform(dependencies);
   const session = new SessionStore(platform);
+  autorun(() => {
+    if (!session.user) void eraseReminders(platform);
+  });
 
   return function App() {
     return (

@@ -10,6 +10,7 @@ import { generateId } from './platform/generate-id';
 import { phoneHaptics } from './platform/haptics/phone-haptics';
 import { createProcessLocks } from './platform/locks';
 import { deviceNetwork } from './platform/network/device-network';
+import { createPhoneNotifier } from './platform/notifier/phone-notifier';
 import type { AppDependencies } from './platform/platform';
 import { createPhonePrinter } from './platform/printer/phone-printer';
 import { storeBilling } from './platform/purchases/store-billing';
@@ -32,6 +33,7 @@ export function createDependencies(): AppDependencies {
     haptics: phoneHaptics,
     locks: createProcessLocks(),
     network: deviceNetwork,
+    notifier: createPhoneNotifier(),
     printer: createPhonePrinter(phoneFileSharer),
     secrets: keystoreSecrets,
     billing: storeBilling,

@@ -11,6 +11,7 @@ import { BillingContext, ReadOnlyBanner } from './features/billing';
 import { CompaniesContext } from './features/companies';
 import { TrackedTenderPrefetch } from './features/funnel';
 import { LockProvider } from './features/lock';
+import { NotificationContext } from './features/notifications';
 import { SyncBanner, SyncContext } from './features/sync';
 import { QueryProvider } from './platform/api/query-provider';
 import { ApiContext } from './platform/api/use-api';
@@ -55,9 +56,11 @@ export function SignedInProviders({
             <CompaniesContext value={stores.companies}>
               <BillingContext value={stores.billing}>
                 <TrackedTenderPrefetch />
-                <ScreenBannerContext value={screenBanner}>
-                  <LockProvider>{children}</LockProvider>
-                </ScreenBannerContext>
+                <NotificationContext value={stores.notifications}>
+                  <ScreenBannerContext value={screenBanner}>
+                    <LockProvider>{children}</LockProvider>
+                  </ScreenBannerContext>
+                </NotificationContext>
               </BillingContext>
             </CompaniesContext>
           </SyncContext>

@@ -1,8 +1,10 @@
 import { commonProblems } from '@tender-finder/domain/api';
 import { formatCount } from '@tender-finder/domain/numbers';
 import { createAuthenticatedApi, type SessionStore } from './features/accounts';
+import { readAgendaSources } from './features/agenda';
 import { type BillingStores, createBillingStores } from './features/billing';
 import { CompaniesStore } from './features/companies';
+import { NotificationStore } from './features/notifications';
 import { describeNotice, SyncStore } from './features/sync';
 import { entities } from './entities';
 import type { ApiClient } from './platform/api/api-client';
@@ -14,6 +16,7 @@ export interface UserStores {
   sync: SyncStore;
   companies: CompaniesStore;
   billing: BillingStores;
+  notifications: NotificationStore | undefined;
   start(): void;
   /** Catches up with the server. Never rejects. */
   refresh(): Promise<void>;
@@ -55,26 +58,43 @@ export function createUserStores(
     userId,
   });
   const billing = createBillingStores({ ...platform, api, sync, userId });
+  const { notifier } = platform;
+  const notifications =
+    notifier &&
+    new NotificationStore({
+      ...platform,
+      notifier,
+      api,
+      sync,
+      companies,
+      userId,
+      readAgendaSources,
+    });
 
   return {
     api,
     sync,
     companies,
     billing,
+    notifications,
     start() {
       sync.start();
       companies.start();
       billing.start();
+      notifications?.start();
     },
     async refresh() {
       await Promise.all([
+        notifications?.refresh(),
         session.refreshUser(api),
         sync.syncNow(),
         companies.refresh(),
         billing.refresh(),
       ]);
+      await notifications?.rescheduleReminders();
     },
     stop() {
+      notifications?.stop();
       billing.stop();
       companies.stop();
       sync.stop();

@@ -6,6 +6,7 @@ import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
 import { createNotificationJobHandlers } from './features/notifications';
+import { createReminderJobHandlers } from './features/reminders';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createVaultJobHandlers } from './features/vault';
@@ -28,6 +29,7 @@ export function createJobHandlers(
     ...createNotificationJobHandlers(dependencies),
     ...createQueueJobHandlers(dependencies),
     ...createRateLimitJobHandlers(dependencies),
+    ...createReminderJobHandlers(dependencies),
     ...createSearchJobHandlers(dependencies),
     ...createSyncJobHandlers(dependencies),
     ...createTeamJobHandlers(dependencies),

@@ -8,6 +8,7 @@ import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
 import { createHealthRoutes } from './features/monitoring';
 import { createNotificationRoutes } from './features/notifications';
+import { createReminderRoutes } from './features/reminders';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createSyncRoutes } from './features/sync';
@@ -26,6 +27,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createHealthRoutes(dependencies),
     ...createNotificationRoutes(dependencies),
     ...createPlaceRoutes(),
+    ...createReminderRoutes(dependencies),
     ...createSearchRoutes(dependencies),
     ...createSyncRoutes(dependencies, createSyncRules()),
     ...createTeamRoutes(dependencies),

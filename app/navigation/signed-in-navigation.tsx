@@ -14,8 +14,12 @@ import { View } from 'react-native';
 import { usePaywallPrompt } from '../features/billing';
 import { CompanyGate, useFirstCompanyPrompt } from '../features/companies';
 import { LockGate, useHeldLinks } from '../features/lock';
+import {
+  useIncomingLinks,
+  usePermissionPrompt,
+  useRefreshOnPush,
+} from '../features/notifications';
 import { useUsageReporting } from '../features/privacy';
-import { systemLinks } from '../platform/links';
 import type { ScreenParamList } from '../platform/navigation';
 import { signedInScreens, tabs } from '../screens';
 import { Row, useIsWide } from '../ui';
@@ -50,6 +54,8 @@ function StartupNavigation({
   }, [linkTo, takeDeferredPath]);
   useFirstCompanyPrompt();
   usePaywallPrompt();
+  usePermissionPrompt();
+  useRefreshOnPush();
   useUsageReporting();
   return null;
 }
@@ -75,7 +81,7 @@ function StackLayout({
 export function SignedInNavigation(
   props: SignedInNavigationProps,
 ): ReactElement {
-  const links = useHeldLinks(systemLinks);
+  const links = useHeldLinks(useIncomingLinks());
   return (
     <LockGate>
       <NavigationRoot

@@ -9,6 +9,7 @@ import type { Haptics } from './haptics/haptics';
 import type { Locks } from './locks';
 import { Connectivity } from './network/connectivity';
 import type { Network } from './network/network';
+import type { Notifier } from './notifier/notifier';
 import type { Printer } from './printer/printer';
 import type { Billing } from './purchases/billing';
 import { createRequiredContext } from './required-context';
@@ -30,6 +31,7 @@ export interface AppDependencies {
   haptics?: Haptics;
   locks: Locks;
   network: Network;
+  notifier?: Notifier;
   printer: Printer;
   secrets?: Secrets;
   billing?: Billing;

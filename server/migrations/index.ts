@@ -19,6 +19,7 @@ import { declarationsSql } from './015-declarations';
 import { calculatorSql } from './016-calculator';
 import { teamsSql } from './017-teams';
 import { notificationsSql } from './019-notifications';
+import { remindersSql } from './020-reminders';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -40,6 +41,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '016-calculator': calculatorSql,
   '017-teams': teamsSql,
   '019-notifications': notificationsSql,
+  '020-reminders': remindersSql,
 };
 
 function createMigrations(): Record<string, Migration> {

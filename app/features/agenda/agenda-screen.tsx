@@ -27,6 +27,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { CompanySwitcher } from '../companies';
+import { NotificationBanner } from '../notifications';
 import { AgendaCalendar } from './agenda-calendar';
 import { DoneReminders } from './done-reminders';
 import { EntryList } from './entry-list';
@@ -116,6 +117,7 @@ export const AgendaScreen = observer(function AgendaScreen() {
             now={now}
             header={
               <Column>
+                <NotificationBanner isPhoneOnly />
                 {!isWide && isCalendarOpen && calendar}
                 <SegmentedControl
                   options={FILTER_OPTIONS}

@@ -1,2 +1,3 @@
+export { readAgendaSources } from './agenda-sources';
 export { ChallengeNotice } from './challenge-notice';
 export { agendaScreens, agendaTab } from './screens';

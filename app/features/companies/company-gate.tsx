@@ -10,6 +10,7 @@ import {
   useCompanies,
 } from './company-context';
 import { CompanySwitcher } from './company-switcher';
+import { useLinkedCompany } from './use-linked-company';
 
 function CurrentCompanyProvider({
   company,
@@ -67,8 +68,9 @@ export const CompanyGate = observer(function CompanyGate({
   const company = useCompanies().current;
   const sync = useSync();
   const replica = company && sync.findReplica(company.id);
+  const { isSwitching } = useLinkedCompany();
 
-  if (!company || !replica?.isLoaded) {
+  if (isSwitching || !company || !replica?.isLoaded) {
     return (
       <Screen title={title} overline={isTab && <CompanySwitcher />}>
         <MissingCompany />

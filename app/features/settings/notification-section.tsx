@@ -5,6 +5,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import Mail from 'lucide-react-native/icons/mail';
 import { observer } from 'mobx-react-lite';
 import { Card, ChipGroup, ListCard, Section, SwitchRow, Text } from '../../ui';
+import { NotificationBanner } from '../notifications';
 import { useUserSettings } from './use-user-settings';
 
 const NOTIFICATION_KINDS = [
@@ -38,6 +39,7 @@ export const NotificationSection = observer(function NotificationSection() {
     useUserSettings();
   return (
     <Section title="Notificações">
+      <NotificationBanner />
       <ListCard>
         {NOTIFICATION_KINDS.map(({ kind, ...content }) => (
           <SwitchRow

@@ -104,3 +104,15 @@ export async function notifyCompanies(
       JOIN push_device ON push_device.user_id = membership.user_id`,
   );
 }
+
+/** Queues each notice for one device, once for each `id`. */
+export async function notifyDevices(
+  context: QueueContext,
+  notices: readonly (QueuedNotice & { sessionId: string })[],
+): Promise<void> {
+  await enqueuePushes(
+    context,
+    notices,
+    sql`JOIN push_device ON push_device.session_id = notice."sessionId"`,
+  );
+}

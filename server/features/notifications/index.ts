@@ -1,4 +1,8 @@
-export { type CompanyNotice, notifyCompanies } from './enqueue-pushes';
+export {
+  type CompanyNotice,
+  notifyCompanies,
+  notifyDevices,
+} from './enqueue-pushes';
 export { createNotificationJobHandlers } from './jobs';
 export { createPushSenders, type PushSenders } from './push-senders';
 export { pushConfigSchema } from './push-settings';

@@ -38,6 +38,7 @@ export const ACCESS_TABLE: Record<
   'POST /v1/companies/:companyId/sync': 'members',
   'GET /v1/companies/:companyId/tenders': 'paidMembers',
   'PUT /v1/me/device': 'signedIn',
+  'PUT /v1/me/device/reminders': 'signedIn',
   'POST /v1/me/email-confirmation': 'signedIn',
   'POST /v1/me/email-confirmation-code': 'signedIn',
   'GET /v1/me/entitlements': 'signedIn',

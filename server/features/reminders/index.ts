@@ -1,0 +1,4 @@
+export { createReminderJobHandlers } from './jobs';
+export { pushDueReminders } from './push-reminders';
+export { createReminderRoutes } from './routes';
+export type * from './tables';
