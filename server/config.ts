@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { storeConfigSchema } from './features/billing';
 import { pushConfigSchema } from './features/notifications';
+import { operatorConfigSchema } from './features/privacy';
 import { s3ConfigSchema } from './platform/files';
 import { requiredText } from './platform/setting-schemas';
 
@@ -95,6 +96,7 @@ const coreConfigSchema = settingsSchema.transform((settings) => ({
 
 const configSchema = coreConfigSchema
   .and(pushConfigSchema)
+  .and(operatorConfigSchema)
   .and(s3ConfigSchema)
   .and(storeConfigSchema);
 

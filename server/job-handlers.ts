@@ -7,6 +7,7 @@ import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
 import { createNotificationJobHandlers } from './features/notifications';
 import { createReminderJobHandlers } from './features/reminders';
+import { createPrivacyJobHandlers } from './features/privacy';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createVaultJobHandlers } from './features/vault';
@@ -27,6 +28,7 @@ export function createJobHandlers(
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),
     ...createNotificationJobHandlers(dependencies),
+    ...createPrivacyJobHandlers(dependencies),
     ...createQueueJobHandlers(dependencies),
     ...createRateLimitJobHandlers(dependencies),
     ...createReminderJobHandlers(dependencies),

@@ -11,6 +11,8 @@ import { createNotificationRoutes } from './features/notifications';
 import { createReminderRoutes } from './features/reminders';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
+import { createPrivacyRoutes, recordAccess } from './features/privacy';
+import { createSettingsRoutes } from './features/settings';
 import { createSyncRoutes } from './features/sync';
 import { createTeamRoutes } from './features/teams';
 import { createTenderRoutes } from './features/tenders';
@@ -19,17 +21,22 @@ import type { Route } from './platform/http';
 import { createSyncRules } from './sync-rules';
 
 export function createRoutes(dependencies: ServerDependencies): Route[] {
+  const syncRules = createSyncRules();
   return [
-    ...createAccountRoutes(dependencies),
+    ...createAccountRoutes(dependencies, (userId, ipAddress) =>
+      recordAccess(dependencies, userId, ipAddress),
+    ),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createFitRoutes(dependencies),
     ...createHealthRoutes(dependencies),
     ...createNotificationRoutes(dependencies),
     ...createPlaceRoutes(),
+    ...createPrivacyRoutes({ ...dependencies, handlers: syncRules.handlers }),
     ...createReminderRoutes(dependencies),
     ...createSearchRoutes(dependencies),
-    ...createSyncRoutes(dependencies, createSyncRules()),
+    ...createSettingsRoutes(dependencies),
+    ...createSyncRoutes(dependencies, syncRules),
     ...createTeamRoutes(dependencies),
     ...createTenderRoutes(dependencies, (tender) =>
       requestTenderDetails(dependencies, tender),

@@ -5,10 +5,14 @@ const RESERVED_CHARACTERS = /[\x00-\x1f"#%*/:<>?\\|]+/g;
 const MAX_NAME_LENGTH = 60;
 
 /** Turns any title into a name that is valid on every file system and in a ZIP. */
-export function buildFileName(title: string, extension: string): string {
+export function sanitizeFileName(title: string): string {
   const name = [...title.replace(RESERVED_CHARACTERS, '-')]
     .slice(0, MAX_NAME_LENGTH)
     .join('')
     .replace(/^[\s.-]+|[\s.-]+$/g, '');
-  return `${name || 'arquivo'}.${extension}`;
+  return name || 'arquivo';
+}
+
+export function buildFileName(title: string, extension: string): string {
+  return `${sanitizeFileName(title)}.${extension}`;
 }

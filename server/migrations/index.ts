@@ -18,6 +18,7 @@ import { agendaSql } from './014-agenda';
 import { declarationsSql } from './015-declarations';
 import { calculatorSql } from './016-calculator';
 import { teamsSql } from './017-teams';
+import { privacySql } from './018-privacy';
 import { notificationsSql } from './019-notifications';
 import { remindersSql } from './020-reminders';
 
@@ -40,6 +41,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '015-declarations': declarationsSql,
   '016-calculator': calculatorSql,
   '017-teams': teamsSql,
+  '018-privacy': privacySql,
   '019-notifications': notificationsSql,
   '020-reminders': remindersSql,
 };

@@ -1,4 +1,9 @@
-import { type LevelWithSilent, type Logger, pino } from 'pino';
+import {
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+  pino,
+} from 'pino';
 
 export type { Logger };
 
@@ -13,6 +18,10 @@ function serializeError(error: unknown): object {
   };
 }
 
-export function createLogger(level: LevelWithSilent): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+/** Writes to standard output unless given a `destination`. */
+export function createLogger(
+  level: LevelWithSilent,
+  destination?: DestinationStream,
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
 }

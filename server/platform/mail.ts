@@ -21,6 +21,19 @@ export interface SmtpOptions {
 
 const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
 
+/** Keeps only the codes: a server's reply quotes the recipient, and job errors are logged. */
+function throwRedactedError({
+  code,
+  responseCode,
+}: {
+  code?: string;
+  responseCode?: number;
+}): never {
+  throw new Error(
+    `SMTP delivery failed: code ${code ?? 'none'}, responseCode ${responseCode ?? 'none'}`,
+  );
+}
+
 export function createSmtpMailer({ url, from }: SmtpOptions): Mailer {
   const transportUrl = new URL(url);
   for (const option of [
@@ -33,7 +46,7 @@ export function createSmtpMailer({ url, from }: SmtpOptions): Mailer {
   const transport = createTransport(transportUrl.href);
   return {
     async send(message) {
-      await transport.sendMail({ from, ...message });
+      await transport.sendMail({ from, ...message }).catch(throwRedactedError);
     },
   };
 }

@@ -1,4 +1,10 @@
 export { type AccessTokens, createAccessTokens } from './access-tokens';
+export {
+  closeAccount,
+  eraseAccount,
+  requirePassword,
+  saveUserName,
+} from './account-changes';
 export { authenticate } from './authenticate';
 export { createAccountJobHandlers } from './jobs';
 export { hashNewPassword } from './passwords';

@@ -13,6 +13,11 @@ export const accountRateLimits = {
     maxCount: 100,
     windowMs: 15 * MINUTE_MS,
   },
+  wrongPasswordsByUser: {
+    name: 'wrong_passwords_by_user',
+    maxCount: 10,
+    windowMs: 15 * MINUTE_MS,
+  },
   accountRequestsByIp: {
     name: 'account_requests_by_ip',
     maxCount: 200,

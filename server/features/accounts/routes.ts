@@ -1,10 +1,13 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import {
+  changePasswordEndpoint,
   confirmEmailEndpoint,
+  getUserEndpoint,
   refreshSessionEndpoint,
   requestEmailConfirmationEndpoint,
   requestPasswordResetEndpoint,
   resetPasswordEndpoint,
+  revokeOtherSessionsEndpoint,
   type Session,
   signInEndpoint,
   signOutEndpoint,
@@ -18,6 +21,7 @@ import type { Context } from '../../platform/context';
 import { defineRoute, ProblemError, type Route } from '../../platform/http';
 import { consumeRateLimit } from '../../platform/rate-limit';
 import type { AccessTokens } from './access-tokens';
+import { changePassword } from './account-changes';
 import {
   confirmEmail,
   requestEmailCode,
@@ -25,7 +29,12 @@ import {
 } from './email-verification';
 import { getUser } from './queries';
 import { accountRateLimits } from './rate-limits';
-import { type IssuedSession, revokeSession, rotateSession } from './sessions';
+import {
+  type IssuedSession,
+  revokeOtherSessions,
+  revokeSession,
+  rotateSession,
+} from './sessions';
 import { signIn } from './sign-in';
 import { signUp } from './sign-up';
 
@@ -36,7 +45,10 @@ interface AccountsContext extends Context {
   config: { publicUrl: string };
 }
 
-export function createAccountRoutes(context: AccountsContext): Route[] {
+export function createAccountRoutes(
+  context: AccountsContext,
+  onTokenIssued: (userId: string, ipAddress: string) => Promise<void>,
+): Route[] {
   const { db, accessTokens, config } = context;
   const cookieOptions: CookieSerializeOptions = {
     httpOnly: true,
@@ -50,6 +62,7 @@ export function createAccountRoutes(context: AccountsContext): Route[] {
     session: IssuedSession,
     transport: TokenTransport,
   ): Promise<Session> {
+    await onTokenIssued(session.userId, reply.request.ip);
     const accessToken = await accessTokens.sign(session);
     const user = await getUser(db, session.userId);
     if (transport === 'body')
@@ -138,5 +151,15 @@ export function createAccountRoutes(context: AccountsContext): Route[] {
       await confirmEmail(context, caller.userId, body.code);
       return getUser(db, caller.userId);
     }),
+
+    defineRoute(getUserEndpoint, ({ caller }) => getUser(db, caller.userId)),
+
+    defineRoute(changePasswordEndpoint, ({ caller, body }) =>
+      changePassword(context, caller, body),
+    ),
+
+    defineRoute(revokeOtherSessionsEndpoint, ({ caller }) =>
+      revokeOtherSessions(db, caller),
+    ),
   ];
 }

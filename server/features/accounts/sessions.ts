@@ -103,3 +103,14 @@ export async function revokeSession(
   if (sessionId)
     await db.deleteFrom('session').where('id', '=', sessionId).execute();
 }
+
+export async function revokeOtherSessions(
+  db: Database,
+  { userId, sessionId }: Caller,
+): Promise<void> {
+  await db
+    .deleteFrom('session')
+    .where('userId', '=', userId)
+    .where('id', '!=', sessionId)
+    .execute();
+}

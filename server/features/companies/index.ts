@@ -1,6 +1,8 @@
 export { companyHandler } from './company-handler';
-export { getCompanyProfile } from './company-queries';
+export { getCompanyProfile, listCompanies } from './company-queries';
 export { createCompany } from './create-company';
+export { eraseCompanies } from './erase-companies';
+export { lockUserCompanies } from './lock-user-companies';
 export {
   deleteMember,
   listMembers,

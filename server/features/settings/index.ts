@@ -1,2 +1,4 @@
+export { getUserSettings } from './queries';
+export { createSettingsRoutes } from './routes';
 export { userSettingsHandler } from './settings-handler';
 export type * from './tables';

@@ -5,6 +5,7 @@ export type {
   WriteContext,
 } from './entity-handler';
 export { createSyncJobHandlers } from './jobs';
+export { listEntityRows } from './list-rows';
 export { createSyncRoutes } from './routes';
 export { createTableHandler } from './table-handler';
 export type * from './tables';
