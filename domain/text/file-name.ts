@@ -16,3 +16,6 @@ export function sanitizeFileName(title: string): string {
 export function buildFileName(title: string, extension: string): string {
   return `${sanitizeFileName(title)}.${extension}`;
 }
+
+export const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
