@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import type { Http2Session } from 'node:http2';
 import { type Clock, HOUR_MS, SECOND_MS } from '@tender-finder/domain/time';
 import Fastify from 'fastify';
 import { type CryptoKey, jwtVerify } from 'jose';
@@ -99,6 +101,11 @@ export async function startApnsStandIn(
     forceCloseConnections: true,
     routerOptions: { maxParamLength: 400 },
   });
+  const sessions = new Set<Http2Session>();
+  http.server.on('session', (session) => {
+    sessions.add(session);
+    session.on('close', () => sessions.delete(session));
+  });
   http.post('/3/device/:token', async (request, reply) => {
     const fault =
       (await findAuthorizationFault(request.headers.authorization)) ??
@@ -112,6 +119,13 @@ export async function startApnsStandIn(
   return {
     url: await http.listen({ host: LOOPBACK_ADDRESS, port: 0 }),
     countProviderTokens: (): number => verifications.size,
+    /** Sends GOAWAY on every connection. */
+    closeConnections: async (): Promise<void> => {
+      for (const session of sessions) {
+        session.close();
+        await once(session, 'close');
+      }
+    },
     stop: () => http.close(),
   };
 }

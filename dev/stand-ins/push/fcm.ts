@@ -7,6 +7,7 @@ import { LOOPBACK_ADDRESS, type StandIn } from '../stand-in';
 import { type Devices, MAX_PAYLOAD_BYTES, type PushFault } from './devices';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
+const MAX_CONCURRENT_STREAMS = 100;
 const INVALID_ARGUMENT: PushFault = { status: 400, reason: 'INVALID_ARGUMENT' };
 const UNAUTHENTICATED: PushFault = { status: 401, reason: 'UNAUTHENTICATED' };
 
@@ -54,6 +55,7 @@ export async function startFcmStandIn(
   await tokenServer.listen({ host: LOOPBACK_ADDRESS, port: 0 });
 
   const http = Fastify({ http2: true, forceCloseConnections: true });
+  http.server.updateSettings({ maxConcurrentStreams: MAX_CONCURRENT_STREAMS });
   http.post(
     `/v1/projects/${oauth.projectId}/messages::send`,
     ({ headers, body }, reply) => {

@@ -40,6 +40,7 @@ export async function startPushStandIns(
     countRequests: devices.countRequests,
     injectFaults: devices.injectFaults,
     countProviderTokens: production.countProviderTokens,
+    closeApnsConnections: production.closeConnections,
     async stop(): Promise<void> {
       await Promise.all([
         production.stop(),

@@ -31,7 +31,8 @@ export function createHttp2Client(origin: string): Http2Client {
 
   function getSession(): ClientHttp2Session {
     if (!currentSession || currentSession.closed || currentSession.destroyed) {
-      currentSession = connect(origin);
+      // APNs allows a new connection one stream, and then raises the limit.
+      currentSession = connect(origin, { peerMaxConcurrentStreams: 1 });
       // Each open request is rejected with the session's error.
       currentSession.on('error', () => undefined);
     }
@@ -52,6 +53,8 @@ export function createHttp2Client(origin: string): Http2Client {
           },
           { signal },
         );
+        // An aborted stream emits its error after `once` has stopped listening.
+        stream.on('error', () => undefined);
         stream.end(JSON.stringify(payload));
         const [responseHeaders] = (await once(stream, 'response', {
           signal,

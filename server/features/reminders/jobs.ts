@@ -10,7 +10,8 @@ import { pushDueReminders } from './push-reminders';
 const pushRemindersJob = defineJob({
   name: 'push_reminders',
   payloadSchema: z.object({}),
-  schedule: '*/5 * * * *',
+  // FCM asks senders to keep two minutes clear of each quarter hour.
+  schedule: '2,7,12,17,22,27,32,37,42,47,52,57 * * * *',
   queueName: 'reminders',
 });
 

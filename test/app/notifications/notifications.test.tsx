@@ -219,7 +219,7 @@ describe('local reminders', () => {
     phone.putReminder(TEST_COMPANY);
     await phone.launch('configuracoes');
     await waitForScheduled(1);
-    await pressControl(/^Sair( da conta)?$/);
+    await pressControl('Sair');
     expect(await waitForScheduled(0)).toEqual([]);
   });
 });

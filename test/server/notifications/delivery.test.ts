@@ -237,6 +237,14 @@ describe('retries', () => {
     },
   );
 
+  test('a connection that the provider closed is reopened', async () => {
+    const { company, token } = await createRecipient();
+    await sendNotice(company);
+    await providers.closeApnsConnections();
+    await sendNotice(company, { key: 'batch-2' });
+    expect(providers.listPushes(token)).toHaveLength(2);
+  });
+
   test('a push that has waited for a day is dropped', async () => {
     const { company, token } = await createRecipient();
     await notifyCompanies(server, [buildNotice(company)]);
