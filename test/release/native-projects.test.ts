@@ -29,3 +29,14 @@ test('the Android project embeds the typeface', () => {
 test('no iOS permission prompt is left in English', () => {
   expect(infoPlist).not.toContain('Allow $(PRODUCT_NAME)');
 });
+
+test('the iOS project is entitled to pushes', () => {
+  expect(
+    readMatchingFile('app/ios', /^Edital\w*\/\w+\.entitlements$/),
+  ).toContain('aps-environment');
+});
+
+test('the Android project has a notification icon and a default channel', () => {
+  expect(androidManifest).toContain('default_notification_icon');
+  expect(androidManifest).toContain('default_notification_channel_id');
+});
