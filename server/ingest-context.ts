@@ -1,4 +1,6 @@
 import type { ServerDependencies } from './dependencies';
+import { createAlertIngestListener } from './features/alerts';
+import { createChangeWatchIngestListener } from './features/change-watch';
 import { funnelIngestListener } from './features/funnel';
 import type { IngestContext } from './features/ingest';
 import { marketIngestListener } from './features/market';
@@ -9,6 +11,11 @@ export function createIngestContext(
 ): IngestContext {
   return {
     ...dependencies,
-    ingestListeners: [marketIngestListener, funnelIngestListener],
+    ingestListeners: [
+      marketIngestListener,
+      funnelIngestListener,
+      createAlertIngestListener(dependencies.clock),
+      createChangeWatchIngestListener(dependencies.clock),
+    ],
   };
 }

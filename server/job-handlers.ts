@@ -1,7 +1,9 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
 import { createAgendaJobHandlers } from './features/agenda';
+import { createAlertJobHandlers } from './features/alerts';
 import { createBillingJobHandlers } from './features/billing';
+import { createChangeWatchJobHandlers } from './features/change-watch';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
@@ -23,7 +25,9 @@ export function createJobHandlers(
   return [
     ...createAccountJobHandlers(dependencies),
     ...createAgendaJobHandlers(dependencies),
+    ...createAlertJobHandlers(dependencies),
     ...createBillingJobHandlers(dependencies),
+    ...createChangeWatchJobHandlers(dependencies),
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),

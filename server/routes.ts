@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
+import { createAlertRoutes } from './features/alerts';
 import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
@@ -26,6 +27,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createAccountRoutes(dependencies, (userId, ipAddress) =>
       recordAccess(dependencies, userId, ipAddress),
     ),
+    ...createAlertRoutes(dependencies),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createFitRoutes(dependencies),

@@ -1,6 +1,8 @@
 import { reminderHandler } from './features/agenda';
+import { alertProfileHandler } from './features/alerts';
 import { checkPlanLimits } from './features/billing';
 import { pricingRatesHandler } from './features/calculator';
+import { changeHistoryHandler } from './features/change-watch';
 import {
   companyHandler,
   memberHandler,
@@ -15,6 +17,8 @@ import { checklistSwitchHandler, documentHandler } from './features/vault';
 export function createSyncRules(): SyncRules {
   return {
     handlers: [
+      alertProfileHandler,
+      changeHistoryHandler,
       checklistSwitchHandler,
       documentHandler,
       cardHandler,

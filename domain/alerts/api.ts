@@ -18,7 +18,7 @@ export type HitReason = z.infer<typeof hitReasonSchema>;
 /** An open tender in a company's inbox, listed once however many profiles it hit. */
 const alertHitSchema = z.object({
   controlNumber: z.string(),
-  /** `matchedItem` is null when the object matched. */
+  /** `matchedItem` is null when only the object matched. */
   tender: tenderSchema.extend({ matchedItem: matchedItemSchema.nullable() }),
   reasons: z.array(hitReasonSchema),
   createdAt: instantSchema,

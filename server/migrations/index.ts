@@ -21,6 +21,8 @@ import { teamsSql } from './017-teams';
 import { privacySql } from './018-privacy';
 import { notificationsSql } from './019-notifications';
 import { remindersSql } from './020-reminders';
+import { alertsSql } from './021-alerts';
+import { changeWatchSql } from './022-change-watch';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -44,6 +46,8 @@ const MIGRATION_SQL: Record<string, string> = {
   '018-privacy': privacySql,
   '019-notifications': notificationsSql,
   '020-reminders': remindersSql,
+  '021-alerts': alertsSql,
+  '022-change-watch': changeWatchSql,
 };
 
 function createMigrations(): Record<string, Migration> {

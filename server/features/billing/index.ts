@@ -5,6 +5,7 @@ export {
   requireSubscription,
 } from './company-plan';
 export { createBillingJobHandlers } from './jobs';
+export { findPaidCompanyIds } from './paid-companies';
 export { createBillingRoutes } from './routes';
 export { storeConfigSchema } from './store-settings';
 export { createStores, type Stores } from './stores';

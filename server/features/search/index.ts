@@ -7,22 +7,34 @@ export { indexTenders } from './indexing/index-tenders';
 export { createSearchJobHandlers, requestReindex } from './jobs';
 export { loadKeywords } from './load-keywords';
 export { matchStoredTenders, type TenderMatches } from './match-stored-tenders';
-export { type AnalyzedTender, analyzeTender } from './matching/analyze-tender';
 export {
+  type AnalyzedTender,
+  analyzeTender,
+  type TenderText,
+} from './matching/analyze-tender';
+export {
+  addExclusions,
   compileCatalogCode,
   compileKeyword,
   type Keyword,
 } from './matching/keyword';
 export { createKeywordIndex } from './matching/keyword-index';
 export { type KeywordMatch, matchKeyword } from './matching/match-keyword';
+export { parseExclusions } from './matching/parse-query';
+export { buildExcerpt } from './querying/build-excerpt';
 export {
   buildFilterSql,
   buildRegionSql,
   buildValueRangeSql,
+  joinConditions,
   type Sql,
 } from './querying/filter-sql';
 export { buildKeywordMatchesSql } from './querying/match-sql';
 export { createSearchRoutes } from './routes';
 export type * from './tables';
 export { type ResolvedSearch, runSearch } from './querying/run-search';
-export { readSearchPage, searchTenders } from './search-tenders';
+export {
+  readSearchPage,
+  searchByKeywords,
+  searchTenders,
+} from './search-tenders';

@@ -1,3 +1,4 @@
+import type { CompanyProfile } from '@tender-finder/domain/companies';
 import type {
   MatchedItem,
   SearchPage,
@@ -9,15 +10,26 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
 import { toStoredTender } from '../tenders';
+import type { Keyword } from './matching/keyword';
 import { buildExcerpt } from './querying/build-excerpt';
-import type { Sql } from './querying/filter-sql';
+import {
+  buildFilterSql,
+  buildRegionSql,
+  joinConditions,
+  type Sql,
+} from './querying/filter-sql';
 import {
   buildPageSql,
   encodeCursor,
   type Hit,
   type PageQuery,
 } from './querying/page-sql';
-import { type ResolvedSearch, runSearch } from './querying/run-search';
+import { resolveKeywords } from './querying/resolve-criteria';
+import {
+  type ResolvedSearch,
+  runSearch,
+  runWithTimeout,
+} from './querying/run-search';
 
 /** The response schema drops each result's `id`. */
 export type StoredSearchPage = Omit<SearchPage, 'items'> & {
@@ -75,5 +87,25 @@ export function searchTenders(
 ): Promise<StoredSearchPage> {
   return runSearch(context, { caller, criteria: query }, (search) =>
     readSearchPage(search, query, SORT_KEYS[query.sort]),
+  );
+}
+
+type KeywordProfile = Pick<CompanyProfile, 'regionUfs' | 'regionCities'> & {
+  keywords: Keyword[];
+};
+
+/** The open tenders in the profile's regions that buy any of its keywords. */
+export function searchByKeywords(
+  { db, clock }: Context,
+  profile: KeywordProfile,
+  query: Omit<SearchQuery, 'q' | 'companyId'>,
+): Promise<StoredSearchPage> {
+  const filter = joinConditions([
+    buildFilterSql(query, clock.now()),
+    buildRegionSql(profile),
+  ]);
+  const text = resolveKeywords(profile.keywords, filter);
+  return runWithTimeout(db, (transaction) =>
+    readSearchPage({ ...text, db: transaction }, query, SORT_KEYS[query.sort]),
   );
 }

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import {
+  addExclusions,
   analyzeTender,
   compileCatalogCode,
   compileKeyword,
   createKeywordIndex,
   matchKeyword,
+  parseExclusions,
 } from '../../../server/features/search';
 import { SECTORS } from '../../../server/features/search/synonyms';
 
@@ -218,8 +220,10 @@ describe('keywords', () => {
 
   it('leaves out the items that have an excluded word', () => {
     expect(
-      matchKeyword(compileKeyword('cadeira', ['plástico']), tender)
-        ?.itemIndexes,
+      matchKeyword(
+        addExclusions(compileKeyword('cadeira'), parseExclusions(['plástico'])),
+        tender,
+      )?.itemIndexes,
     ).toEqual([2]);
   });
 

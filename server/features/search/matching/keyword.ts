@@ -1,5 +1,5 @@
 import { buildCatalogTerm } from './analyze-tender';
-import { type Clause, parseExclusions, parseQuery } from './parse-query';
+import { type Clause, parseQuery } from './parse-query';
 
 /** Something that a company sells. It matches when any of its clauses does. */
 export interface Keyword {
@@ -12,14 +12,11 @@ export interface Keyword {
 export const MAX_CLAUSE_TERMS = 8;
 
 /** `text` reads as in the search box, without places or typo correction. */
-export function compileKeyword(
-  text: string,
-  excludedWords: readonly string[] = [],
-): Keyword {
+export function compileKeyword(text: string): Keyword {
   const { terms, exclusions, phrasePatterns } = parseQuery(text);
   const clause = {
     terms: terms.slice(0, MAX_CLAUSE_TERMS),
-    exclusions: [...exclusions, ...parseExclusions(excludedWords)],
+    exclusions,
     phrasePatterns,
   };
   return { label: text, clauses: terms.length > 0 ? [clause] : [] };
@@ -29,16 +26,29 @@ export function compileKeyword(
 export function compileCatalogCode(
   catalogCode: string,
   catalogName: string | undefined,
-  excludedWords: readonly string[] = [],
 ): Keyword {
   const codeClause = {
     terms: [buildCatalogTerm(catalogCode)],
-    exclusions: parseExclusions(excludedWords),
+    exclusions: [],
     phrasePatterns: [],
   };
-  const { clauses } = compileKeyword(catalogName ?? '', excludedWords);
+  const { clauses } = compileKeyword(catalogName ?? '');
   return {
     label: catalogName ?? catalogCode,
     clauses: [codeClause, ...clauses],
+  };
+}
+
+/** An excluded word rules out its item or, in the object, the whole tender. */
+export function addExclusions(
+  { label, clauses }: Keyword,
+  exclusions: Clause['exclusions'],
+): Keyword {
+  return {
+    label,
+    clauses: clauses.map((clause) => ({
+      ...clause,
+      exclusions: [...clause.exclusions, ...exclusions],
+    })),
   };
 }

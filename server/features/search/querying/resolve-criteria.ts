@@ -54,6 +54,17 @@ function buildReferenceSql(controlNumber: string): Sql {
     ) referenced`;
 }
 
+export function resolveKeywords(
+  keywords: Keyword[],
+  filter: Sql,
+): ResolvedText {
+  return {
+    matches: buildMergedMatchesSql(buildKeywordMatchesSql(keywords, filter)),
+    terms: keywords.flatMap(({ label }) => readTerms(label)),
+    correctedQuery: null,
+  };
+}
+
 export async function resolveCriteria(
   reader: IndexReader,
   caller: Caller,
@@ -85,10 +96,10 @@ export async function resolveCriteria(
     return resolveWithoutText(buildUnmatchedSql(containsText));
   }
 
-  const keywordMatches = buildKeywordMatchesSql(keywords, filter);
   if (query) {
     const text = await resolveText(reader, { query, exactSpelling }, filter);
     if (keywords.length === 0) return text;
+    const keywordMatches = buildKeywordMatchesSql(keywords, filter);
     // IS TRUE has the subquery hashed once. As a join it may run for each row.
     const matches = sql`
       SELECT * FROM (${text.matches}) text_match
@@ -97,9 +108,5 @@ export async function resolveCriteria(
   }
   if (keywords.length === 0)
     return resolveWithoutText(buildUnmatchedSql(filter));
-  return {
-    matches: buildMergedMatchesSql(keywordMatches),
-    terms: keywords.flatMap(({ label }) => readTerms(label)),
-    correctedQuery: null,
-  };
+  return resolveKeywords(keywords, filter);
 }

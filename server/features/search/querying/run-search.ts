@@ -29,7 +29,7 @@ const SEARCH_SETTINGS = sql.raw(`
   SET LOCAL max_parallel_workers_per_gather = 0;
   SET LOCAL work_mem = '32MB'`);
 
-async function runWithTimeout<Result>(
+export async function runWithTimeout<Result>(
   db: Database,
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {

@@ -1,0 +1,7 @@
+export { createAlertIngestListener } from './ingest-listener';
+export { createAlertJobHandlers } from './jobs';
+export { listHits } from './list-hits';
+export { alertProfileHandler } from './profile-handler';
+export { countUnreadHits } from './read-marks';
+export { createAlertRoutes } from './routes';
+export type * from './tables';

@@ -1,0 +1,4 @@
+export { changeHistoryHandler, listChangeHistories } from './history';
+export { createChangeWatchIngestListener } from './ingest-listener';
+export { createChangeWatchJobHandlers } from './jobs';
+export type * from './tables';
