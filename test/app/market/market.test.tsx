@@ -1,4 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { listCatalogEntriesEndpoint } from '@tender-finder/domain/catalog';
 import {
   getSupplierEndpoint,
   marketProblems,
@@ -116,6 +117,35 @@ describe('the look-up', () => {
     expect(await screen.findByTestId('award-row')).toHaveTextContent(
       /1,90Convertido.*50 × caixa com 10 a R\$\s19,00/,
     );
+  });
+
+  test('lists similar purchases when too few are comparable', async () => {
+    mockMarket({ status: 'not_enough_data', median: null, purchases: [] });
+
+    await renderApp('precos?q=detergente');
+
+    await screen.findByText('Compras parecidas');
+    expect(screen.getByText('Detergente neutro em caixa')).toBeTruthy();
+  });
+
+  test('prices a code with its catalogue description', async () => {
+    const { evidence } = mockMarket();
+    const description = 'Detergente neutro';
+    mockEndpoint(listCatalogEntriesEndpoint, () => ({
+      items: [
+        {
+          code: '226698',
+          name: 'Detergente',
+          description,
+          kind: 'goods' as const,
+        },
+      ],
+    }));
+
+    await renderApp('precos?q=226698');
+
+    await screen.findByText(PAID_TEXT);
+    expect(evidence).toEqual([{ catalogCode: '226698', description }]);
   });
 
   test('prices the chosen unit', async () => {

@@ -71,8 +71,8 @@ function BuyerList({
         }))}
       />
       <Text variant="caption" color="muted">
-        Os valores somam as estimativas dos órgãos, sem as sigilosas e as
-        suspeitas.
+        Os valores somam a estimativa de cada licitação inteira, sem as
+        sigilosas e as suspeitas.
       </Text>
     </Column>
   );

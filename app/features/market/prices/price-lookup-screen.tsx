@@ -7,6 +7,7 @@ import { PaidGate } from '../../billing';
 import { ProductSearch } from '../product-search';
 import { parseUf, StateChip } from '../state-chip';
 import { EvidenceContent } from './evidence-content';
+import { SimilarPurchases } from './similar-purchases';
 import { UnitChips } from './unit-chips';
 import { buildLookupItem, usePriceEvidence } from './use-price-evidence';
 
@@ -36,7 +37,7 @@ function LookupResult({
             {item.catalogCode ? (
               <Text variant="strong">
                 {toSentenceCase(evidence.description) ||
-                  'Código sem compras conhecidas'}
+                  'Código sem descrição no nosso catálogo'}
               </Text>
             ) : null}
             <UnitChips
@@ -44,6 +45,9 @@ function LookupResult({
               onChange={(unit) => navigation.setParams({ unit })}
             />
             <EvidenceContent evidence={evidence} />
+            {evidence.status === 'not_enough_data' && !item.catalogCode && (
+              <SimilarPurchases product={q} uf={uf} evidence={evidence} />
+            )}
           </>
         )}
       </QueryContent>
