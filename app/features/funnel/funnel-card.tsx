@@ -32,6 +32,20 @@ export const FunnelCard = observer(function FunnelCard({
   const assignee = assigneeId && replica.findRow(memberEntity, assigneeId);
   const emphasis = isCompact ? 'label' : 'strong';
   const isPublished = tender.status === 'published';
+  const summary = (
+    <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
+      {tender.summary}
+    </Text>
+  );
+  const buyer = (
+    <Text variant="caption" color="muted" numberOfLines={2}>
+      {formatCardBuyer(tender)}
+    </Text>
+  );
+  // A compact card has no room for its summary beside the badge.
+  const [firstLine, secondLine] = isCompact
+    ? [buyer, summary]
+    : [summary, buyer];
 
   return (
     <FitPaywallOverlay>
@@ -48,18 +62,14 @@ export const FunnelCard = observer(function FunnelCard({
                   <DeadlineTag tender={tender} now={now} />
                 </Row>
               )}
-              <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
-                {tender.summary}
-              </Text>
+              {firstLine}
             </Column>
             <FitBadge
               controlNumber={card.controlNumber}
               size={isCompact ? 30 : 38}
             />
           </Row>
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {formatCardBuyer(tender)}
-          </Text>
+          {secondLine}
           <NoProductCaption controlNumber={card.controlNumber} />
           {isCardActive(card) && <ChecklistLine card={card} now={now} />}
           {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
