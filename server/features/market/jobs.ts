@@ -24,7 +24,7 @@ import {
   loadProductResults,
   loadTrackedResults,
 } from './results/result-batches';
-import { deleteSkippedChecks } from './results/result-checks';
+import { reopenSkippedChecks } from './results/result-checks';
 
 const FIRST_LOAD_POLL_MS = 3 * SECOND_MS;
 
@@ -113,7 +113,7 @@ export function createMarketJobHandlers(context: MarketContext): JobHandler[] {
     }),
     createResumableHandler(db, marketJobs.prune, async () => {
       await pruneHistory(context, await listTrackedTenderIds(db));
-      await deleteSkippedChecks(db);
+      await reopenSkippedChecks(context);
       await vacuumHistory(db);
     }),
   ];

@@ -268,6 +268,12 @@ describe('the expected winning price', () => {
     });
   });
 
+  test('does not use an absurd estimate', async () => {
+    const { expectedPrice } = await getPrice({ estUnitValue: '9'.repeat(24) });
+
+    expect(expectedPrice).toBeNull();
+  });
+
   test('does not use prices that are too varied', async () => {
     await createPrices([0.16, 0.18, 7]);
 

@@ -1,6 +1,7 @@
 import { toBrasiliaDate } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
+import { getIngestState } from '../../ingest';
 import { processRankingQueue } from './ranking-queue';
 import { getFirstCompleteDay, getRankingStart } from './ranking-state';
 
@@ -11,11 +12,12 @@ export async function refreshRanking(
 ): Promise<void> {
   // Read first, so that every header of the period is queued before the queue is read.
   const firstCompleteDay = await getFirstCompleteDay(db);
+  const { updatedAt } = await getIngestState(db);
   await processRankingQueue(db, signal);
   const rankingStart = getRankingStart(clock);
   const rankedFrom =
     firstCompleteDay > rankingStart ? firstCompleteDay : rankingStart;
-  const rankedTo = toBrasiliaDate(clock.now());
+  const rankedTo = toBrasiliaDate(updatedAt ?? clock.now());
 
   await db.transaction().execute(async (tx) => {
     await tx

@@ -2,22 +2,12 @@ import type { Decimal } from '@tender-finder/domain/numbers';
 import type { CalendarDate } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
-import type { Database } from '../../../platform/database';
 import { buildHistoryFilterSql, type SourceFlags } from '../history/period';
-import { listLookupKeys } from './lookup-keys';
+import { findNearbyProducts, type StoredProduct } from './find-products';
 import type { ProductProfile } from './product-profile';
 import { scoreMatch } from './score-match';
 
-// These bound the work for an item, however large the history grows.
-const MAX_PRODUCTS_PER_KEY = 40;
 const MAX_AWARDS_PER_ITEM = 60;
-/** Forty lots of one purchase must not crowd out the other purchases. */
-const MAX_PRODUCTS_PER_PURCHASE = 3;
-
-export interface StoredProduct {
-  id: number;
-  profile: ProductProfile;
-}
 
 /** An award of a product that matches an item. */
 export interface Candidate extends SourceFlags {
@@ -45,46 +35,6 @@ type AwardTuple = [
   isInPncp: boolean,
   isInComprasgov: boolean,
 ];
-
-/** For each item, the newest products that share a lookup key with it. */
-export async function findNearbyProducts(
-  db: Database,
-  items: ProductProfile[],
-  uf?: string,
-): Promise<StoredProduct[][]> {
-  const keysByItem = items.map(listLookupKeys);
-  const stateFilter =
-    uf === undefined
-      ? sql``
-      : sql`AND (SELECT true FROM award WHERE product_id = lookup.product_id AND uf = ${uf} LIMIT 1)`;
-  const { rows } = await sql<{
-    key: string;
-    products: [id: number, profile: ProductProfile][] | null;
-  }>`
-    SELECT item_key AS key, (
-      SELECT json_agg(json_build_array(product_id, profile)) FROM (
-        SELECT product_id, profile FROM (
-          SELECT product_id, profile, first_purchase_id,
-            lag(first_purchase_id, ${sql.lit(MAX_PRODUCTS_PER_PURCHASE)}) OVER (
-              ORDER BY first_purchase_id DESC, product_id DESC
-            ) AS earlier_purchase_id
-          FROM product_lookup AS lookup WHERE key = item_key ${stateFilter}
-        ) AS ordered
-        WHERE earlier_purchase_id IS DISTINCT FROM first_purchase_id
-        LIMIT ${MAX_PRODUCTS_PER_KEY}
-      ) AS newest
-    ) AS products
-    FROM unnest(${[...new Set(keysByItem.flat())]}::text[]) AS item_key`.execute(
-    db,
-  );
-  const productsByKey = new Map(rows.map((row) => [row.key, row.products]));
-  return keysByItem.map((keys) =>
-    Array.from(
-      new Map(keys.flatMap((key) => productsByKey.get(key) ?? [])),
-      ([id, profile]) => ({ id, profile }),
-    ),
-  );
-}
 
 /** Reads each list's products in order, taking one award of a purchase's lots. */
 async function readNewestAwards(

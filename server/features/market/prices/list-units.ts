@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { buildHistoryFilterSql } from '../history/period';
-import { findNearbyProducts } from './find-candidates';
+import { findNearbyProducts } from './find-products';
 import type { ProductProfile } from './product-profile';
 import { readSupplyUnit } from './read-packaging';
 import { scoreMatch } from './score-match';

@@ -1,6 +1,6 @@
 import type { PricedItem, ReferencePrice } from '@tender-finder/domain/market';
 import type { Context } from '../../../platform/context';
-import { cleanSourceText } from '../../ingest';
+import { cleanSourceText, isValueAbsurd } from '../../ingest';
 import { getCoverage } from '../history/period';
 import { estimateWinningPrice } from './expected-price';
 import { findCandidates } from './find-candidates';
@@ -71,7 +71,10 @@ async function priceChunk(
   );
   return items.map(({ profile, ...item }, index) => {
     const quantity = Number(item.quantity ?? 0);
-    const estimate = Number(item.estUnitValue ?? 0);
+    const { estUnitValue = null } = item;
+    const estimate = isValueAbsurd(estUnitValue, null)
+      ? 0
+      : Number(estUnitValue);
     const votes = selectVotes(candidatesByItem[index] ?? [], profile, quantity);
     const summary = summarizeVotes(votes, profile);
     const price = {

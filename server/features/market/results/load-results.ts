@@ -1,5 +1,5 @@
 import type { TenderItem } from '@tender-finder/domain/tenders';
-import { toBrasiliaDate } from '@tender-finder/domain/time';
+import { MINUTE_MS, toBrasiliaDate } from '@tender-finder/domain/time';
 import { OUTAGE_FAILURE_COUNT, type PncpCall, PncpError } from '../../ingest';
 import { listTenders, type StoredTender } from '../../tenders';
 import type { MarketContext } from '../context';
@@ -11,6 +11,9 @@ import {
   recordCheckFailure,
 } from './result-checks';
 import { type ItemAwards, storeTenderResults } from './store-results';
+
+/** After this, the checks are listed again, so that newer results go first. */
+const MAX_BATCH_DURATION_MS = 20 * MINUTE_MS;
 
 /** Returns the items whose results are needed, or undefined to skip the tender. */
 type ItemSelector = (tender: StoredTender) => Promise<TenderItem[] | undefined>;
@@ -70,8 +73,11 @@ export async function loadResults(
   selectItems: ItemSelector,
   call: PncpCall,
 ): Promise<boolean> {
+  const deadlineMs = performance.now() + MAX_BATCH_DURATION_MS;
   let consecutiveFailureCount = 0;
   for (const check of checks) {
+    if (performance.now() > deadlineMs) break;
+    call.signal?.throwIfAborted();
     try {
       await runCheck(context, check, selectItems, call);
       consecutiveFailureCount = 0;

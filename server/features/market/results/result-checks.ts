@@ -1,10 +1,15 @@
-import { addDays, toBrasiliaDate } from '@tender-finder/domain/time';
+import {
+  addDays,
+  type CalendarDate,
+  type Clock,
+  toBrasiliaDate,
+} from '@tender-finder/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import type { Database } from '../../../platform/database';
 import type { ResultScope } from '../tables';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 10_000;
 /** What the pace has not reached this long after the source listed it is given up. */
 const MAX_BACKLOG_DAYS = 30;
 
@@ -13,6 +18,10 @@ export interface DueCheck {
   tenderId: number;
   scope: ResultScope;
   revision: number;
+}
+
+function getBacklogStart(clock: Clock): CalendarDate {
+  return addDays(toBrasiliaDate(clock.now()), -MAX_BACKLOG_DAYS);
 }
 
 async function listDueChecks(
@@ -49,12 +58,11 @@ export function listDueTrackedChecks(
 
 /** A tender that changes after closing has most likely received results. */
 export function listDueProductChecks(context: Context): Promise<DueCheck[]> {
-  const today = toBrasiliaDate(context.clock.now());
   return listDueChecks(
     context,
     'products',
     sql`revision`,
-    sql`seen_on >= ${addDays(today, -MAX_BACKLOG_DAYS)}
+    sql`seen_on >= ${getBacklogStart(context.clock)}
       AND source_updated_at >= coalesce(proposal_close_at, published_at)`,
   );
 }
@@ -96,7 +104,13 @@ export async function recordCheckFailure(
     .execute();
 }
 
-/** Lets the products that companies have added since then find their results. */
-export async function deleteSkippedChecks(db: Database): Promise<void> {
-  await db.deleteFrom('resultCheck').where('isSkipped', '=', true).execute();
+/** Lets the products that companies have added since then find recent results. */
+export async function reopenSkippedChecks({
+  db,
+  clock,
+}: Context): Promise<void> {
+  await sql`
+    DELETE FROM result_check USING ingest_tender
+    WHERE is_skipped AND ingest_tender.tender_id = result_check.tender_id
+      AND source_updated_at >= ${getBacklogStart(clock)}`.execute(db);
 }
