@@ -1,6 +1,6 @@
 import { findSubject, readTokens } from '../search';
 
-const MAX_TEXT_LENGTH = 400;
+const MAX_TEXT_LENGTH = 200;
 const NAME_WORD_COUNT = 2;
 
 /** "Lote 1 - Papel A4 branco, 75 g" gives "Papel A4". Empty when nothing is named. */

@@ -16,6 +16,8 @@ declare module '../../platform/database' {
       id: Generated<number>;
       contentHash: string;
       firstPurchaseId: number;
+      /** Null once the product has been bought in several states. */
+      onlyUf: string | null;
       name: string;
       terms: string;
       /** Changes when the analyser reads the product differently. */
@@ -25,6 +27,7 @@ declare module '../../platform/database' {
       key: string;
       productId: number;
       firstPurchaseId: number;
+      onlyUf: string | null;
       profile: Json<ProductProfile>;
     };
     purchase: Omit<Purchase, 'uf'> & { id: Generated<number> };

@@ -18,8 +18,9 @@ type Clause = Keyword['clauses'][number];
 // PostgreSQL limits a tsvector to 1 MB.
 const MAX_LEXEME_COUNT = 8000;
 
+/** The analyser's terms hold neither quotes nor backslashes. */
 function quoteLexeme(...parts: string[]): string {
-  return `'${parts.join(' ').replace(/['\\]/g, '$&$&')}'`;
+  return `'${parts.join(' ')}'`;
 }
 
 function buildQueriesSql(

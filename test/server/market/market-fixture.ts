@@ -15,6 +15,7 @@ export async function resetMarket(server: TestServer) {
   await sql`
     DELETE FROM award;
     DELETE FROM awarded_product;
+    DELETE FROM product_lookup;
     DELETE FROM purchase;
     DELETE FROM supplier;
     DELETE FROM price_file;

@@ -140,11 +140,14 @@ describe('the reference price', () => {
     expect((await getPrice()).purchaseCount).toBe(1);
   });
 
-  test('keeps to the chosen state', async () => {
+  test.each([
+    ['MG', '10'],
+    ['SP', '20'],
+  ] as const)('keeps to the state %s', async (uf, expectedMedian) => {
     await createPrices([10, 10, 10], { uf: 'MG' });
     await createPrices([20, 20, 20, 20], { uf: 'SP' });
 
-    expect((await getPrice({}, 'MG')).median).toBe('10');
+    expect((await getPrice({}, uf)).median).toBe(expectedMedian);
   });
 
   test('prefers purchases of a similar quantity', async () => {

@@ -1,8 +1,8 @@
+import { Readable } from 'node:stream';
 import type { CatalogEntry } from '@tender-finder/domain/catalog';
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import { type CountedCatalogEntry, storeCatalogEntries } from '../../catalog';
-import type { AwardRecord } from '../history/award-record';
 import { storeAwards } from '../history/store-awards';
 import { buildCatalogName, createRowParser, type PriceRow } from './parse-row';
 import { readCsvArchive } from './read-archive';
@@ -40,14 +40,20 @@ async function removeSupersededAwards(
     )`.execute(tx);
 }
 
-async function* parseRows(
+/** An unreadable row is undefined. */
+type RowBatch = (PriceRow | undefined)[];
+
+async function* parseBatches(
   rows: AsyncIterable<string[]>,
-): AsyncGenerator<PriceRow | undefined> {
+): AsyncGenerator<RowBatch> {
+  const batch: RowBatch = [];
   let parseRow;
   for await (const fields of rows) {
-    if (parseRow) yield parseRow(fields);
+    if (parseRow) batch.push(parseRow(fields));
     else parseRow = createRowParser(fields);
+    if (batch.length === BATCH_SIZE) yield batch.splice(0);
   }
+  yield batch;
 }
 
 function countCatalogEntry(
@@ -75,31 +81,29 @@ export async function importPriceFile(
   signal: AbortSignal,
 ): Promise<ImportCounts> {
   const catalogEntries = new Map<string, CountedCatalogEntry>();
-  const batch: AwardRecord[] = [];
   let rowCount = 0;
   let unreadableCount = 0;
   let awardCount = 0;
 
-  async function storeBatch(): Promise<void> {
-    signal.throwIfAborted();
-    awardCount += batch.length;
-    await storeAwards(tx, batch.splice(0), { priceFileId: id });
-  }
-
   await removeFileAwards(tx, id);
   await readCsvArchive(path, async (rows) => {
-    for await (const row of parseRows(rows)) {
-      rowCount++;
-      if (!row) unreadableCount++;
-      if (!row?.award) continue;
-      countCatalogEntry(catalogEntries, row, kind);
-      if (batch.push(row.award) === BATCH_SIZE) await storeBatch();
+    // The stream parses one batch ahead while PostgreSQL stores the previous one.
+    const batches: AsyncIterable<RowBatch> = Readable.from(parseBatches(rows));
+    for await (const batch of batches) {
+      signal.throwIfAborted();
+      const readableRows = batch.filter((row) => row !== undefined);
+      const records = readableRows.flatMap(({ award }) => award ?? []);
+      rowCount += batch.length;
+      unreadableCount += batch.length - readableRows.length;
+      awardCount += records.length;
+      for (const row of readableRows)
+        countCatalogEntry(catalogEntries, row, kind);
+      await storeAwards(tx, records, { priceFileId: id });
     }
   });
   if (rowCount === 0) throw new Error('The file has no rows');
   if (unreadableCount > rowCount * MAX_UNREADABLE_SHARE)
     throw new Error(`${unreadableCount} of ${rowCount} rows are unreadable`);
-  await storeBatch();
   await removeSupersededAwards(tx, id);
   await storeCatalogEntries(tx, [...catalogEntries.values()]);
   return { awardCount, skippedRowCount: rowCount - awardCount };

@@ -1,44 +1,35 @@
-import type { CatalogEntry } from '@tender-finder/domain/catalog';
 import { toSentenceCase } from '@tender-finder/domain/tenders';
 import { calendarDateSchema } from '@tender-finder/domain/time';
 import { z } from 'zod';
 import { cleanSourceText, sourceAmountSchema } from '../../ingest';
 import type { AwardRecord } from '../history/award-record';
 import { identifySupplier, maskCpfs } from '../history/identify-supplier';
+import { normalizeCatalogCode } from '../prices/product-profile';
 
 const PURCHASE_ID_LENGTH = 17;
-
-const textSchema = z.string().transform(cleanSourceText);
 
 const requiredColumns = {
   id_compra: z.string().regex(/^\d{1,17}$/),
   numero_item_compra: z.string().regex(/^\d{1,15}$/),
   codigo_item_catalogo: z.string(),
-  descricao_item: textSchema,
-  quantidade: sourceAmountSchema,
-  preco_unitario: sourceAmountSchema,
-  data_resultado: z
-    .string()
-    .transform((timestamp) => timestamp.slice(0, 10))
-    .pipe(calendarDateSchema),
+  descricao_item: z.string(),
+  quantidade: z.string(),
+  preco_unitario: z.string(),
+  data_resultado: z.string(),
   ni_fornecedor: z.string(),
-  nome_fornecedor: textSchema,
-  nome_uasg: textSchema,
-  estado: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^([A-Z]{2})?$/),
+  nome_fornecedor: z.string(),
+  nome_uasg: z.string(),
+  estado: z.string().regex(/^([a-z]{2})?$/i),
 };
 
 // The files of services lack most of the optional columns.
 const rowSchema = z.object({
   ...requiredColumns,
-  nome_unidade_fornecimento: z.string().default(''),
-  capacidade_unidade_fornecimento: sourceAmountSchema,
-  sigla_unidade_medida: z.string().default(''),
-  nome_unidade_medida: z.string().default(''),
-  nome_pdm: z.string().default(''),
+  nome_unidade_fornecimento: z.string(),
+  capacidade_unidade_fornecimento: z.string(),
+  sigla_unidade_medida: z.string(),
+  nome_unidade_medida: z.string(),
+  nome_pdm: z.string(),
 });
 type Row = z.output<typeof rowSchema>;
 
@@ -48,39 +39,70 @@ export interface PriceRow {
   catalogName: string;
 }
 
-/** Writes the unit as PNCP shows it for the same item: `CAIXA 100 UN`. */
-function buildUnit(row: Row): string {
-  const capacity = row.capacidade_unidade_fornecimento?.replace('.', ',');
-  const content = capacity ? `${capacity} ${row.sigla_unidade_medida}` : '';
-  return cleanSourceText(
-    row.nome_unidade_fornecimento
-      ? `${row.nome_unidade_fornecimento} ${content}`
-      : row.nome_unidade_medida || row.sigla_unidade_medida,
-  );
+/** A file repeats the same descriptions, names and amounts many times over. */
+function memoize<Arguments extends string[], Result>(
+  compute: (...texts: Arguments) => Result,
+): (...texts: Arguments) => Result {
+  const results = new Map<string, Result>();
+  return (...texts) => {
+    const key = texts.join('\n');
+    if (!results.has(key)) results.set(key, compute(...texts));
+    return results.get(key) as Result;
+  };
 }
 
-function toAwardRecord(row: Row): AwardRecord | undefined {
-  if (!row.preco_unitario || !row.quantidade) return undefined;
-  return {
-    purchase: {
-      key: row.id_compra.padStart(PURCHASE_ID_LENGTH, '0'),
-      controlNumber: null,
-      buyerCnpj: null,
-      buyerName: row.nome_uasg,
-      uf: row.estado,
-    },
-    itemNumber: Number(row.numero_item_compra),
-    product: {
-      description: maskCpfs(row.descricao_item),
-      unit: buildUnit(row),
-      catalogCode:
-        /^0*([1-9]\d{0,8})$/.exec(row.codigo_item_catalogo)?.[1] ?? null,
-    },
-    supplier: identifySupplier(row.ni_fornecedor, row.nome_fornecedor),
-    quantity: row.quantidade,
-    unitValue: row.preco_unitario,
-    estUnitValue: null,
-    awardedOn: row.data_resultado,
+/** Writes the unit as PNCP shows it for the same item: `CAIXA 100 UN`. */
+function buildUnit(row: Row): string {
+  const capacity = Number(row.capacidade_unidade_fornecimento);
+  const content = capacity
+    ? `${String(capacity).replace('.', ',')} ${row.sigla_unidade_medida}`
+    : '';
+  return row.nome_unidade_fornecimento
+    ? `${row.nome_unidade_fornecimento} ${content}`
+    : row.nome_unidade_medida || row.sigla_unidade_medida;
+}
+
+function createRowReader(): (row: Row) => PriceRow | undefined {
+  const readText = memoize((text: string) => maskCpfs(cleanSourceText(text)));
+  const readAmount = memoize(
+    (text: string) => sourceAmountSchema.safeParse(text).data,
+  );
+  const readDate = memoize(
+    (text: string) => calendarDateSchema.safeParse(text).data,
+  );
+  const readSupplier = memoize((taxId: string, name: string) =>
+    identifySupplier(taxId, cleanSourceText(name)),
+  );
+
+  return (row) => {
+    const quantity = readAmount(row.quantidade);
+    const unitValue = readAmount(row.preco_unitario);
+    const awardedOn = readDate(row.data_resultado.slice(0, 10));
+    const catalogName = row.nome_pdm;
+    if (quantity === null || unitValue === null)
+      return { award: undefined, catalogName };
+    if (!quantity || !unitValue || !awardedOn) return undefined;
+    const award = {
+      purchase: {
+        key: row.id_compra.padStart(PURCHASE_ID_LENGTH, '0'),
+        controlNumber: null,
+        buyerCnpj: null,
+        buyerName: readText(row.nome_uasg),
+        uf: row.estado.toUpperCase(),
+      },
+      itemNumber: Number(row.numero_item_compra),
+      product: {
+        description: readText(row.descricao_item),
+        unit: readText(buildUnit(row)),
+        catalogCode: normalizeCatalogCode(row.codigo_item_catalogo) ?? null,
+      },
+      supplier: readSupplier(row.ni_fornecedor, row.nome_fornecedor),
+      quantity,
+      unitValue,
+      estUnitValue: null,
+      awardedOn,
+    };
+    return { award, catalogName };
   };
 }
 
@@ -88,9 +110,9 @@ function toAwardRecord(row: Row): AwardRecord | undefined {
 export function buildCatalogName(
   sourceName: string,
   description: string,
-): CatalogEntry['name'] {
-  const [firstPhrase = ''] = description.split(',');
-  return toSentenceCase(cleanSourceText(sourceName || firstPhrase));
+): string {
+  const [firstPhrase = ''] = description.split(',', 1);
+  return toSentenceCase(cleanSourceText(sourceName) || firstPhrase.trim());
 }
 
 /**
@@ -109,11 +131,13 @@ export function createRowParser(
   const columns = rowSchema
     .keyof()
     .options.map((name) => [name, names.indexOf(name)] as const);
+  const readRow = createRowReader();
 
   return (fields) => {
-    const values: Record<string, string | undefined> = {};
-    for (const [name, index] of columns) values[name] = fields[index];
+    const values: Record<string, string> = {};
+    for (const [name, index] of columns)
+      values[name] = fields[index]?.trim() ?? '';
     const row = rowSchema.safeParse(values).data;
-    return row && { award: toAwardRecord(row), catalogName: row.nome_pdm };
+    return row && readRow(row);
   };
 }

@@ -17,8 +17,12 @@ export function pruneHistory(
         WHERE purchase.id = award.purchase_id AND tender.id = ANY(${trackedTenderIds})
       )`,
     sql`
-      DELETE FROM awarded_product
-      WHERE NOT EXISTS (SELECT FROM award WHERE product_id = awarded_product.id)`,
+      WITH deleted AS (
+        DELETE FROM awarded_product
+        WHERE NOT EXISTS (SELECT FROM award WHERE product_id = awarded_product.id)
+        RETURNING id
+      )
+      DELETE FROM product_lookup WHERE product_id IN (SELECT id FROM deleted)`,
     sql`
       DELETE FROM supplier
       WHERE NOT EXISTS (SELECT FROM award WHERE supplier_id = supplier.id)`,

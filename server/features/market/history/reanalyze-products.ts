@@ -33,17 +33,16 @@ export async function reanalyzeProducts(
     signal.throwIfAborted();
     const rows = await db
       .selectFrom('awardedProduct')
-      .select(['id', 'firstPurchaseId', 'analysisHash'])
+      .select(['id', 'analysisHash'])
       .select(['description', 'unit', 'catalogCode'])
       .where('id', '>', afterId)
       .orderBy('id')
       .limit(BATCH_SIZE)
       .execute();
-    const changedProducts = rows.flatMap((row) => {
-      const { id, firstPurchaseId, analysisHash, ...product } = row;
+    const changedProducts = rows.flatMap(({ id, analysisHash, ...product }) => {
       const analysis = analyzeProduct(product);
       const isCurrent = analysis.columns.analysisHash === analysisHash;
-      return isCurrent ? [] : { ...analysis, id, firstPurchaseId };
+      return isCurrent ? [] : { ...analysis, id };
     });
     if (changedProducts.length > 0) {
       await runHistoryTransaction(db, (tx) =>

@@ -87,6 +87,7 @@ export async function storeAwards(
     records.map(({ product, purchase }) => ({
       ...product,
       firstPurchaseId: purchaseIds.get(purchase.key) ?? 0,
+      onlyUf: purchase.uf,
     })),
   );
   await storeSuppliers(tx, records);

@@ -8,12 +8,12 @@ import {
 } from './analyze-product';
 import type { Product } from './award-record';
 
-type BoughtProduct = Product & { firstPurchaseId: number };
-
-export type AnalyzedProduct = ProductAnalysis & {
-  id: number;
+type BoughtProduct = Product & {
   firstPurchaseId: number;
+  onlyUf: string | null;
 };
+
+export type AnalyzedProduct = ProductAnalysis & { id: number };
 
 interface ProductKeys {
   id: number;
@@ -24,19 +24,17 @@ export async function insertLookups(
   tx: Database,
   products: AnalyzedProduct[],
 ): Promise<void> {
-  const rows = products.map(({ id, firstPurchaseId, profile, lookupKeys }) => ({
+  const rows = products.map(({ id, profile, lookupKeys }) => ({
     id,
-    purchase: firstPurchaseId,
     profile,
     keys: lookupKeys,
   }));
   await sql`
-    INSERT INTO product_lookup (key, product_id, first_purchase_id, profile)
-    SELECT unnest(keys), id, purchase, profile
+    INSERT INTO product_lookup (key, product_id, first_purchase_id, only_uf, profile)
+    SELECT unnest(keys), id, first_purchase_id, only_uf, profile
     FROM json_to_recordset(${JSON.stringify(rows)})
-      AS product (id integer, purchase integer, profile json, keys text[])`.execute(
-    tx,
-  );
+      AS analysis (id integer, profile json, keys text[])
+    JOIN awarded_product USING (id)`.execute(tx);
 }
 
 async function insertProducts(
@@ -50,17 +48,27 @@ async function insertProducts(
     analysesByHash.set(contentHash, analysis);
     return { contentHash, ...product, ...analysis.columns };
   });
-  const { rows } = await sql<ProductKeys & { firstPurchaseId: number }>`
+  const { rows } = await sql<ProductKeys>`
     ${buildInsertSql('awardedProduct', newRows)}
-    RETURNING id, content_hash, first_purchase_id`.execute(tx);
+    RETURNING id, content_hash`.execute(tx);
   await insertLookups(
     tx,
-    rows.flatMap(({ contentHash, ...ids }) => {
+    rows.flatMap(({ id, contentHash }) => {
       const analysis = analysesByHash.get(contentHash);
-      return analysis ? { ...analysis, ...ids } : [];
+      return analysis ? { ...analysis, id } : [];
     }),
   );
   return rows;
+}
+
+async function clearOnlyUf(tx: Database, productIds: number[]): Promise<void> {
+  await sql`
+    WITH product AS (
+      UPDATE awarded_product SET only_uf = NULL WHERE id = ANY(${productIds})
+    )
+    UPDATE product_lookup SET only_uf = NULL WHERE product_id = ANY(${productIds})`.execute(
+    tx,
+  );
 }
 
 /** Returns the id of each product, in order. Only new ones are analysed. */
@@ -68,19 +76,33 @@ export async function storeProducts(
   tx: Database,
   products: BoughtProduct[],
 ): Promise<(number | undefined)[]> {
-  const hashedProducts = products.map((product) => {
-    const { description, unit, catalogCode } = product;
-    return [hashValues(description, unit, catalogCode), product] as const;
+  const productsByHash = new Map<string, BoughtProduct>();
+  const hashes = products.map((product) => {
+    const { description, unit, catalogCode, onlyUf } = product;
+    const hash = hashValues(description, unit, catalogCode);
+    const isSameState = (productsByHash.get(hash) ?? product).onlyUf === onlyUf;
+    productsByHash.set(
+      hash,
+      isSameState ? product : { ...product, onlyUf: null },
+    );
+    return hash;
   });
-  const unstored = new Map(hashedProducts);
   const storedRows = await tx
     .selectFrom('awardedProduct')
-    .select(['id', 'contentHash'])
-    .where(sql<boolean>`content_hash = ANY(${[...unstored.keys()]})`)
+    .select(['id', 'contentHash', 'onlyUf'])
+    .where(sql<boolean>`content_hash = ANY(${[...productsByHash.keys()]})`)
     .execute();
-  for (const { contentHash } of storedRows) unstored.delete(contentHash);
+  const rowsWithNewState = storedRows.filter(
+    ({ contentHash, onlyUf }) =>
+      onlyUf !== null && onlyUf !== productsByHash.get(contentHash)?.onlyUf,
+  );
+  await clearOnlyUf(
+    tx,
+    rowsWithNewState.map(({ id }) => id),
+  );
 
-  const rows = [...storedRows, ...(await insertProducts(tx, unstored))];
+  for (const { contentHash } of storedRows) productsByHash.delete(contentHash);
+  const rows = [...storedRows, ...(await insertProducts(tx, productsByHash))];
   const idsByHash = new Map(rows.map((row) => [row.contentHash, row.id]));
-  return hashedProducts.map(([hash]) => idsByHash.get(hash));
+  return hashes.map((hash) => idsByHash.get(hash));
 }

@@ -24,7 +24,9 @@ export async function findNearbyProducts(
   const stateFilter =
     uf === undefined
       ? sql``
-      : sql`AND (SELECT true FROM award WHERE product_id = lookup.product_id AND uf = ${uf} LIMIT 1)`;
+      : sql`AND coalesce(only_uf = ${uf}, (
+          SELECT true FROM award WHERE product_id = lookup.product_id AND uf = ${uf} LIMIT 1
+        ))`;
   const { rows } = await sql<{
     key: string;
     products: [id: number, profile: ProductProfile][] | null;
@@ -32,7 +34,7 @@ export async function findNearbyProducts(
     SELECT item_key AS key, (
       SELECT json_agg(json_build_array(product_id, profile)) FROM (
         SELECT product_id, profile FROM (
-          SELECT product_id, profile, first_purchase_id,
+          SELECT product_id, profile, first_purchase_id, only_uf,
             lag(first_purchase_id, ${sql.lit(MAX_PRODUCTS_PER_PURCHASE)}) OVER (
               ORDER BY first_purchase_id DESC, product_id DESC
             ) AS earlier_purchase_id

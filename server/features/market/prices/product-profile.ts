@@ -53,6 +53,10 @@ function resolvePack(
   return { unitClass, packSize };
 }
 
+export function normalizeCatalogCode(text: string): string | undefined {
+  return /^0*([1-9]\d{0,8})$/.exec(text)?.[1];
+}
+
 export function buildProductProfile(product: Product): ProductProfile {
   const description = readDescription(
     product.description.slice(0, MAX_DESCRIPTION_LENGTH),
@@ -68,7 +72,7 @@ export function buildProductProfile(product: Product): ProductProfile {
     ]),
     form,
     ...resolvePack(unit.unitClass, form, unit.packSize ?? description.packSize),
-    catalogCode: /^0*([1-9]\d{0,8})$/.exec(product.catalogCode ?? '')?.[1],
+    catalogCode: normalizeCatalogCode(product.catalogCode ?? ''),
   };
 }
 
