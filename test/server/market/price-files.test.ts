@@ -179,7 +179,12 @@ describe.each([
   [
     'a cut-off row',
     buildPriceArchive(formatRows([{}, {}]).slice(0, -30)),
-    /CSV_/,
+    /ends inside a quoted field/,
+  ],
+  [
+    'a short row',
+    buildPriceArchive(`${formatRows(Array(99).fill({}))}1;2`),
+    /2 fields/,
   ],
   [
     'a renamed column',

@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { addMonths, DAY_MS, HOUR_MS } from '@tender-finder/domain/time';
-import { CsvError } from 'csv-parse';
 import { type Selectable, sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import type { Database, Tables } from '../../../platform/database';
@@ -83,9 +82,6 @@ async function refreshFile(
 }
 
 function describeFailure(error: unknown): string {
-  // The parser's message may quote a field, and a field may be a CPF.
-  if (error instanceof CsvError)
-    return `${error.code} at line ${String(error.lines)}`;
   return String(error instanceof Error ? (error.cause ?? error) : error);
 }
 

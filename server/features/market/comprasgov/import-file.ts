@@ -7,7 +7,7 @@ import { storeAwards } from '../history/store-awards';
 import { buildCatalogName, createRowParser, type PriceRow } from './parse-row';
 import { readCsvArchive } from './read-archive';
 
-const BATCH_SIZE = 4000;
+const BATCH_SIZE = 2000;
 /** A few broken rows are normal. More mean that the format has changed. */
 const MAX_UNREADABLE_SHARE = 0.02;
 
@@ -44,14 +44,16 @@ async function removeSupersededAwards(
 type RowBatch = (PriceRow | undefined)[];
 
 async function* parseBatches(
-  rows: AsyncIterable<string[]>,
+  chunks: AsyncIterable<string[][]>,
 ): AsyncGenerator<RowBatch> {
   const batch: RowBatch = [];
   let parseRow;
-  for await (const fields of rows) {
-    if (parseRow) batch.push(parseRow(fields));
-    else parseRow = createRowParser(fields);
-    if (batch.length === BATCH_SIZE) yield batch.splice(0);
+  for await (const rows of chunks) {
+    for (const fields of rows) {
+      if (parseRow) batch.push(parseRow(fields));
+      else parseRow = createRowParser(fields);
+    }
+    if (batch.length >= BATCH_SIZE) yield batch.splice(0);
   }
   yield batch;
 }
@@ -86,9 +88,11 @@ export async function importPriceFile(
   let awardCount = 0;
 
   await removeFileAwards(tx, id);
-  await readCsvArchive(path, async (rows) => {
+  await readCsvArchive(path, async (chunks) => {
     // The stream parses one batch ahead while PostgreSQL stores the previous one.
-    const batches: AsyncIterable<RowBatch> = Readable.from(parseBatches(rows));
+    const batches: AsyncIterable<RowBatch> = Readable.from(
+      parseBatches(chunks),
+    );
     for await (const batch of batches) {
       signal.throwIfAborted();
       const readableRows = batch.filter((row) => row !== undefined);

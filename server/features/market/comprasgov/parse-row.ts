@@ -46,7 +46,10 @@ function memoize<Arguments extends string[], Result>(
   const results = new Map<string, Result>();
   return (...texts) => {
     const key = texts.join('\n');
-    if (!results.has(key)) results.set(key, compute(...texts));
+    if (!results.has(key)) {
+      // A field is a slice of a chunk of the file, which a copy lets go of.
+      results.set(structuredClone(key), structuredClone(compute(...texts)));
+    }
     return results.get(key) as Result;
   };
 }
@@ -134,6 +137,10 @@ export function createRowParser(
   const readRow = createRowReader();
 
   return (fields) => {
+    if (fields.length !== header.length)
+      throw new Error(
+        `A row has ${fields.length} fields, expected ${header.length}`,
+      );
     const values: Record<string, string> = {};
     for (const [name, index] of columns)
       values[name] = fields[index]?.trim() ?? '';

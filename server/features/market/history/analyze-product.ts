@@ -12,6 +12,8 @@ import { buildProductVector } from '../term-vector';
 import type { Product } from './award-record';
 
 const MAX_NAME_LENGTH = 60;
+/** To the analyser, what comes later is only a mention, and mentions are not stored. */
+const MAX_ANALYZED_LENGTH = 600;
 
 /** All that is derived from a product's text. */
 export interface ProductAnalysis {
@@ -32,7 +34,9 @@ function buildProductName(description: string): string {
 }
 
 export function analyzeProduct(product: Product): ProductAnalysis {
-  const { units } = analyzeTender({ object: '', items: [product] });
+  const description = product.description.slice(0, MAX_ANALYZED_LENGTH);
+  const items = [{ ...product, description }];
+  const { units } = analyzeTender({ object: '', items });
   const terms = buildProductVector(units.map(({ text }) => text));
   const name = buildProductName(product.description);
   const profile = buildProductProfile(product);
