@@ -6,6 +6,7 @@ import { FILE_EXTENSIONS } from '@tender-finder/domain/vault';
 import type { Context } from '../../platform/context';
 import type { FileStore } from '../../platform/files';
 import { ProblemError } from '../../platform/http';
+import type { ZipEntry } from '../../platform/zip-stream';
 import { getUser } from '../accounts';
 import { findSubscription } from '../billing';
 import { listCompanies, requireMembership } from '../companies';
@@ -13,7 +14,6 @@ import { type EntityHandler, listEntityRows } from '../sync';
 import { openFile } from '../vault';
 import { listAccessRecords } from './access-records';
 import { listUsageCounts } from './usage';
-import type { ZipEntry } from './zip-stream';
 
 export interface ExportContext extends Context {
   fileStore: FileStore;

@@ -12,6 +12,7 @@ import {
 import { HOUR_MS } from '@tender-finder/domain/time';
 import { defineRoute, type Route } from '../../platform/http';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
+import { createZipStream } from '../../platform/zip-stream';
 import { deleteAccount, listAffectedCompanies } from './delete-account';
 import { deleteCompany } from './delete-company';
 import { type ExportContext, generateExportEntries } from './export-data';
@@ -20,7 +21,6 @@ import { renderDeletionInstructions } from './pages/deletion-instructions';
 import { renderPrivacyNotice } from './pages/privacy-notice';
 import { renderTerms } from './pages/terms';
 import { recordUsage } from './usage';
-import { createZipStream } from './zip-stream';
 
 const EXPORTS_BY_USER: RateLimit = {
   name: 'exports_by_user',

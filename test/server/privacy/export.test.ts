@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import { exportDataEndpoint } from '@tender-finder/domain/privacy';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
-import { createZipStream } from '../../../server/features/privacy/zip-stream';
+import { createZipStream } from '../../../server/platform/zip-stream';
 import { createSyncRules } from '../../../server/sync-rules';
 import { createUser, type TestUser } from '../../support/server/accounts';
 import { createCompany } from '../../support/server/companies';
