@@ -1,0 +1,1 @@
+export { type OwnItem, useItemMatches } from './matches/use-item-matches';

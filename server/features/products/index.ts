@@ -1,0 +1,3 @@
+export { itemChoiceHandler, productHandler } from './handlers';
+export { createProductRoutes } from './routes';
+export type * from './tables';
