@@ -3,6 +3,10 @@ import { pricingRatesEntity } from '@tender-finder/domain/calculator';
 import { companyEntity } from '@tender-finder/domain/companies';
 import { legalDetailsEntity } from '@tender-finder/domain/declarations';
 import { cardEntity } from '@tender-finder/domain/funnel';
+import {
+  itemChoiceEntity,
+  productEntity,
+} from '@tender-finder/domain/products';
 import { userSettingsEntity } from '@tender-finder/domain/settings';
 import type { Entity } from '@tender-finder/domain/sync';
 import {
@@ -19,5 +23,7 @@ export const entities: Entity[] = [
   reminderEntity,
   legalDetailsEntity,
   pricingRatesEntity,
+  productEntity,
+  itemChoiceEntity,
   userSettingsEntity,
 ];

@@ -13,6 +13,7 @@ import { createReminderRoutes } from './features/reminders';
 import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createPrivacyRoutes, recordAccess } from './features/privacy';
+import { createProductRoutes } from './features/products';
 import { createSettingsRoutes } from './features/settings';
 import { createSyncRoutes } from './features/sync';
 import { createTeamRoutes } from './features/teams';
@@ -35,6 +36,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createNotificationRoutes(dependencies),
     ...createPlaceRoutes(),
     ...createPrivacyRoutes({ ...dependencies, handlers: syncRules.handlers }),
+    ...createProductRoutes(dependencies),
     ...createReminderRoutes(dependencies),
     ...createSearchRoutes(dependencies),
     ...createSettingsRoutes(dependencies),

@@ -10,6 +10,7 @@ import {
 } from './features/companies';
 import { legalDetailsHandler } from './features/declarations';
 import { cardHandler } from './features/funnel';
+import { itemChoiceHandler, productHandler } from './features/products';
 import { userSettingsHandler } from './features/settings';
 import type { SyncRules } from './features/sync';
 import { checklistSwitchHandler, documentHandler } from './features/vault';
@@ -27,6 +28,8 @@ export function createSyncRules(): SyncRules {
       reminderHandler,
       legalDetailsHandler,
       pricingRatesHandler,
+      productHandler,
+      itemChoiceHandler,
       userSettingsHandler,
     ],
     requireMembership,

@@ -1,3 +1,4 @@
+import { MAX_PRODUCT_COUNT } from '../products';
 import type { Mutation, Refusal } from '../sync';
 import { HOUR_MS, type Instant } from '../time';
 import type { PlanStatus } from './subscription';
@@ -17,13 +18,19 @@ export type PaidFeature =
   | 'widgets'
   | 'bids';
 
-const SUBSCRIBER_ENTITY_NAMES = new Set(['product', 'bidSheet', 'bidItem']);
+const SUBSCRIBER_ENTITY_NAMES = new Set([
+  'product',
+  'itemChoice',
+  'bidSheet',
+  'bidItem',
+]);
 
 // Set above real use. They bound what one company can make a device download.
 const HARD_CAPS: Partial<Record<string, number>> = {
   card: 10_000,
   document: 2000,
   alertProfile: 200,
+  product: MAX_PRODUCT_COUNT,
 };
 const DEFAULT_HARD_CAP = 50_000;
 

@@ -16,7 +16,8 @@ export type TenderItemMatches = z.infer<typeof tenderMatchesSchema>;
 export const listItemMatchesEndpoint = defineEndpoint({
   method: 'POST',
   path: '/v1/companies/:companyId/item-matches',
-  summary: "List the tenders' items that the company's products or keywords match",
+  summary:
+    "List the tenders' items that the company's products or keywords match",
   access: 'member',
   requiresSubscription: true,
   params: companyParamsSchema,

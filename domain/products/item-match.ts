@@ -1,10 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import {
-  type Decimal,
-  formatMoney,
-  formatNumber,
-} from '../numbers';
+import { type Decimal, formatMoney, formatNumber } from '../numbers';
 import type { Tender, TenderItem } from '../tenders';
 import type { ItemChoice } from './item-choice';
 

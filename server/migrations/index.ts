@@ -23,6 +23,7 @@ import { notificationsSql } from './019-notifications';
 import { remindersSql } from './020-reminders';
 import { alertsSql } from './021-alerts';
 import { changeWatchSql } from './022-change-watch';
+import { productsSql } from './023-products';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -48,6 +49,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '020-reminders': remindersSql,
   '021-alerts': alertsSql,
   '022-change-watch': changeWatchSql,
+  '023-products': productsSql,
 };
 
 function createMigrations(): Record<string, Migration> {

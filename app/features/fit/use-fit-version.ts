@@ -8,19 +8,8 @@ import { reaction } from 'mobx';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useNow } from '../../platform/use-now';
 import { useCompany } from '../companies';
-import type { Replica } from '../sync';
 
 const SCORED_ENTITIES = [companyEntity, documentEntity, checklistSwitchEntity];
-
-/** Changes when the server confirms a write to, or a deletion of, a row that scores depend on. */
-function getInputsVersion({ confirmed }: Replica): string {
-  const versions = SCORED_ENTITIES.flatMap(({ name }) =>
-    [...(confirmed.rowsByEntity.get(name)?.values() ?? [])].map(
-      ({ version }) => version,
-    ),
-  );
-  return `${versions.length}:${Math.max(...versions)}`;
-}
 
 /** A query key that follows the company, its profile, its vault and the date. */
 export function useFitVersion(): string {
@@ -28,10 +17,11 @@ export function useFitVersion(): string {
   const today = toBrasiliaDate(useNow());
   const inputsVersion = useSyncExternalStore(
     useCallback(
-      (onChange) => reaction(() => getInputsVersion(replica), onChange),
+      (onChange) =>
+        reaction(() => replica.confirmed.getVersion(SCORED_ENTITIES), onChange),
       [replica],
     ),
-    () => getInputsVersion(replica),
+    () => replica.confirmed.getVersion(SCORED_ENTITIES),
   );
   return [company.id, inputsVersion, today].join();
 }

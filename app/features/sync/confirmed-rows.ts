@@ -1,4 +1,5 @@
 import type {
+  Entity,
   RowChange,
   SyncCursor,
   UntypedRow,
@@ -37,6 +38,19 @@ export class ConfirmedRows {
       applyPull: action,
     });
     this.reload();
+  }
+
+  /** Changes when the server confirms a write to, or a deletion of, a row of `entities`. */
+  getVersion(entities: readonly Entity[]): string {
+    let rowCount = 0;
+    let maxVersion = 0;
+    for (const { name } of entities) {
+      for (const { version } of this.rowsByEntity.get(name)?.values() ?? []) {
+        rowCount += 1;
+        maxVersion = Math.max(maxVersion, version);
+      }
+    }
+    return `${rowCount}:${maxVersion}`;
   }
 
   reload(): void {

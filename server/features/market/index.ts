@@ -14,6 +14,8 @@ export {
   marketJobs,
   startMarketJobs,
 } from './jobs';
+export { buildProductProfile } from './prices/product-profile';
+export { scoreMatch } from './prices/score-match';
 export { parseItemResults } from './results/parse-results';
 export { createMarketRoutes } from './routes';
 export type * from './tables';

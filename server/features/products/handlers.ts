@@ -1,4 +1,7 @@
-import { itemChoiceEntity, productEntity } from '@tender-finder/domain/products';
+import {
+  itemChoiceEntity,
+  productEntity,
+} from '@tender-finder/domain/products';
 import { createTableHandler, type EntityHandler } from '../sync';
 
 export const productHandler = createTableHandler(productEntity, 'product');

@@ -34,6 +34,7 @@ export const ACCESS_TABLE: Record<
   'POST /v1/companies/:companyId/fit-scores': 'paidMembers',
   'GET /v1/companies/:companyId/fit-scores/:controlNumber': 'paidMembers',
   'POST /v1/companies/:companyId/free-plan': 'admins',
+  'POST /v1/companies/:companyId/item-matches': 'paidMembers',
   'GET /v1/companies/:companyId/invitations': 'admins',
   'POST /v1/companies/:companyId/invitations': 'admins',
   'DELETE /v1/companies/:companyId/invitations/:invitationId': 'admins',

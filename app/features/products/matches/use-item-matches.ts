@@ -33,7 +33,10 @@ export function useItemMatches({
   const { replica } = useCompany();
   const { isPaid } = useEntitlement();
   const buildQueryOptions = useMatchQueryOptions();
-  const { queryKey, queryFn } = buildQueryOptions([controlNumber], controlNumber);
+  const { queryKey, queryFn } = buildQueryOptions(
+    [controlNumber],
+    controlNumber,
+  );
   const { data, isLoading } = useQuery({
     // The matches change when the items arrive from the source.
     queryKey: [...queryKey, itemCount],

@@ -28,7 +28,12 @@ export function useMatchQueryOptions(): BuildQueryOptions {
     MAX_STORED_REPLY_COUNT,
   );
   return (controlNumbers, storageKey) => ({
-    queryKey: [listItemMatchesEndpoint.path, company.id, version, controlNumbers],
+    queryKey: [
+      listItemMatchesEndpoint.path,
+      company.id,
+      version,
+      controlNumbers,
+    ],
     queryFn: () =>
       fetchWithFallback(storageKey, async () => {
         const { items } = await api.call(listItemMatchesEndpoint, {

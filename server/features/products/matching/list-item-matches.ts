@@ -48,7 +48,10 @@ function matchItems(
 ): ItemMatch[] {
   const ownChoices = new Map(
     choices
-      .filter(({ controlNumber, isOwn }) => isOwn && controlNumber === tender.controlNumber)
+      .filter(
+        ({ controlNumber, isOwn }) =>
+          isOwn && controlNumber === tender.controlNumber,
+      )
       .map((choice) => [choice.itemNumber, choice]),
   );
   return items.flatMap((item, itemIndex) => {

@@ -24,15 +24,19 @@ export function createProductIndex(products: StoredProduct[]): ProductIndex {
     findBestMatch(item) {
       const itemProfile = buildProductProfile(item);
       const [productId] =
-        [...profiles].find(([, profile]) => scoreMatch(itemProfile, profile)) ?? [];
+        [...profiles].find(([, profile]) => scoreMatch(itemProfile, profile)) ??
+        [];
       return productId ? { productId, hasSameUnit: true } : undefined;
     },
     compareProduct(item, productId) {
       const profile = profiles.get(productId);
-      return profile && {
-        productId,
-        hasSameUnit: scoreMatch(buildProductProfile(item), profile) !== undefined,
-      };
+      return (
+        profile && {
+          productId,
+          hasSameUnit:
+            scoreMatch(buildProductProfile(item), profile) !== undefined,
+        }
+      );
     },
   };
 }
