@@ -1,4 +1,5 @@
 import { reminderEntity } from '@tender-finder/domain/agenda';
+import { alertProfileEntity } from '@tender-finder/domain/alerts';
 import { pricingRatesEntity } from '@tender-finder/domain/calculator';
 import { companyEntity } from '@tender-finder/domain/companies';
 import { legalDetailsEntity } from '@tender-finder/domain/declarations';
@@ -16,6 +17,7 @@ import {
 
 /** Every kind of row that the app edits offline. */
 export const entities: Entity[] = [
+  alertProfileEntity,
   cardEntity,
   checklistSwitchEntity,
   companyEntity,

@@ -1,5 +1,6 @@
 import { accountScreens } from './features/accounts';
 import { agendaScreens, agendaTab } from './features/agenda';
+import { alertScreens } from './features/alerts';
 import { billingScreens } from './features/billing';
 import { calculatorScreens } from './features/calculator';
 import { checklistScreens } from './features/checklist';
@@ -28,6 +29,7 @@ export const tabs: TabDefinition[] = [
 export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...agendaScreens,
+  ...alertScreens,
   ...billingScreens,
   ...calculatorScreens,
   ...checklistScreens,

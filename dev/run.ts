@@ -4,6 +4,7 @@ import { startExpo } from './expo';
 import { countOpenTenders, waitForFirstLoad } from './first-load';
 import { readRunOptions } from './run-options';
 import { SAMPLE_ACCOUNT } from './sample-data/account';
+import { createSampleHits } from './sample-data/alert-hits';
 import { createSampleCards } from './sample-data/cards';
 import { type DevServer, startDevServer } from './server';
 import type { ReceivedMail } from './stand-ins/mail';
@@ -59,6 +60,7 @@ async function reportFirstLoad(
   );
   await waitForFirstLoad(server, signal)
     .then(() => createSampleCards(server.apiUrl))
+    .then(() => createSampleHits(server.dependencies))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);

@@ -4,6 +4,7 @@ import { createAgendaJobHandlers } from './features/agenda';
 import { createAlertJobHandlers } from './features/alerts';
 import { createBillingJobHandlers } from './features/billing';
 import { createChangeWatchJobHandlers } from './features/change-watch';
+import { createDigestJobHandlers } from './features/digest';
 import { createFunnelJobHandlers } from './features/funnel';
 import { createIngestJobHandlers } from './features/ingest';
 import { createMarketJobHandlers } from './features/market';
@@ -28,6 +29,7 @@ export function createJobHandlers(
     ...createAlertJobHandlers(dependencies),
     ...createBillingJobHandlers(dependencies),
     ...createChangeWatchJobHandlers(dependencies),
+    ...createDigestJobHandlers(dependencies),
     ...createFunnelJobHandlers(dependencies),
     ...createIngestJobHandlers(createIngestContext(dependencies)),
     ...createMarketJobHandlers(createMarketContext(dependencies)),

@@ -4,6 +4,7 @@ import { createAlertRoutes } from './features/alerts';
 import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
+import { createDigestRoutes } from './features/digest';
 import { createFitRoutes } from './features/fit';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
@@ -31,6 +32,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createAlertRoutes(dependencies),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
+    ...createDigestRoutes(dependencies),
     ...createFitRoutes(dependencies),
     ...createHealthRoutes(dependencies),
     ...createNotificationRoutes(dependencies),

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
+  type AlertProfileFields,
+  EMPTY_ALERT_CRITERIA,
+} from '@tender-finder/domain/alerts';
+import {
   type LegalDetails,
   legalDetailsEntity,
 } from '@tender-finder/domain/declarations';
@@ -10,6 +14,7 @@ import {
   toBrasiliaDate,
 } from '@tender-finder/domain/time';
 import { reminderHandler } from '../../server/features/agenda';
+import { alertProfileHandler } from '../../server/features/alerts';
 import { pricingRatesHandler } from '../../server/features/calculator';
 import { legalDetailsHandler } from '../../server/features/declarations';
 import { type EntityHandler, publishChange } from '../../server/features/sync';
@@ -29,6 +34,24 @@ const SAMPLE_LEGAL_DETAILS: LegalDetails = {
 
 const SAMPLE_RATES = { overheadPct: '8', marginPct: '18', taxPct: '5.32' };
 
+const SAMPLE_ALERT_PROFILES: AlertProfileFields[] = [
+  {
+    ...EMPTY_ALERT_CRITERIA,
+    name: 'Limpeza – MG, SP',
+    keywords: ['material de limpeza', 'detergente', 'saco para lixo'],
+    excludedWords: ['automotivo'],
+    ufs: ['MG', 'SP'],
+    active: true,
+  },
+  {
+    ...EMPTY_ALERT_CRITERIA,
+    name: 'Papéis',
+    keywords: ['papel A4', 'papel higiênico'],
+    valueMax: '500000',
+    active: true,
+  },
+];
+
 const SAMPLE_REMINDERS = [
   {
     title: 'Pedir cotação de papel A4 ao fornecedor',
@@ -38,7 +61,7 @@ const SAMPLE_REMINDERS = [
   { title: 'Atualizar o cadastro no SICAF', daysAhead: 5, time: '14:00' },
 ];
 
-/** The sample company's reminders, legal details and calculator percentages. */
+/** The sample company's alerts, reminders, legal details and calculator percentages. */
 export async function createSampleCompanyRows(
   context: Context,
   { companyId, userId }: SampleAccount,
@@ -64,6 +87,8 @@ export async function createSampleCompanyRows(
 
   await createRow(legalDetailsHandler, companyId, SAMPLE_LEGAL_DETAILS);
   await createRow(pricingRatesHandler, companyId, SAMPLE_RATES);
+  for (const profile of SAMPLE_ALERT_PROFILES)
+    await createRow(alertProfileHandler, randomUUID(), profile);
   for (const { title, daysAhead, time } of SAMPLE_REMINDERS) {
     await createRow(reminderHandler, randomUUID(), {
       title,

@@ -1,2 +1,3 @@
 export * from './alert-profile';
 export * from './api';
+export * from './profile-draft';

@@ -34,7 +34,7 @@ export interface ReminderInput {
   handledIds: readonly string[];
 }
 
-function getNoticeKind({ kind }: Deadline): NoticeKind {
+export function getNoticeKind({ kind }: Deadline): NoticeKind {
   return kind === 'expiry' ? 'documents' : 'deadlines';
 }
 

@@ -5,6 +5,7 @@ interface CardLineProps {
   icon: IconSource;
   text: string;
   color?: ColorName;
+  maxLineCount?: number;
 }
 
 /** One fact on a card, between its buyer and its value. */
@@ -12,11 +13,12 @@ export function CardLine({
   icon,
   text,
   color = 'muted',
+  maxLineCount = 1,
 }: CardLineProps): ReactElement {
   return (
     <Row gap={6}>
       <Icon source={icon} size={14} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1}>
+      <Text variant="caption" color={color} numberOfLines={maxLineCount}>
         {text}
       </Text>
     </Row>

@@ -11,6 +11,7 @@ import { useCompany } from '../companies';
 import { FitBadge, FitPaywallOverlay, NoProductCaption } from '../fit';
 import { DeadlineTag } from '../tenders';
 import { CardLine } from './card-line';
+import { ChangeLine } from './change-line';
 import { ChecklistLine } from './checklist-line';
 import { formatCardBuyer } from './describe-card';
 
@@ -71,6 +72,9 @@ export const FunnelCard = observer(function FunnelCard({
           </Row>
           {secondLine}
           <NoProductCaption controlNumber={card.controlNumber} />
+          {isPublished && isCardActive(card) && (
+            <ChangeLine cardId={card.id} now={now} />
+          )}
           {isCardActive(card) && <ChecklistLine card={card} now={now} />}
           {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
           {notes ? <CardLine icon={StickyNote} text={notes} /> : null}

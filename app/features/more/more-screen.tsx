@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calculator from 'lucide-react-native/icons/calculator';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
@@ -18,6 +19,14 @@ export function MoreScreen(): ReactElement {
     <Screen title="Mais" overline={<CompanySwitcher />}>
       <EmailConfirmationNotice />
       <InvitationsNotice />
+      <ListCard>
+        <ListRow
+          icon={Bell}
+          title="Alertas"
+          description="Licitações novas e mudanças nas que você acompanha"
+          onPress={() => navigation.navigate('Alerts')}
+        />
+      </ListCard>
       <MarketSection />
       <Section title="Ferramentas">
         <ListCard>

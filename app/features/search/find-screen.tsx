@@ -17,6 +17,7 @@ import {
   Text,
   useIsWide,
 } from '../../ui';
+import { AlertBell } from '../alerts';
 import { CompanySwitcher } from '../companies';
 import { FitScoresProvider } from '../fit';
 import { TenderDetailPane } from '../tender-detail';
@@ -124,7 +125,12 @@ export function FindScreen({
     <Screen
       title="Buscar"
       overline={<CompanySwitcher />}
-      actions={<SampleDataTag />}
+      actions={
+        <Row gap={0}>
+          <SampleDataTag />
+          <AlertBell />
+        </Row>
+      }
       isScrollable={false}
       maxWidth={isWide ? WIDE_MAX_WIDTH : undefined}
     >

@@ -9,6 +9,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../platform/api/use-api';
 import { Column, InlineButton, Notice, Row, Tag, Text } from '../../ui';
+import { SearchAlertButton } from '../alerts';
 import { listSearchNotes } from './search-notes';
 import type { SearchStateProps } from './search-state';
 import type { Search } from './use-search';
@@ -38,7 +39,7 @@ function FirstLoadNotice(): ReactElement {
 export function SampleDataTag(): ReactElement | null {
   if (useSourceStatus()?.isOfficial !== false) return null;
   return (
-    <Row style={{ paddingRight: 10, paddingBottom: 4 }}>
+    <Row style={{ paddingRight: 4 }}>
       <Tag tone="warning" icon={FlaskConical} label="Dados de exemplo" />
     </Row>
   );
@@ -103,6 +104,7 @@ export function SearchSummary({
             <InlineButton label={label} onPress={() => onChange(changes)} />
           </Row>
         ))}
+      {page && <SearchAlertButton search={search.criteria} page={page} />}
     </Column>
   );
 }

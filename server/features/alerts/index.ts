@@ -1,5 +1,5 @@
 export { createAlertIngestListener } from './ingest-listener';
-export { createAlertJobHandlers } from './jobs';
+export { createAlertJobHandlers, matchAlertsJob } from './jobs';
 export { listHits } from './list-hits';
 export { alertProfileHandler } from './profile-handler';
 export { countUnreadHits } from './read-marks';

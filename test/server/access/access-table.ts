@@ -49,6 +49,8 @@ export const ACCESS_TABLE: Record<
   'GET /v1/me/alert-summary': 'signedIn',
   'PUT /v1/me/device': 'signedIn',
   'PUT /v1/me/device/reminders': 'signedIn',
+  'GET /v1/digest/unsubscribe': 'anyone',
+  'POST /v1/digest/unsubscribe': 'anyone',
   'GET /v1/me': 'signedIn',
   'PATCH /v1/me': 'signedIn',
   'GET /v1/me/deletion': 'signedIn',

@@ -14,6 +14,7 @@ import {
   useConfirm,
 } from '../../../ui';
 import { useEntitlement } from '../../billing';
+import { ChangeHistorySection } from '../../change-watch';
 import { OfflineNotice } from '../../sync';
 import { useFunnel } from '../use-funnel';
 import { AssigneeField } from './assignee-field';
@@ -78,6 +79,7 @@ export const CardSheet = observer(function CardSheet({
     >
       <OfflineNotice />
       <TenderSummary tender={card.tender} now={now} />
+      <ChangeHistorySection cardId={card.id} now={now} />
       <ColumnField card={card} />
       <TextField
         label="Valor da proposta"

@@ -1,0 +1,3 @@
+export { createDigestJobHandlers, queueDigestsJob } from './jobs';
+export { createDigestRoutes } from './routes';
+export type * from './tables';
