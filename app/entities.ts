@@ -1,5 +1,6 @@
 import { reminderEntity } from '@tender-finder/domain/agenda';
 import { alertProfileEntity } from '@tender-finder/domain/alerts';
+import { bidItemEntity, bidSheetEntity } from '@tender-finder/domain/bids';
 import { pricingRatesEntity } from '@tender-finder/domain/calculator';
 import { companyEntity } from '@tender-finder/domain/companies';
 import { legalDetailsEntity } from '@tender-finder/domain/declarations';
@@ -18,6 +19,8 @@ import {
 /** Every kind of row that the app edits offline. */
 export const entities: Entity[] = [
   alertProfileEntity,
+  bidItemEntity,
+  bidSheetEntity,
   cardEntity,
   checklistSwitchEntity,
   companyEntity,

@@ -1,6 +1,7 @@
 import { accountScreens } from './features/accounts';
 import { agendaScreens, agendaTab } from './features/agenda';
 import { alertScreens } from './features/alerts';
+import { bidScreens } from './features/bids';
 import { billingScreens } from './features/billing';
 import { calculatorScreens } from './features/calculator';
 import { checklistScreens } from './features/checklist';
@@ -30,6 +31,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...accountScreens,
   ...agendaScreens,
   ...alertScreens,
+  ...bidScreens,
   ...billingScreens,
   ...calculatorScreens,
   ...checklistScreens,

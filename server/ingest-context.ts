@@ -1,5 +1,6 @@
 import type { ServerDependencies } from './dependencies';
 import { createAlertIngestListener } from './features/alerts';
+import { bidIngestListener } from './features/bids';
 import { createChangeWatchIngestListener } from './features/change-watch';
 import { funnelIngestListener } from './features/funnel';
 import type { IngestContext } from './features/ingest';
@@ -14,6 +15,7 @@ export function createIngestContext(
     ingestListeners: [
       marketIngestListener,
       funnelIngestListener,
+      bidIngestListener,
       createAlertIngestListener(dependencies.clock),
       createChangeWatchIngestListener(dependencies.clock),
     ],

@@ -2,6 +2,7 @@ import type { ServerDependencies } from './dependencies';
 import { createAccountJobHandlers } from './features/accounts';
 import { createAgendaJobHandlers } from './features/agenda';
 import { createAlertJobHandlers } from './features/alerts';
+import { createBidJobHandlers } from './features/bids';
 import { createBillingJobHandlers } from './features/billing';
 import { createChangeWatchJobHandlers } from './features/change-watch';
 import { createDigestJobHandlers } from './features/digest';
@@ -27,6 +28,7 @@ export function createJobHandlers(
     ...createAccountJobHandlers(dependencies),
     ...createAgendaJobHandlers(dependencies),
     ...createAlertJobHandlers(dependencies),
+    ...createBidJobHandlers(dependencies),
     ...createBillingJobHandlers(dependencies),
     ...createChangeWatchJobHandlers(dependencies),
     ...createDigestJobHandlers(dependencies),

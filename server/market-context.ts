@@ -1,4 +1,5 @@
 import type { ServerDependencies } from './dependencies';
+import { bidResultListener } from './features/bids';
 import { listTrackedTenderIds } from './features/funnel';
 import type { MarketContext } from './features/market';
 import { createIngestContext } from './ingest-context';
@@ -11,6 +12,6 @@ export function createMarketContext(
     ...createIngestContext(dependencies),
     config: dependencies.config,
     listTrackedTenderIds,
-    resultListeners: [],
+    resultListeners: [bidResultListener],
   };
 }

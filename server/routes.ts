@@ -1,6 +1,7 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
 import { createAlertRoutes } from './features/alerts';
+import { createBidRoutes } from './features/bids';
 import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
@@ -30,6 +31,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
       recordAccess(dependencies, userId, ipAddress),
     ),
     ...createAlertRoutes(dependencies),
+    ...createBidRoutes(dependencies),
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createDigestRoutes(dependencies),

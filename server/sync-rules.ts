@@ -1,5 +1,6 @@
 import { reminderHandler } from './features/agenda';
 import { alertProfileHandler } from './features/alerts';
+import { attachBidRows, bidHandlers } from './features/bids';
 import { checkPlanLimits } from './features/billing';
 import { pricingRatesHandler } from './features/calculator';
 import { changeHistoryHandler } from './features/change-watch';
@@ -22,7 +23,8 @@ export function createSyncRules(): SyncRules {
       changeHistoryHandler,
       checklistSwitchHandler,
       documentHandler,
-      cardHandler,
+      attachBidRows(cardHandler),
+      ...bidHandlers,
       companyHandler,
       memberHandler,
       reminderHandler,

@@ -1,3 +1,4 @@
+export * from './autosave-sheet';
 export * from './button';
 export * from './card';
 export * from './chip';
@@ -29,5 +30,6 @@ export * from './theme';
 export * from './theme-provider';
 export * from './toast';
 export * from './touchable';
+export * from './use-autosaved-field';
 export * from './use-discard-guard';
 export * from './use-open-url';

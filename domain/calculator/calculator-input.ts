@@ -1,16 +1,22 @@
 import Big from 'big.js';
-import type { z } from 'zod';
-import { decimalInputSchema } from '../numbers';
+import { z } from 'zod';
+import { decimalInputSchema, decimalSchema } from '../numbers';
 import { createOptionalInputSchema } from '../text';
 import { pricingRatesInputSchema } from './pricing-rates';
 
 // Keeps every result within the 24 digits of `decimalSchema`.
 const MAX_AMOUNT = 1e10;
 
-const amountInputSchema = decimalInputSchema.refine(
-  (value) => new Big(value).lte(MAX_AMOUNT),
-  'Use no máximo 10 bilhões',
+export const amountSchema = decimalSchema.pipe(
+  z
+    .string()
+    .refine(
+      (value) => new Big(value).lte(MAX_AMOUNT),
+      'Use no máximo 10 bilhões',
+    ),
 );
+
+export const amountInputSchema = decimalInputSchema.pipe(amountSchema);
 
 /** The calculator's form. */
 export const calculatorInputSchema = pricingRatesInputSchema.extend({

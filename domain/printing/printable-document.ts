@@ -62,12 +62,34 @@ const STYLE_SHEET = html`<style>
   }
   li,
   tr,
+  .closing,
   footer {
     page-break-inside: avoid;
   }
   ol {
     margin: 0;
     padding-left: 22pt;
+  }
+  table {
+    width: 100%;
+    margin: 8pt 0 12pt;
+    border-collapse: collapse;
+    font-size: 8.5pt;
+  }
+  th,
+  td {
+    padding: 3pt 4pt;
+    border: 0.5pt solid #888;
+    text-align: left;
+    vertical-align: top;
+  }
+  .description {
+    width: 46%;
+    word-break: break-word;
+  }
+  .number {
+    text-align: right;
+    white-space: nowrap;
   }
   .references {
     margin-bottom: 14pt;

@@ -43,6 +43,8 @@ export interface ChecklistRow<Document extends ChecklistDocument> {
   color: ChecklistColor;
   /** Every document of the item's type, best first. */
   documents: Document[];
+  /** Those of `documents` that are in `state`. */
+  bestDocuments: Document[];
 }
 
 export interface Checklist<Document extends ChecklistDocument> {
@@ -96,7 +98,10 @@ function evaluateItem<Document extends ChecklistDocument>(
   const state = documents[0] ? getState(documents[0]) : 'missing';
   const isRequired = isItemRequired(item, input);
   const color = isRequired ? STATE_COLORS[state] : 'grey';
-  return { item, isRequired, state, color, documents };
+  const bestDocuments = documents.filter(
+    (document) => getState(document) === state,
+  );
+  return { item, isRequired, state, color, documents, bestDocuments };
 }
 
 export function evaluateChecklist<Document extends ChecklistDocument>(

@@ -3,6 +3,7 @@ export * from './checklist';
 export * from './checklist-items';
 export * from './checklist-notes';
 export * from './checklist-switch';
+export * from './describe-checklist-state';
 export * from './document';
 export * from './document-file';
 export * from './document-status';

@@ -24,6 +24,7 @@ import { remindersSql } from './020-reminders';
 import { alertsSql } from './021-alerts';
 import { changeWatchSql } from './022-change-watch';
 import { productsSql } from './023-products';
+import { bidsSql } from './024-bids';
 
 /** Applied in name order. A released migration never changes: add a new one. */
 const MIGRATION_SQL: Record<string, string> = {
@@ -50,6 +51,7 @@ const MIGRATION_SQL: Record<string, string> = {
   '021-alerts': alertsSql,
   '022-change-watch': changeWatchSql,
   '023-products': productsSql,
+  '024-bids': bidsSql,
 };
 
 function createMigrations(): Record<string, Migration> {

@@ -1,4 +1,4 @@
-import { addAbortSignal, type Readable } from 'node:stream';
+import { addAbortSignal, Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { ZipFile } from 'yazl';
 
@@ -6,6 +6,14 @@ export interface ZipEntry {
   path: string;
   content: Readable;
   isCompressible: boolean;
+}
+
+export function buildTextEntry(path: string, text: string): ZipEntry {
+  return {
+    path,
+    content: Readable.from(Buffer.from(text)),
+    isCompressible: true,
+  };
 }
 
 /**

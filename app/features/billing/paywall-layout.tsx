@@ -28,6 +28,7 @@ const BENEFITS = [
   'Funil, cofre e alertas sem limite',
   'Nota de aderência em cada licitação',
   'Preços de referência e concorrentes',
+  'Planilha de preços, proposta e resultado por item',
   'Declarações prontas e widgets',
   'Vale para toda a equipe, no celular e na web',
 ];

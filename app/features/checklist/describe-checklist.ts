@@ -1,10 +1,10 @@
 import { formatCount } from '@tender-finder/domain/numbers';
-import { formatDate } from '@tender-finder/domain/time';
-import type {
-  Checklist,
-  ChecklistColor,
-  ChecklistRow,
-  VaultDocument,
+import {
+  type Checklist,
+  type ChecklistColor,
+  type ChecklistRow,
+  describeChecklistState,
+  type VaultDocument,
 } from '@tender-finder/domain/vault';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -46,27 +46,9 @@ export function describeChecklist(
   };
 }
 
-function describeState({
-  state,
-  documents,
-  isRequired,
-}: ChecklistRow<VaultDocument>): string {
-  const expiresAt = documents[0]?.expiresAt;
-  const date = expiresAt && formatDate(expiresAt);
-  switch (state) {
-    case 'valid':
-      return date ? `Válido até ${date}` : 'No cofre, não vence';
-    case 'expires_before_closing':
-      return `Vence em ${date}, antes do encerramento`;
-    case 'expired':
-      return `Venceu em ${date}`;
-    case 'positive':
-      return 'Certidão positiva';
-    case 'not_for_tenders':
-      return 'Não vale para licitações';
-    case 'missing':
-      return isRequired ? 'Falta: toque para adicionar' : 'Se o edital pedir';
-  }
+function describeState(row: ChecklistRow<VaultDocument>): string {
+  if (row.state !== 'missing') return describeChecklistState(row);
+  return row.isRequired ? 'Falta: toque para adicionar' : 'Se o edital pedir';
 }
 
 export function describeRow(row: ChecklistRow<VaultDocument>): Description {

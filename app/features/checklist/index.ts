@@ -1,3 +1,3 @@
-export { describeChecklist } from './describe-checklist';
+export { describeChecklist, describeRow } from './describe-checklist';
 export { checklistScreens } from './screens';
 export { useChecklist } from './use-checklist';

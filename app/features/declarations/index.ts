@@ -1,1 +1,2 @@
+export { PrintActions } from './print-actions';
 export { declarationScreens } from './screens';

@@ -7,6 +7,7 @@ import User from 'lucide-react-native/icons/user';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { Card as Surface, Column, Row, Tag, Text } from '../../ui';
+import { describeResultLine, useBidResult } from '../bids';
 import { useCompany } from '../companies';
 import { FitBadge, FitPaywallOverlay, NoProductCaption } from '../fit';
 import { DeadlineTag } from '../tenders';
@@ -31,6 +32,7 @@ export const FunnelCard = observer(function FunnelCard({
   const { replica } = useCompany();
   const { tender, bidValue, notes, assigneeId } = card;
   const assignee = assigneeId && replica.findRow(memberEntity, assigneeId);
+  const result = useBidResult(card.id);
   const emphasis = isCompact ? 'label' : 'strong';
   const isPublished = tender.status === 'published';
   const summary = (
@@ -75,6 +77,7 @@ export const FunnelCard = observer(function FunnelCard({
           {isPublished && isCardActive(card) && (
             <ChangeLine cardId={card.id} now={now} />
           )}
+          {result && <CardLine {...describeResultLine(result)} />}
           {isCardActive(card) && <ChecklistLine card={card} now={now} />}
           {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
           {notes ? <CardLine icon={StickyNote} text={notes} /> : null}

@@ -7,6 +7,7 @@ import { useCallback } from 'react';
 import type { TabParamList } from '../../platform/navigation';
 import { useNow } from '../../platform/use-now';
 import { EmptyState, Screen } from '../../ui';
+import { FunnelSummaryBar } from '../bids';
 import { CompanySwitcher } from '../companies';
 import { FitScoresProvider } from '../fit';
 import { Board } from './board';
@@ -34,6 +35,7 @@ export const FunnelScreen = observer(function FunnelScreen({
       isScrollable={cards.length === 0}
       maxWidth="100%"
     >
+      <FunnelSummaryBar />
       {cards.length === 0 ? (
         <EmptyState
           icon={Columns3}

@@ -1,3 +1,4 @@
+import { bidItemEntity, bidSheetEntity } from '@tender-finder/domain/bids';
 import {
   type BoardPosition,
   buildNewCardFields,
@@ -12,7 +13,7 @@ import {
 } from '@tender-finder/domain/funnel';
 import type { Tender } from '@tender-finder/domain/tenders';
 import { action, makeObservable } from 'mobx';
-import type { Replica } from '../sync';
+import type { Replica, SideEffect } from '../sync';
 
 type CardDetails = Partial<
   Pick<CardFields, 'notes' | 'bidValue' | 'assigneeId'>
@@ -62,6 +63,24 @@ export class FunnelStore {
   }
 
   deleteCard(cardId: string): void {
-    this.replica.deleteRow(cardEntity, cardId);
+    this.replica.deleteRow(cardEntity, cardId, {
+      sideEffects: this.listBidDeletions(cardId),
+    });
+  }
+
+  /** The server deletes a card's bid sheet with it. */
+  private listBidDeletions(cardId: string): SideEffect[] {
+    const card = this.replica.findRow(cardEntity, cardId);
+    return [bidSheetEntity, bidItemEntity].flatMap((entity) =>
+      this.replica
+        .listRows(entity)
+        .filter(({ controlNumber }) => controlNumber === card?.controlNumber)
+        .map(({ id }): SideEffect => ({
+          op: 'delete',
+          entity: entity.name,
+          rowId: id,
+          fields: {},
+        })),
+    );
   }
 }

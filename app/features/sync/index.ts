@@ -1,6 +1,6 @@
 export { describeNotice } from './describe-edit';
 export { OfflineNotice } from './offline-notice';
-export type { OutboxEntry } from './outbox';
+export type { OutboxEntry, SideEffect } from './outbox';
 export type { Replica } from './replica';
 export { syncScreens } from './screens';
 export { SyncBanner } from './sync-banner';

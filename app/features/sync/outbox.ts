@@ -7,6 +7,9 @@ import { action, computed, makeObservable, observableRef } from 'mobx';
 import { UserFacingError } from '../../platform/api/errors';
 import type { Storage } from '../../platform/storage/storage';
 
+/** A change to another row that the server makes when it applies a mutation. */
+export type SideEffect = Pick<Mutation, 'op' | 'entity' | 'rowId' | 'fields'>;
+
 export interface OutboxEntry {
   /** The entry's position in the queue. */
   sequence: number;
@@ -15,6 +18,8 @@ export interface OutboxEntry {
   epoch?: string;
   /** The prediction of the fields that the server derives. */
   derivedFields?: FieldValues;
+  /** Shown until the server answers, and never sent. */
+  sideEffects?: SideEffect[];
   /** When the file that the mutation refers to reached the server. */
   uploadedAtMs?: number;
   failureCount: number;
@@ -99,7 +104,7 @@ export class Outbox {
   append(
     entry: Pick<
       OutboxEntry,
-      'mutation' | 'epoch' | 'derivedFields' | 'refusal'
+      'mutation' | 'epoch' | 'derivedFields' | 'sideEffects' | 'refusal'
     >,
   ): void {
     const sequence = (this.entries.at(-1)?.sequence ?? 0) + 1;

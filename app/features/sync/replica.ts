@@ -36,7 +36,10 @@ export type ReplicaDependencies = Pick<
   ) => Refusal | undefined;
 };
 
-export interface WriteOptions<E extends Entity> {
+export interface WriteOptions<E extends Entity> extends Pick<
+  OutboxEntry,
+  'sideEffects'
+> {
   /** What to show for the server's derived fields until it answers. */
   derivedFields?: DerivedFields<E> & FieldValues;
 }
@@ -104,13 +107,10 @@ export class Replica {
   createRow<E extends Entity>(
     entity: E,
     fields: Fields<E>,
-    { derivedFields }: WriteOptions<E> = {},
+    options: WriteOptions<E> = {},
   ): string {
     const rowId = this.dependencies.generateId();
-    this.enqueue(
-      { op: 'create', entity: entity.name, rowId, fields },
-      { derivedFields },
-    );
+    this.enqueue({ op: 'create', entity: entity.name, rowId, fields }, options);
     return rowId;
   }
 
@@ -119,7 +119,7 @@ export class Replica {
     entity: E,
     rowId: string,
     fields: Partial<Fields<E>>,
-    { derivedFields }: WriteOptions<E> = {},
+    options: WriteOptions<E> = {},
   ): void {
     const changedFields = pickChangedFields(
       fields,
@@ -133,7 +133,7 @@ export class Replica {
         rowId,
         fields: changedFields,
       },
-      { derivedFields },
+      options,
     );
   }
 
@@ -153,8 +153,15 @@ export class Replica {
     this.updateRow(entity, rowId, fields);
   }
 
-  deleteRow(entity: Entity, rowId: string): void {
-    this.enqueue({ op: 'delete', entity: entity.name, rowId, fields: {} });
+  deleteRow(
+    entity: Entity,
+    rowId: string,
+    options: Pick<OutboxEntry, 'sideEffects'> = {},
+  ): void {
+    this.enqueue(
+      { op: 'delete', entity: entity.name, rowId, fields: {} },
+      options,
+    );
   }
 
   /** Queues parked entries again, under new ids: the old ones have receipts. */
@@ -182,7 +189,7 @@ export class Replica {
 
   private enqueue(
     edit: Pick<Mutation, 'op' | 'entity' | 'rowId' | 'fields'>,
-    options: Pick<OutboxEntry, 'derivedFields'> = {},
+    options: Pick<OutboxEntry, 'derivedFields' | 'sideEffects'> = {},
   ): void {
     const { generateId, deviceId, clock, predictRefusal } = this.dependencies;
     const baseVersion =
@@ -223,13 +230,20 @@ export class Replica {
 
   private replayOutbox(entityName: string): Map<string, UntypedRow> {
     const rows = new Map(this.confirmed.rowsByEntity.get(entityName));
-    for (const { mutation, derivedFields } of this.outbox.queued) {
-      if (mutation.entity !== entityName) continue;
-      replayMutation(
-        rows,
-        { ...mutation, fields: { ...derivedFields, ...mutation.fields } },
-        this.dependencies.userId,
-      );
+    for (const { mutation, derivedFields, sideEffects = [] } of this.outbox
+      .queued) {
+      const edits = sideEffects.filter(({ entity }) => entity === entityName);
+      if (mutation.entity === entityName)
+        edits.push({
+          ...mutation,
+          fields: { ...derivedFields, ...mutation.fields },
+        });
+      for (const edit of edits)
+        replayMutation(
+          rows,
+          { ...mutation, ...edit },
+          this.dependencies.userId,
+        );
     }
     return rows;
   }

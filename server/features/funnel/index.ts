@@ -6,4 +6,5 @@ export {
   listTrackedTenderIds,
   listTrackingCards,
 } from './queries';
+export { setCardBidValue } from './set-bid-value';
 export type * from './tables';

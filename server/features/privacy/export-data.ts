@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { commonProblems } from '@tender-finder/domain/api';
 import type { Scope } from '@tender-finder/domain/sync';
 import { PRODUCT_NAME, sanitizeFileName } from '@tender-finder/domain/text';
@@ -6,7 +5,7 @@ import { FILE_EXTENSIONS } from '@tender-finder/domain/vault';
 import type { Context } from '../../platform/context';
 import type { FileStore } from '../../platform/files';
 import { ProblemError } from '../../platform/http';
-import type { ZipEntry } from '../../platform/zip-stream';
+import { buildTextEntry, type ZipEntry } from '../../platform/zip-stream';
 import { getUser } from '../accounts';
 import { findSubscription } from '../billing';
 import { listCompanies, requireMembership } from '../companies';
@@ -19,14 +18,6 @@ export interface ExportContext extends Context {
   fileStore: FileStore;
   /** Every entity that syncs is exported. */
   handlers: EntityHandler[];
-}
-
-function buildTextEntry(path: string, text: string): ZipEntry {
-  return {
-    path,
-    content: Readable.from(Buffer.from(text)),
-    isCompressible: true,
-  };
 }
 
 function buildJsonEntry(path: string, value: unknown): ZipEntry {

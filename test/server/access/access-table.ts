@@ -25,6 +25,10 @@ export const ACCESS_TABLE: Record<
   'GET /v1/companies/:companyId/alert-hits': 'members',
   'POST /v1/companies/:companyId/alert-hits/read': 'members',
   'POST /v1/companies/:companyId/alert-hits/read-all': 'members',
+  'GET /v1/companies/:companyId/bids/:controlNumber/awards': 'paidMembers',
+  'GET /v1/companies/:companyId/bids/:controlNumber/documents': 'paidMembers',
+  'POST /v1/companies/:companyId/bids/:controlNumber/spreadsheet':
+    'paidMembers',
   'GET /v1/companies/:companyId/buyers/:buyerCnpj/suppliers': 'paidMembers',
   'GET /v1/companies/:companyId/competitors': 'paidMembers',
   'POST /v1/companies/:companyId/deletion': 'admins',

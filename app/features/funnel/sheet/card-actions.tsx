@@ -22,7 +22,7 @@ export const CardActions = observer(function CardActions({
     const isConfirmed = await confirm({
       title: 'Deixar de acompanhar?',
       message:
-        'O cartão sai do funil de toda a equipe, com as anotações e o valor da proposta.',
+        'O cartão sai do funil de toda a equipe, com as anotações, o valor da proposta e a planilha de preços.',
       confirmLabel: 'Remover do funil',
       isDestructive: true,
     });

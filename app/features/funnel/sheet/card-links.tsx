@@ -4,6 +4,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../platform/navigation';
 import { ListCard, ListRow } from '../../../ui';
@@ -21,6 +22,11 @@ export function CardLinks({
         icon={FileText}
         title="Ver licitação"
         onPress={() => navigation.navigate('TenderDetail', { controlNumber })}
+      />
+      <ListRow
+        icon={Table}
+        title="Planilha de preços e proposta"
+        onPress={() => navigation.navigate('BidSheet', { controlNumber })}
       />
       <ListRow
         icon={ListChecks}

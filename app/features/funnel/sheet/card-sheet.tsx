@@ -6,12 +6,10 @@ import {
 import { createOptionalInputSchema } from '@tender-finder/domain/text';
 import { observer } from 'mobx-react-lite';
 import {
-  Button,
+  AutosaveSheet,
   CurrencyPrefix,
-  DISCARD_CONFIRMATION,
-  Sheet,
   TextField,
-  useConfirm,
+  useAutosavedField,
 } from '../../../ui';
 import { useEntitlement } from '../../billing';
 import { ChangeHistorySection } from '../../change-watch';
@@ -20,10 +18,10 @@ import { useFunnel } from '../use-funnel';
 import { AssigneeField } from './assignee-field';
 import { CardActions } from './card-actions';
 import { CardLinks } from './card-links';
+import { CardResultSection } from './card-result-section';
 import { ColumnField } from './column-field';
 import { LastChange } from './last-change';
 import { TenderSummary } from './tender-summary';
-import { useAutosavedField } from './use-autosaved-field';
 
 const bidInputSchema = createOptionalInputSchema(decimalInputSchema);
 
@@ -41,7 +39,6 @@ export const CardSheet = observer(function CardSheet({
 }: CardSheetProps) {
   const funnel = useFunnel();
   const { isReadOnly } = useEntitlement();
-  const confirm = useConfirm();
   const notesField = useAutosavedField({
     storedText: card.notes,
     schema: cardEntity.fieldsSchema.shape.notes,
@@ -55,31 +52,21 @@ export const CardSheet = observer(function CardSheet({
     schema: bidInputSchema,
     onSave: (bidValue) => funnel.updateCard(card.id, { bidValue }),
   });
-
-  function saveDrafts(): boolean {
-    return [notesField.saveDraft(), bidField.saveDraft()].every(Boolean);
-  }
-
-  async function saveAndClose(): Promise<void> {
-    if (saveDrafts() || (await confirm(DISCARD_CONFIRMATION))) onClose();
-  }
+  const fields = [notesField, bidField];
 
   function deleteCard(): void {
     // A draft saved after the delete would be refused and parked.
-    saveDrafts();
+    for (const field of fields) field.saveDraft();
     funnel.deleteCard(card.id);
     onClose();
   }
 
   return (
-    <Sheet
-      title="Cartão do funil"
-      onClose={() => void saveAndClose()}
-      footer={<Button label="Concluir" onPress={() => void saveAndClose()} />}
-    >
+    <AutosaveSheet title="Cartão do funil" fields={fields} onClose={onClose}>
       <OfflineNotice />
       <TenderSummary tender={card.tender} now={now} />
       <ChangeHistorySection cardId={card.id} now={now} />
+      <CardResultSection card={card} />
       <ColumnField card={card} />
       <TextField
         label="Valor da proposta"
@@ -99,6 +86,6 @@ export const CardSheet = observer(function CardSheet({
       <CardLinks card={card} />
       <CardActions card={card} onDelete={deleteCard} />
       <LastChange card={card} />
-    </Sheet>
+    </AutosaveSheet>
   );
 });

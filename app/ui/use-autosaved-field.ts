@@ -2,8 +2,8 @@ import { SECOND_MS } from '@tender-finder/domain/time';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import type { z } from 'zod';
-import { getUserMessage } from '../../../platform/api/errors';
-import type { TextFieldProps } from '../../../ui';
+import { getUserMessage } from '../platform/api/errors';
+import type { TextFieldProps } from './text-field';
 
 const IDLE_SAVE_DELAY_MS = 3 * SECOND_MS;
 
@@ -12,6 +12,8 @@ interface AutosavedFieldOptions<Value> {
   storedText: string;
   schema: z.ZodType<Value, string>;
   onSave: (value: Value) => void;
+  /** The pause in typing after which the text is saved. */
+  saveDelayMs?: number;
 }
 
 export interface AutosavedField {
@@ -25,6 +27,7 @@ export function useAutosavedField<Value>({
   storedText,
   schema,
   onSave,
+  saveDelayMs = IDLE_SAVE_DELAY_MS,
 }: AutosavedFieldOptions<Value>): AutosavedField {
   const [draft, setDraft] = useState<string>();
   const [error, setError] = useState<string>();
@@ -51,9 +54,9 @@ export function useAutosavedField<Value>({
   const saveFromEffect = useEffectEvent(() => void saveDraft());
   useEffect(() => {
     if (draft === undefined) return;
-    const timer = setTimeout(() => saveFromEffect(), IDLE_SAVE_DELAY_MS);
+    const timer = setTimeout(() => saveFromEffect(), saveDelayMs);
     return () => clearTimeout(timer);
-  }, [draft]);
+  }, [draft, saveDelayMs]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () =>
       saveFromEffect(),

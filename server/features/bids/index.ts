@@ -1,0 +1,9 @@
+export { attachBidRows } from './card-rows';
+export { bidHandlers } from './handlers';
+export {
+  bidIngestListener,
+  bidResultListener,
+  createBidJobHandlers,
+} from './jobs';
+export { createBidRoutes } from './routes';
+export type * from './tables';
