@@ -5,6 +5,7 @@ import { countOpenTenders, waitForFirstLoad } from './first-load';
 import { readRunOptions } from './run-options';
 import { SAMPLE_ACCOUNT } from './sample-data/account';
 import { createSampleHits } from './sample-data/alert-hits';
+import { createSampleBids } from './sample-data/bids';
 import { createSampleCards } from './sample-data/cards';
 import { type DevServer, startDevServer } from './server';
 import type { ReceivedMail } from './stand-ins/mail';
@@ -61,6 +62,7 @@ async function reportFirstLoad(
   await waitForFirstLoad(server, signal)
     .then(() => createSampleCards(server.apiUrl))
     .then(() => createSampleHits(server.dependencies))
+    .then(() => createSampleBids(server))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);

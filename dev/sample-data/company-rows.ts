@@ -32,7 +32,11 @@ const SAMPLE_LEGAL_DETAILS: LegalDetails = {
   representativeRole: 'Sócio-administrador',
 };
 
-const SAMPLE_RATES = { overheadPct: '8', marginPct: '18', taxPct: '5.32' };
+export const SAMPLE_RATES = {
+  overheadPct: '8',
+  marginPct: '18',
+  taxPct: '5.32',
+};
 
 const SAMPLE_ALERT_PROFILES: AlertProfileFields[] = [
   {
