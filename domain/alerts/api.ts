@@ -10,8 +10,8 @@ export const HIT_RETENTION_DAYS = 30;
 const hitReasonSchema = z.object({
   alertProfileId: z.uuid(),
   profileName: z.string(),
-  /** The keyword, or the catalogue code's name, that the tender buys. */
-  keyword: z.string(),
+  /** The keywords and catalogue names that the tender buys. Empty if the profile no longer has them. */
+  keywords: z.array(z.string()),
 });
 export type HitReason = z.infer<typeof hitReasonSchema>;
 

@@ -22,15 +22,12 @@ CREATE TABLE alert_queue (
   batch_id integer
 );
 
--- One row for each profile and batch, with parallel arrays: a batch can make a million hits.
+-- One row for each profile and batch: a batch can make a million hits.
 CREATE TABLE alert_hit_group (
   profile_number integer NOT NULL REFERENCES alert_profile (number) ON DELETE CASCADE,
   batch_id integer NOT NULL,
   created_at timestamptz NOT NULL,
   tender_ids integer[] NOT NULL,
-  keywords text[] NOT NULL,
-  item_numbers bigint[] NOT NULL,
-  other_item_counts integer[] NOT NULL,
   PRIMARY KEY (profile_number, batch_id)
 );
 
@@ -40,6 +37,8 @@ CREATE TABLE alert_tender (
   profile_numbers integer[] NOT NULL,
   created_at timestamptz NOT NULL
 );
+-- Compressing these arrays takes time and saves little.
+ALTER TABLE alert_tender ALTER profile_numbers SET STORAGE EXTERNAL;
 
 CREATE TABLE alert_read_mark (
   company_id uuid NOT NULL REFERENCES company ON DELETE CASCADE,

@@ -34,12 +34,11 @@ export function buildHitsSql(filter: InboxFilter, now: Date): Sql {
     filter.isUnreadOnly && sql`mark.tender_id IS NULL`,
   ]);
   return sql`
-    SELECT hit.*, hit_group.created_at, profile.id AS profile_id, profile.name AS profile_name,
+    SELECT hit.tender_id, hit_group.created_at, profile.id AS profile_id,
       profile.number AS profile_number, mark.tender_id IS NOT NULL AS read
     FROM alert_profile profile
     JOIN alert_hit_group hit_group ON hit_group.profile_number = profile.number
-    CROSS JOIN unnest(hit_group.tender_ids, hit_group.keywords, hit_group.item_numbers, hit_group.other_item_counts)
-      AS hit (tender_id, keyword, item_number, other_item_count)
+    CROSS JOIN unnest(hit_group.tender_ids) AS hit (tender_id)
     JOIN search_tender ON search_tender.tender_id = hit.tender_id
     LEFT JOIN alert_read_mark mark
       ON (mark.company_id, mark.user_id, mark.tender_id) = (${companyId}, ${userId}, hit.tender_id)

@@ -1,12 +1,8 @@
 import type { AlertCriteria } from '@tender-finder/domain/alerts';
 import type { SearchPage } from '@tender-finder/domain/search';
 import type { Context } from '../../platform/context';
-import {
-  addExclusions,
-  loadKeywords,
-  parseExclusions,
-  searchByKeywords,
-} from '../search';
+import { searchByKeywords } from '../search';
+import { loadProfileKeywords } from './profile-keywords';
 
 const PREVIEW_TENDER_COUNT = 3;
 
@@ -15,12 +11,10 @@ export async function previewAlert(
   context: Context,
   criteria: AlertCriteria,
 ): Promise<SearchPage> {
-  const keywords = await loadKeywords(context.db, criteria);
-  const exclusions = parseExclusions(criteria.excludedWords);
   return searchByKeywords(
     context,
     {
-      keywords: keywords.map((keyword) => addExclusions(keyword, exclusions)),
+      keywords: await loadProfileKeywords(context.db, criteria),
       regionUfs: criteria.ufs,
       regionCities: criteria.cities,
     },

@@ -16,9 +16,6 @@ declare module '../../platform/database' {
       batchId: number;
       createdAt: Timestamp;
       tenderIds: number[];
-      keywords: string[];
-      itemNumbers: (number | null)[];
-      otherItemCounts: number[];
     };
     alertTender: {
       tenderId: number;

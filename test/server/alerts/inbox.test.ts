@@ -1,4 +1,5 @@
 import {
+  alertProfileEntity,
   getAlertSummaryEndpoint,
   markAlertHitReadEndpoint,
   markAllAlertHitsReadEndpoint,
@@ -14,6 +15,7 @@ import {
 import { createSubscription } from '../../support/server/billing';
 import { addMember, createCompany } from '../../support/server/companies';
 import { registerDevice } from '../../support/server/push';
+import { sendMutations } from '../../support/server/sync';
 import { CHAIRS, startAlertFixture } from './alert-fixture';
 
 const {
@@ -45,10 +47,28 @@ test('a tender that hit two profiles is listed once, with both reasons', async (
   expect((await getInbox(account)).items).toMatchObject([
     {
       reasons: [
-        { profileName: 'Cadeira – SP', keyword: 'cadeira' },
-        { profileName: 'Mesas', keyword: 'mesa' },
+        { profileName: 'Cadeira – SP', keywords: ['cadeira'] },
+        { profileName: 'Mesas', keywords: ['mesa'] },
       ],
     },
+  ]);
+});
+
+test('a hit stays, under its profile, after the keyword is removed', async () => {
+  const account = await createAlertAccount();
+  await runBatch([CHAIRS]);
+
+  await sendMutations(server, account, [
+    {
+      entity: alertProfileEntity.name,
+      op: 'update',
+      rowId: account.alertProfileId,
+      fields: { keywords: ['pneu'] },
+    },
+  ]);
+
+  expect((await getInbox(account)).items).toMatchObject([
+    { reasons: [{ profileName: 'Cadeira – SP', keywords: [] }] },
   ]);
 });
 

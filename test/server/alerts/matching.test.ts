@@ -88,7 +88,7 @@ describe('a batch', () => {
     expect(account.listPushes()).toHaveLength(1);
     expect((await getInbox(account)).items).toMatchObject([
       {
-        reasons: [{ keyword: 'cadeira' }],
+        reasons: [{ keywords: ['cadeira'] }],
         tender: {
           matchedItem: {
             number: 2,

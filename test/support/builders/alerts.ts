@@ -25,7 +25,7 @@ export function buildAlertHit(alertProfileId: string): AlertHit {
     controlNumber: tender.controlNumber,
     tender: { ...tender, matchedItem: null },
     reasons: [
-      { alertProfileId, profileName: 'Cadeira – SP', keyword: 'cadeira' },
+      { alertProfileId, profileName: 'Cadeira – SP', keywords: ['cadeira'] },
     ],
     createdAt: TEST_NOW,
     read: false,

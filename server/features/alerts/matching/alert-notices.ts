@@ -11,25 +11,25 @@ const MAX_SUMMARY_LENGTH = 80;
 /** Returns the function that words a group's push. Each tender is summarized once. */
 export function createNoticeBuilder(
   batchId: number,
-  tenders: BatchTender[],
+  batchTenders: BatchTender[],
 ): (group: HitGroup) => CompanyNotice {
   const summariesByTender = new Map(
-    tenders.map((tender) => [
+    batchTenders.map((tender) => [
       tender,
       truncateText(summarizeObject(tender.object), MAX_SUMMARY_LENGTH),
     ]),
   );
-  return ({ profile, hits }) => {
-    const lines = hits
+  return ({ profile, tenders }) => {
+    const lines = tenders
       .slice(0, MAX_LISTED_TENDER_COUNT)
-      .map(({ tender }) => summariesByTender.get(tender));
-    const unlistedCount = hits.length - lines.length;
+      .map((tender) => summariesByTender.get(tender));
+    const unlistedCount = tenders.length - lines.length;
     if (unlistedCount > 0) lines.push(`e mais ${formatNumber(unlistedCount)}`);
     return {
       companyId: profile.companyId,
       key: `alert:${profile.number}:${batchId}`,
       kind: 'alerts',
-      title: `${formatCount(hits.length, 'nova licitação', 'novas licitações')} para ${profile.name}`,
+      title: `${formatCount(tenders.length, 'nova licitação', 'novas licitações')} para ${profile.name}`,
       body: lines.join('\n'),
       path: `/alertas?alertProfileId=${profile.id}`,
     };

@@ -13,13 +13,11 @@ export interface BatchTender extends Pick<
 > {
   estimatedValue: number | null;
   analysis: AnalyzedTender;
-  /** In the order of `analysis`. */
-  itemNumbers: number[];
   /** The profiles that it hit in earlier batches. */
   hitProfileNumbers: ReadonlySet<number>;
 }
 
-type ItemText = TenderText['items'][number] & { number: number };
+type ItemText = TenderText['items'][number];
 
 async function loadItemsByTender(
   { db }: Context,
@@ -27,9 +25,8 @@ async function loadItemsByTender(
 ): Promise<Map<number, ItemText[]>> {
   const items = await db
     .selectFrom('tenderItem')
-    .select(['tenderId', 'number', 'description', 'catalogCode'])
+    .select(['tenderId', 'description', 'catalogCode'])
     .where((eb) => eb('tenderId', '=', eb.fn.any(eb.val(tenderIds))))
-    .orderBy('number')
     .execute();
   const itemsByTender = new Map<number, ItemText[]>(
     tenderIds.map((id) => [id, []]),
@@ -78,7 +75,6 @@ export async function dequeueBatchTenders(
         modalityCode,
         estimatedValue: estimatedValue === null ? null : Number(estimatedValue),
         analysis: analyzeTender({ object, items }),
-        itemNumbers: items.map(({ number }) => number),
         hitProfileNumbers: new Set(hitProfilesByTender.get(id)),
       };
     });

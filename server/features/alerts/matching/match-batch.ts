@@ -1,12 +1,33 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
 import { notifyCompanies } from '../../notifications';
-import { readActiveProfilePages } from './active-profiles';
+import { type ActiveProfile, readActiveProfilePages } from './active-profiles';
 import { createNoticeBuilder } from './alert-notices';
 import { type BatchTender, dequeueBatchTenders } from './batch-tenders';
-import { matchProfile } from './match-profile';
-import { createProductMatchCache } from './product-matches';
+import { type HitGroup, matchProfile } from './match-profile';
+import {
+  createProductMatchCache,
+  type ProductMatchCache,
+} from './product-matches';
 import { insertHitGroups, recordHitProfiles } from './store-hits';
+
+const PROFILES_PER_EVENT_LOOP_TURN = 200;
+
+/** Yields to the event loop, so that other work goes on while it computes. */
+async function matchProfiles(
+  profiles: ActiveProfile[],
+  cache: ProductMatchCache,
+): Promise<HitGroup[]> {
+  await cache.addProfiles(profiles);
+  const groups: HitGroup[] = [];
+  for (const [index, profile] of profiles.entries()) {
+    if (index % PROFILES_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+    const group = matchProfile(profile, cache.listProducts(profile));
+    if (group.tenders.length > 0) groups.push(group);
+  }
+  return groups;
+}
 
 async function matchTenders(
   context: Context,
@@ -19,19 +40,28 @@ async function matchTenders(
     tenders.map(({ id }) => [id, []]),
   );
 
-  for await (const profiles of readActiveProfilePages(context)) {
-    await cache.addProfiles(profiles);
-    const groups = profiles
-      .map((profile) => matchProfile(profile, cache.listProducts(profile)))
-      .filter(({ hits }) => hits.length > 0);
+  async function storeGroups(groups: HitGroup[]): Promise<void> {
+    if (groups.length === 0) return;
     // This order locks a company before its profiles, as deleting the company does.
     await notifyCompanies(context, groups.map(buildNotice));
     await insertHitGroups(context, batchId, groups);
-    for (const { profile, hits } of groups) {
-      for (const { tender } of hits)
-        profileNumbersByTender.get(tender.id)?.push(profile.number);
+    for (const group of groups) {
+      for (const { id } of group.tenders)
+        profileNumbersByTender.get(id)?.push(group.profile.number);
     }
   }
+
+  // PostgreSQL stores each page while the next is matched.
+  let unstoredGroups: HitGroup[] = [];
+  for await (const profiles of readActiveProfilePages(context)) {
+    const storing = storeGroups(unstoredGroups);
+    const matching = matchProfiles(profiles, cache);
+    // Both must settle before an error ends the transaction that they use.
+    await Promise.allSettled([storing, matching]);
+    await storing;
+    unstoredGroups = await matching;
+  }
+  await storeGroups(unstoredGroups);
   await recordHitProfiles(context, profileNumbersByTender);
 }
 

@@ -1,20 +1,18 @@
 import type { AlertCriteria } from '@tender-finder/domain/alerts';
-import { addExclusions, matchKeyword, parseExclusions } from '../../search';
+import {
+  addExclusions,
+  type Keyword,
+  matchKeyword,
+  parseExclusions,
+} from '../../search';
 import type { ActiveProfile } from './active-profiles';
 import type { BatchTender } from './batch-tenders';
 import type { ProductMatches } from './product-matches';
 
-export interface Hit {
-  tender: BatchTender;
-  keyword: string;
-  /** The first item that matched, or null when only the object did. */
-  itemNumber: number | null;
-  otherItemCount: number;
-}
-
+/** The tenders of one batch that hit a profile. */
 export interface HitGroup {
   profile: ActiveProfile;
-  hits: Hit[];
+  tenders: BatchTender[];
 }
 
 function isInRegion(
@@ -35,40 +33,39 @@ function createTenderFilter(
   const isInRange = (value: number | null): boolean =>
     value === null || (value >= valueMin && value <= valueMax);
   return (tender) =>
-    isInRegion(profile, tender) &&
     isInRange(tender.estimatedValue) &&
     (modalities.length === 0 || modalities.includes(tender.modalityCode)) &&
+    isInRegion(profile, tender) &&
     !tender.hitProfileNumbers.has(number);
 }
 
-/** A tender that buys several of `products` hits once, for the first of them. */
+/** `tender` buys `keyword`. Only a tender that has an excluded word is matched again. */
+function isExcluded(
+  { analysis }: BatchTender,
+  keyword: Keyword,
+  exclusions: string[][],
+): boolean {
+  const hasExcludedWord = exclusions.some((terms) =>
+    terms.every((term) => analysis.unitIndexesByTerm.has(term)),
+  );
+  return (
+    hasExcludedWord &&
+    !matchKeyword(addExclusions(keyword, exclusions), analysis)
+  );
+}
+
 export function matchProfile(
   profile: ActiveProfile,
   products: ProductMatches[],
 ): HitGroup {
   const exclusions = parseExclusions(profile.excludedWords);
   const isEligible = createTenderFilter(profile);
-  const hitsByTender = new Map<BatchTender, Hit>();
-  for (const { keyword, matches } of products) {
-    const narrowedKeyword =
-      exclusions.length > 0 ? addExclusions(keyword, exclusions) : undefined;
-    for (const { tender, match: sharedMatch } of matches) {
-      if (!isEligible(tender) || hitsByTender.has(tender)) continue;
-      const match = narrowedKeyword
-        ? matchKeyword(narrowedKeyword, tender.analysis)
-        : sharedMatch;
-      if (!match) continue;
-      const [firstItemIndex] = match.itemIndexes;
-      hitsByTender.set(tender, {
-        tender,
-        keyword: keyword.label,
-        itemNumber:
-          firstItemIndex === undefined
-            ? null
-            : (tender.itemNumbers[firstItemIndex] ?? null),
-        otherItemCount: Math.max(match.itemIndexes.length - 1, 0),
-      });
+  const hitTenders = new Set<BatchTender>();
+  for (const { keyword, tenders } of products) {
+    for (const tender of tenders) {
+      if (isEligible(tender) && !isExcluded(tender, keyword, exclusions))
+        hitTenders.add(tender);
     }
   }
-  return { profile, hits: [...hitsByTender.values()] };
+  return { profile, tenders: [...hitTenders] };
 }

@@ -1,17 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import type { AlertCriteria } from '@tender-finder/domain/alerts';
 import type { Database } from '../../../platform/database';
-import {
-  createKeywordIndex,
-  type Keyword,
-  type KeywordMatch,
-  loadKeywords,
-} from '../../search';
+import { createKeywordIndex, type Keyword, loadKeywords } from '../../search';
 import type { BatchTender } from './batch-tenders';
 
 /** A keyword or catalogue code, with the tenders of the batch that buy it. */
 export interface ProductMatches {
   keyword: Keyword;
-  matches: { tender: BatchTender; match: KeywordMatch }[];
+  tenders: BatchTender[];
 }
 
 /** Profiles share most of their products, so each product is matched once per batch. */
@@ -31,14 +27,15 @@ export function createProductMatchCache(
     catalogCodes: new Map<string, ProductMatches | null>(),
   };
 
-  function matchKeywords(keywords: Keyword[]): ProductMatches[] {
+  async function matchKeywords(keywords: Keyword[]): Promise<ProductMatches[]> {
     const products = new Map<Keyword, ProductMatches>(
-      keywords.map((keyword) => [keyword, { keyword, matches: [] }]),
+      keywords.map((keyword) => [keyword, { keyword, tenders: [] }]),
     );
     const index = createKeywordIndex(keywords);
     for (const tender of tenders) {
-      for (const [keyword, match] of index.matchTender(tender.analysis))
-        products.get(keyword)?.matches.push({ tender, match });
+      await setImmediate();
+      for (const keyword of index.matchTender(tender.analysis).keys())
+        products.get(keyword)?.tenders.push(tender);
     }
     return [...products.values()];
   }
@@ -52,7 +49,7 @@ export function createProductMatchCache(
       ...new Set(profiles.flatMap((profile) => profile[field])),
     ].filter((text) => !productsByText.has(text));
     if (newTexts.length === 0) return;
-    const products = matchKeywords(
+    const products = await matchKeywords(
       await loadKeywords(db, {
         keywords: [],
         catalogCodes: [],
@@ -61,7 +58,7 @@ export function createProductMatchCache(
     );
     for (const [index, text] of newTexts.entries()) {
       const product = products[index];
-      productsByText.set(text, product?.matches.length ? product : null);
+      productsByText.set(text, product?.tenders.length ? product : null);
     }
   }
 

@@ -8,20 +8,16 @@ export async function insertHitGroups(
   batchId: number,
   groups: HitGroup[],
 ): Promise<void> {
-  const records = groups.map(({ profile, hits }) => ({
-    number: profile.number,
-    tender_ids: hits.map(({ tender }) => tender.id),
-    keywords: hits.map(({ keyword }) => keyword),
-    item_numbers: hits.map(({ itemNumber }) => itemNumber),
-    other_item_counts: hits.map(({ otherItemCount }) => otherItemCount),
-  }));
+  const profileNumbers = groups.map(({ profile }) => profile.number);
+  // As array literals, because PostgreSQL has no array of arrays of different lengths.
+  const tenderIdLists = groups.map(
+    ({ tenders }) => `{${tenders.map(({ id }) => id).join()}}`,
+  );
   // The row lock skips a profile deleted since it was read, whose foreign key would fail the batch.
   await sql`
-    INSERT INTO alert_hit_group (batch_id, created_at, profile_number, tender_ids, keywords, item_numbers, other_item_counts)
-    SELECT ${batchId}, ${clock.now()}, hit_group.*
-    FROM jsonb_to_recordset(${JSON.stringify(records)}) AS hit_group (
-      number integer, tender_ids integer[], keywords text[], item_numbers bigint[], other_item_counts integer[]
-    )
+    INSERT INTO alert_hit_group (batch_id, created_at, profile_number, tender_ids)
+    SELECT ${batchId}, ${clock.now()}, number, tender_ids::integer[]
+    FROM unnest(${profileNumbers}::integer[], ${tenderIdLists}::text[]) AS hit_group (number, tender_ids)
     WHERE EXISTS (SELECT FROM alert_profile WHERE number = hit_group.number FOR KEY SHARE)`.execute(
     db,
   );
