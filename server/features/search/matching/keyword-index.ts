@@ -1,4 +1,3 @@
-import { listHeadTerms } from '../analysis/analyze-text';
 import type { AnalyzedTender } from './analyze-tender';
 import type { Keyword } from './keyword';
 import { type KeywordMatch, matchKeyword } from './match-keyword';
@@ -8,29 +7,32 @@ export interface KeywordIndex {
   matchTender(tender: AnalyzedTender): Map<Keyword, KeywordMatch>;
 }
 
+interface IndexedClause {
+  keyword: Keyword;
+  terms: string[];
+}
+
 export function createKeywordIndex(keywords: Iterable<Keyword>): KeywordIndex {
-  const keywordsByTerm = new Map<string, Keyword[]>();
+  // A clause needs all its terms, so one finds it. The last is usually the rarest.
+  const clausesByTerm = new Map<string | undefined, IndexedClause[]>();
   for (const keyword of keywords) {
-    for (const term of keyword.clauses.flatMap(({ terms }) => terms)) {
-      const termKeywords = keywordsByTerm.get(term);
-      if (termKeywords) termKeywords.push(keyword);
-      else keywordsByTerm.set(term, [keyword]);
+    for (const { terms } of keyword.clauses) {
+      const termClauses = clausesByTerm.get(terms.at(-1));
+      if (termClauses) termClauses.push({ keyword, terms });
+      else clausesByTerm.set(terms.at(-1), [{ keyword, terms }]);
     }
   }
 
   return {
     matchTender(tender) {
-      // In every match, one of the keyword's terms is a head.
-      const headTerms = new Set(
-        tender.units.flatMap(({ text }) => listHeadTerms(text)),
-      );
-      const candidates = new Set(
-        [...headTerms].flatMap((term) => keywordsByTerm.get(term) ?? []),
-      );
+      const hasTerm = (term: string): boolean =>
+        tender.unitIndexesByTerm.has(term);
       const matches = new Map<Keyword, KeywordMatch>();
-      for (const keyword of candidates) {
-        const match = matchKeyword(keyword, tender);
-        if (match) matches.set(keyword, match);
+      for (const term of tender.unitIndexesByTerm.keys()) {
+        for (const { keyword, terms } of clausesByTerm.get(term) ?? []) {
+          const match = terms.every(hasTerm) && matchKeyword(keyword, tender);
+          if (match) matches.set(keyword, match);
+        }
       }
       return matches;
     },
