@@ -59,9 +59,15 @@ export function recordChangeEvent(
     const [card] = await listCompanyCards(db, companyId, [id]);
     if (!card || !(await appendEvent(context, cardKey, event))) return;
 
-    // The card too, so that the sync started by the push pulls its new date.
-    for (const entity of [changeHistoryEntity, cardEntity])
-      await publishChange(context, { scope, entity, rowIds: [id] });
+    const rowIds = [id];
+    await publishChange(context, {
+      scope,
+      entity: changeHistoryEntity,
+      rowIds,
+    });
+    // The push starts a sync, which can precede the job that republishes the card.
+    if (event.changes.some(({ kind }) => kind !== 'attachments'))
+      await publishChange(context, { scope, entity: cardEntity, rowIds });
     if (!isCardWatched(card)) return;
 
     const descriptions = event.changes.map((change) =>

@@ -102,7 +102,8 @@ describe('a change at the source', () => {
     server.clock.advance(1000);
     server.pncp.changeTender(controlNumber, change);
     await server.runIngest();
-    return { user, changes: (await exchange([], cursor)).changes };
+    const { changes } = await exchange([], cursor);
+    return { user, changes: changes.filter(({ entity }) => entity === 'card') };
   }
 
   test('a suspension republishes the card and keeps its last author', async () => {
