@@ -25,3 +25,17 @@ export const itemChoiceEntity = defineEntity({
 });
 
 export type ItemChoice = Fields<typeof itemChoiceEntity>;
+
+export function findItemChoice<Choice extends ItemChoice>(
+  choices: readonly Choice[],
+  {
+    controlNumber,
+    itemNumber,
+  }: Pick<ItemChoice, 'controlNumber' | 'itemNumber'>,
+): Choice | undefined {
+  return choices.find(
+    (choice) =>
+      choice.controlNumber === controlNumber &&
+      choice.itemNumber === itemNumber,
+  );
+}

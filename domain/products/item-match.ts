@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { type Decimal, formatMoney, formatNumber } from '../numbers';
+import { type Decimal, formatNumber } from '../numbers';
 import type { Tender, TenderItem } from '../tenders';
 import type { ItemChoice } from './item-choice';
 
@@ -34,17 +34,19 @@ export function buildItemMatch(
 }
 
 /**
- * Applies one tender's choices, including those that the server has not seen.
+ * Applies the user's choices, including those that the server has not seen.
  * Only the server compares units, so a newly chosen product's do not agree yet.
  */
 export function applyItemChoices(
-  matches: readonly ItemMatch[],
+  { controlNumber, matches }: { controlNumber: string; matches: ItemMatch[] },
   choices: readonly ItemChoice[],
 ): ItemMatch[] {
   const matchesByNumber = new Map(
     matches.map((match) => [match.itemNumber, match]),
   );
-  for (const { itemNumber, isOwn, productId } of choices) {
+  for (const choice of choices) {
+    if (choice.controlNumber !== controlNumber) continue;
+    const { itemNumber, isOwn, productId } = choice;
     const match = matchesByNumber.get(itemNumber);
     if (!isOwn) matchesByNumber.delete(itemNumber);
     else if (match?.productId !== productId)
@@ -67,20 +69,22 @@ function sumEstimates(matches: readonly ItemMatch[]): Decimal | null {
     if (estimatedValue === null) return null;
     total = total.plus(estimatedValue);
   }
-  return total.gt(0) ? total.toFixed(2) : null;
+  return total.gte(1) ? total.toFixed(2) : null;
 }
 
-/** `14 de 212 itens são seus · R$ 38.200,00`, or null without a match. */
+/** `14 de 212 itens são seus · R$ 38.200`, or null without a match. */
 export function describeOwnItems(
   matches: readonly ItemMatch[],
   itemCount: number,
 ): string | null {
-  if (matches.length === 0) return null;
+  if (matches.length === 0 || itemCount === 0) return null;
   const verb = matches.length === 1 ? 'é seu' : 'são seus';
   const share =
     itemCount === 1
       ? 'O único item é seu'
       : `${formatNumber(matches.length)} de ${formatNumber(itemCount)} itens ${verb}`;
   const total = sumEstimates(matches);
-  return total === null ? share : `${share} · ${formatMoney(total)}`;
+  return total === null
+    ? share
+    : `${share} · R$ ${formatNumber(total, { maxPlaces: 0 })}`;
 }

@@ -17,9 +17,9 @@ const unitCostSchema = z
 
 export const productFieldsSchema = z.object({
   name: nameSchema,
-  /** Empty when the user gave none. */
+  /** Empty when an imported file gave none. */
   unit: unitSchema,
-  unitCost: unitCostSchema.nullable(),
+  unitCost: unitCostSchema,
   brand: brandSchema.nullable(),
   /** The company's own stock code. */
   code: codeSchema.nullable(),
@@ -47,7 +47,7 @@ export type ProductFields = Fields<typeof productEntity>;
 export const productInputSchema = z.object({
   name: nameSchema,
   unit: unitSchema.min(1, 'Digite a unidade, como UN, CX ou KG'),
-  unitCost: createOptionalInputSchema(decimalInputSchema.pipe(unitCostSchema)),
+  unitCost: decimalInputSchema.pipe(unitCostSchema),
   brand: createOptionalInputSchema(brandSchema),
   code: createOptionalInputSchema(codeSchema),
 });

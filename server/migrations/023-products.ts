@@ -4,7 +4,7 @@ CREATE TABLE product (
   id uuid NOT NULL,
   name text NOT NULL,
   unit text NOT NULL,
-  unit_cost numeric,
+  unit_cost numeric NOT NULL,
   brand text,
   code text,
   PRIMARY KEY (company_id, id)

@@ -1,1 +1,7 @@
+export { ItemMatchLine } from './matches/item-match-line';
+export {
+  OwnItemsProvider,
+  useOwnItemsSummary,
+} from './matches/own-items-provider';
 export { type OwnItem, useItemMatches } from './matches/use-item-matches';
+export { productScreens } from './screens';

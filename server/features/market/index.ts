@@ -14,8 +14,18 @@ export {
   marketJobs,
   startMarketJobs,
 } from './jobs';
-export { buildProductProfile } from './prices/product-profile';
-export { scoreMatch } from './prices/score-match';
+export {
+  isContent,
+  isDose,
+  listSharedMeasures,
+  listUnsharedMeasures,
+  type Measure,
+} from './prices/measures';
+export {
+  buildProductProfile,
+  type ProductProfile,
+} from './prices/product-profile';
+export { compareForms, compareUnits, isBulkUnit } from './prices/score-match';
 export { parseItemResults } from './results/parse-results';
 export { createMarketRoutes } from './routes';
 export type * from './tables';

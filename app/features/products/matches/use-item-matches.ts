@@ -1,6 +1,7 @@
 import type { Decimal } from '@tender-finder/domain/numbers';
 import {
   applyItemChoices,
+  describeOwnItems,
   itemChoiceEntity,
   type ItemMatch,
   type Product,
@@ -22,6 +23,8 @@ export interface OwnItem extends ItemMatch {
 export interface ItemMatches {
   /** By item number. Empty without a subscription. */
   ownItems: ReadonlyMap<number, OwnItem>;
+  /** `14 de 212 itens são seus · R$ 38.200`, or null without an own item. */
+  summary: string | null;
   isLoading: boolean;
 }
 
@@ -54,8 +57,8 @@ export function useItemMatches({
     if (!isPaid) return new Map<number, OwnItem>();
     const productsById = new Map(products.map((row) => [row.id, row]));
     const ownMatches = applyItemChoices(
-      matches ?? [],
-      choices.filter((choice) => choice.controlNumber === controlNumber),
+      { controlNumber, matches: matches ?? [] },
+      choices,
     );
     return new Map(
       ownMatches.map((match) => {
@@ -65,5 +68,6 @@ export function useItemMatches({
       }),
     );
   }, [isPaid, matches, choices, products, controlNumber]);
-  return { ownItems, isLoading };
+  const summary = describeOwnItems([...ownItems.values()], itemCount ?? 0);
+  return { ownItems, summary, isLoading };
 }

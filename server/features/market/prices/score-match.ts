@@ -20,6 +20,10 @@ const SINGLE_UNIT_CLASSES = new Set(
 /** What a product with neither a unit nor a stated content is sold by. */
 const BULK_UNIT_CLASSES = new Set(['kilogram', 'litre', 'metre', 'm2', 'm3']);
 
+export function isBulkUnit(unitClass: string): boolean {
+  return BULK_UNIT_CLASSES.has(unitClass);
+}
+
 /** The penalty for a difference, or undefined for a contradiction. */
 type Comparison = (
   item: ProductProfile,
@@ -30,7 +34,7 @@ function isLiquid({ measures }: ProductProfile): boolean {
   return measures.some(([unit]) => unit.endsWith('ml'));
 }
 
-const compareForms: Comparison = (item, product) => {
+export const compareForms: Comparison = (item, product) => {
   if (item.form === product.form) return 0;
   if (item.form && product.form) return undefined;
   const hasTablet = (item.form ?? product.form) === 'tablet';
@@ -85,7 +89,7 @@ function hasComparableUnit(
   const isSingle = (name: string): boolean => SINGLE_UNIT_CLASSES.has(name);
   const isVague = knownClasses.length === 1 || knownClasses.includes('piece');
   if (isVague && knownClasses.every(isSingle)) return true;
-  if (product.unitClass === '' && BULK_UNIT_CLASSES.has(item.unitClass)) {
+  if (product.unitClass === '' && isBulkUnit(item.unitClass)) {
     const productOnly = listUnsharedMeasures(product.measures, item.measures);
     return !productOnly.some(isContent);
   }
@@ -100,7 +104,7 @@ function hasComparableUnit(
   return isPacket && sharedMeasures.some(isContent);
 }
 
-const compareUnits: Comparison = (item, product) => {
+export const compareUnits: Comparison = (item, product) => {
   if (item.packSize !== product.packSize) return undefined;
   // A dose says nothing of how many the box holds.
   if (isPackClass(item.unitClass) && item.form && !item.packSize)
