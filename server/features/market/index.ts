@@ -14,9 +14,9 @@ export {
   marketJobs,
   startMarketJobs,
 } from './jobs';
+export { isPackClass } from './prices/lexicon';
 export {
   isContent,
-  isDose,
   listSharedMeasures,
   listUnsharedMeasures,
   type Measure,

@@ -3,7 +3,7 @@ import {
   compareUnits,
   isBulkUnit,
   isContent,
-  isDose,
+  isPackClass,
   listSharedMeasures,
   listUnsharedMeasures,
   type Measure,
@@ -31,8 +31,6 @@ const NEUTRAL_TERMS = new Set(
     'líquido, comum, tradicional, branco, beneficiado, descartável, formato, novo, premium',
   ),
 );
-/** `CE285A`, `R14`, `A4` */
-const MODEL_TERM = /^[a-z]+\d/;
 const UNSHARED_QUALIFIER_PENALTY = 0.1;
 const SAME_UNIT_BONUS = 0.5;
 
@@ -65,6 +63,10 @@ export function hasSameUnit(
   if (item.unitCount !== product.unitCount) return false;
   if (compareUnits(item, product) === undefined) return false;
   if (listConflicts(item, product).length > 0) return false;
+  const sharedMeasures = listSharedMeasures(item.measures, product.measures);
+  // A packet of "café 500 g" is one unit, but a packet of "copo 200 ml" holds many.
+  if (isPackClass(item.unitClass) !== isPackClass(product.unitClass) && !item.packSize)
+    return sharedMeasures.some(([unit]) => unit === 'mg');
 
   const [hasItemContent, hasProductContent] = [item, product].map(
     ({ measures }) => measures.some(isContent),
@@ -72,22 +74,17 @@ export function hasSameUnit(
   if (!hasItemContent && !hasProductContent) return true;
   // A product of unknown size need not be the item's 5 litres, nor a drum its "unidade".
   return (
-    listSharedMeasures(item.measures, product.measures).length > 0 ||
+    sharedMeasures.length > 0 ||
     (isSameClass && item.measures.length === 0)
   );
 }
 
-function hasOtherModel(
-  { text, profile }: AnalyzedItem,
-  { qualifiers }: AnalyzedProduct,
-): boolean {
-  const models = qualifiers.filter((term) => MODEL_TERM.test(term));
-  return (
-    models.length > 0 &&
-    !models.some((term) => text.has(term)) &&
-    (profile.measures.some(([unit]) => unit === '') ||
-      profile.words.some((term) => MODEL_TERM.test(term)))
-  );
+/** Each side has a bare number that the other lacks: `CE285A` and `CE278A`, `R13` and `R14`. */
+function hasOtherModel(item: ProductProfile, product: ProductProfile): boolean {
+  return [
+    listUnsharedMeasures(item.measures, product.measures),
+    listUnsharedMeasures(product.measures, item.measures),
+  ].every((measures) => measures.some(([unit]) => unit === ''));
 }
 
 /** The item's name has a word, such as the "endotraqueal" of "tubo endotraqueal", that the product lacks. */
@@ -141,7 +138,7 @@ export function scoreProduct(
     item.profile.measures,
     product.profile.measures,
   );
-  if (sharedMeasures.length === 0 && hasOtherModel(item, product))
+  if (!sharedMeasures.some(hasUnit) && hasOtherModel(item.profile, product.profile))
     return undefined;
 
   // Deep in a specification a word is no evidence, though it breaks a tie.

@@ -1,5 +1,5 @@
 import type { TenderItem } from '@tender-finder/domain/tenders';
-import { buildProductProfile } from '../../market';
+import { buildProductProfile, type ProductProfile } from '../../market';
 import {
   analyzeText,
   compileKeyword,
@@ -36,6 +36,16 @@ interface Entry {
 const MAX_NAME_LENGTH = 100;
 const MIN_ABBREVIATION_LENGTH = 5;
 const MIN_CUT_LENGTH = 3;
+/** `COPO 200ML C/100` */
+const TRAILING_PACK_SIZE = /\b(?:c\/ ?|com )(\d+)$/i;
+
+function buildProfile({ description, unit }: Pick<TenderItem, 'description' | 'unit'>): ProductProfile {
+  return buildProductProfile({
+    description: description.replace(TRAILING_PACK_SIZE, '$1 unidades'),
+    unit,
+    catalogCode: null,
+  });
+}
 
 function createEntry(product: StoredProduct): Entry {
   const [clause] = compileKeyword(
@@ -51,7 +61,7 @@ function getAnalysis(entry: Entry): AnalyzedProduct {
   if (entry.analysis) return entry.analysis;
   const { name: description, unit } = entry.product;
   const [headTerm = '', ...qualifiers] = entry.terms;
-  const profile = buildProductProfile({ description, unit, catalogCode: null });
+  const profile = buildProfile({ description, unit });
   entry.analysis = {
     headTerm,
     isSpecific: !readTerms(description).includes(headTerm),
@@ -89,7 +99,7 @@ export function createProductIndex(products: StoredProduct[]): ProductIndex {
         .flatMap(listSpellings)
         .flatMap((term) => entriesByHeadTerm.get(term) ?? []);
       if (candidates.length === 0) return undefined;
-      const profile = buildProductProfile(item);
+      const profile = buildProfile(item);
       let best: { entry: Entry; score: number } | undefined;
       for (const entry of candidates) {
         const score = scoreProduct({ text, profile }, getAnalysis(entry));
@@ -109,7 +119,7 @@ export function createProductIndex(products: StoredProduct[]): ProductIndex {
         entry && {
           productId,
           hasSameUnit: hasSameUnit(
-            buildProductProfile(item),
+            buildProfile(item),
             getAnalysis(entry).profile,
           ),
         }
