@@ -11,6 +11,7 @@ import { funnelTab } from './features/funnel';
 import { marketScreens } from './features/market';
 import { moreTab } from './features/more';
 import { privacyScreens } from './features/privacy';
+import { productScreens } from './features/products';
 import { findTab } from './features/search';
 import { settingsScreens } from './features/settings';
 import { syncScreens } from './features/sync';
@@ -39,6 +40,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...declarationScreens,
   ...marketScreens,
   ...privacyScreens,
+  ...productScreens,
   ...settingsScreens,
   ...syncScreens,
   ...teamScreens,

@@ -12,6 +12,7 @@ import { createMarketJobHandlers } from './features/market';
 import { createNotificationJobHandlers } from './features/notifications';
 import { createReminderJobHandlers } from './features/reminders';
 import { createPrivacyJobHandlers } from './features/privacy';
+import { createProductJobHandlers } from './features/products';
 import { createSearchJobHandlers } from './features/search';
 import { createSyncJobHandlers } from './features/sync';
 import { createVaultJobHandlers } from './features/vault';
@@ -37,6 +38,7 @@ export function createJobHandlers(
     ...createMarketJobHandlers(createMarketContext(dependencies)),
     ...createNotificationJobHandlers(dependencies),
     ...createPrivacyJobHandlers(dependencies),
+    ...createProductJobHandlers(dependencies),
     ...createQueueJobHandlers(dependencies),
     ...createRateLimitJobHandlers(dependencies),
     ...createReminderJobHandlers(dependencies),

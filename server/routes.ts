@@ -6,6 +6,7 @@ import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
 import { createDigestRoutes } from './features/digest';
+import { createExportRoutes } from './features/exports';
 import { createFitRoutes } from './features/fit';
 import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
@@ -35,6 +36,7 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createBillingRoutes(dependencies),
     ...createCompanyRoutes(dependencies),
     ...createDigestRoutes(dependencies),
+    ...createExportRoutes(dependencies),
     ...createFitRoutes(dependencies),
     ...createHealthRoutes(dependencies),
     ...createNotificationRoutes(dependencies),

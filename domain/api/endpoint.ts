@@ -19,6 +19,8 @@ export interface Endpoint {
   readonly params?: z.ZodObject;
   readonly query?: z.ZodType;
   readonly body?: z.ZodType;
+  /** Raises the JSON body's default limit of 1 MiB. */
+  readonly maxBodyBytes?: number;
   /** The request body is a file's raw bytes instead of JSON. */
   readonly upload?: {
     readonly maxBytes: number;

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { decimalSchema } from '../numbers';
 import { instantSchema } from '../time';
 
 export const FIT_PARTS = [
@@ -35,8 +34,6 @@ export const fitSchema = fitScoreSchema.extend({
   /** The company's keywords and catalogue names that the tender buys. */
   matchedKeywords: z.array(z.string()),
   itemNumbers: z.array(z.int()),
-  /** The estimate for those items. Null unless all of them have one. */
-  itemsValue: decimalSchema.nullable(),
   computedAt: instantSchema,
 });
 export type Fit = z.infer<typeof fitSchema>;

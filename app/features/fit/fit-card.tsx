@@ -1,5 +1,4 @@
 import { type Fit, type FitBand, getFitBand } from '@tender-finder/domain/fit';
-import { formatMoney } from '@tender-finder/domain/numbers';
 import { capitalize, formatList } from '@tender-finder/domain/text';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
@@ -22,6 +21,12 @@ const BAND_HEADLINES: Record<FitBand, string> = {
   amber: 'Combina em parte',
   grey: 'Combina pouco',
 };
+
+function describeKeywords({ hasProductMatch, matchedKeywords }: Fit): string {
+  return hasProductMatch
+    ? capitalize(formatList(matchedKeywords))
+    : 'Não tem nenhum produto seu';
+}
 
 function FitActions({ fit }: { fit: Fit }): ReactElement | null {
   const navigation = useAppNavigation();
@@ -48,11 +53,16 @@ function FitActions({ fit }: { fit: Fit }): ReactElement | null {
   );
 }
 
+interface FitCardProps {
+  query: FitQuery;
+  /** Counts the product list and the user's corrections too, unlike the score. */
+  ownItemsSummary: string | null;
+}
+
 function FitContent({
   query: { data: fit, error, refetch },
-}: {
-  query: FitQuery;
-}): ReactElement {
+  ownItemsSummary,
+}: FitCardProps): ReactElement {
   if (!fit && !error) return <Skeleton cardCount={1} />;
   if (!fit)
     return (
@@ -68,15 +78,8 @@ function FitContent({
         <Column gap={0} grow>
           <Text variant="strong">{BAND_HEADLINES[getFitBand(fit.score)]}</Text>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {fit.hasProductMatch
-              ? capitalize(formatList(fit.matchedKeywords))
-              : 'Não tem nenhum produto seu'}
+            {ownItemsSummary ?? describeKeywords(fit)}
           </Text>
-          {fit.itemsValue ? (
-            <Text variant="caption" color="muted">
-              {formatMoney(fit.itemsValue)} em itens seus
-            </Text>
-          ) : null}
         </Column>
       </Row>
       {fit.reasons.map((reason) => (
@@ -88,10 +91,10 @@ function FitContent({
 }
 
 /** The score with each part's points, or the offer to subscribe. */
-export function FitCard({ query }: { query: FitQuery }): ReactElement {
+export function FitCard(props: FitCardProps): ReactElement {
   return (
     <PaidGate feature="fit">
-      <FitContent query={query} />
+      <FitContent {...props} />
     </PaidGate>
   );
 }

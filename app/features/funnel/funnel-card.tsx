@@ -9,12 +9,13 @@ import { StyleSheet } from 'react-native';
 import { Card as Surface, Column, Row, Tag, Text } from '../../ui';
 import { describeResultLine, useBidResult } from '../bids';
 import { useCompany } from '../companies';
-import { FitBadge, FitPaywallOverlay, NoProductCaption } from '../fit';
+import { FitBadge, FitPaywallOverlay } from '../fit';
 import { DeadlineTag } from '../tenders';
 import { CardLine } from './card-line';
 import { ChangeLine } from './change-line';
 import { ChecklistLine } from './checklist-line';
 import { formatCardBuyer } from './describe-card';
+import { OwnItemsLine } from './own-items-line';
 
 interface FunnelCardProps {
   card: Card;
@@ -73,7 +74,7 @@ export const FunnelCard = observer(function FunnelCard({
             />
           </Row>
           {secondLine}
-          <NoProductCaption controlNumber={card.controlNumber} />
+          <OwnItemsLine controlNumber={card.controlNumber} />
           {isPublished && isCardActive(card) && (
             <ChangeLine cardId={card.id} now={now} />
           )}

@@ -1,4 +1,5 @@
 import { MAX_SCORED_TENDER_COUNT } from '@tender-finder/domain/fit';
+import { isCardActive } from '@tender-finder/domain/funnel';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import Columns3 from 'lucide-react-native/icons/columns-3';
@@ -9,7 +10,9 @@ import { useNow } from '../../platform/use-now';
 import { EmptyState, Screen } from '../../ui';
 import { FunnelSummaryBar } from '../bids';
 import { CompanySwitcher } from '../companies';
+import { FunnelExportButton } from '../exports';
 import { FitScoresProvider } from '../fit';
+import { OwnItemsProvider } from '../products';
 import { Board } from './board';
 import { CardSheet } from './sheet/card-sheet';
 import { useFunnel } from './use-funnel';
@@ -32,6 +35,7 @@ export const FunnelScreen = observer(function FunnelScreen({
     <Screen
       title="Funil"
       overline={<CompanySwitcher />}
+      actions={cards.length > 0 && <FunnelExportButton />}
       isScrollable={cards.length === 0}
       maxWidth="100%"
     >
@@ -52,11 +56,17 @@ export const FunnelScreen = observer(function FunnelScreen({
           controlNumbers={cards.map(({ controlNumber }) => controlNumber)}
           batchSize={MAX_SCORED_TENDER_COUNT}
         >
-          <Board
-            now={now}
-            revealedColumn={openCard?.placement.column}
-            onOpenCard={setOpenCardId}
-          />
+          <OwnItemsProvider
+            controlNumbers={cards
+              .filter(isCardActive)
+              .map(({ controlNumber }) => controlNumber)}
+          >
+            <Board
+              now={now}
+              revealedColumn={openCard?.placement.column}
+              onOpenCard={setOpenCardId}
+            />
+          </OwnItemsProvider>
         </FitScoresProvider>
       )}
       {openCard && isFocused && (

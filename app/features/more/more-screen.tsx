@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calculator from 'lucide-react-native/icons/calculator';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import Package from 'lucide-react-native/icons/package';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -51,6 +52,12 @@ export function MoreScreen(): ReactElement {
             title="Perfil da empresa"
             description="O que você vende, regiões e faixa de valor"
             onPress={() => navigation.navigate('CompanyProfile')}
+          />
+          <ListRow
+            icon={Package}
+            title="Meus produtos"
+            description="Sua lista, com unidades e custos"
+            onPress={() => navigation.navigate('Products')}
           />
           <ListRow
             icon={Users}

@@ -10,8 +10,10 @@ import type { ReactElement } from 'react';
 import { useApiQuery } from '../../platform/api/use-api';
 import { Column, InlineButton, Notice, Row, Tag, Text } from '../../ui';
 import { SearchAlertButton } from '../alerts';
+import { useEntitlement } from '../billing';
+import { SearchExportButton } from '../exports';
 import { listSearchNotes } from './search-notes';
-import type { SearchStateProps } from './search-state';
+import { resolveSort, type SearchStateProps } from './search-state';
 import type { Search } from './use-search';
 import {
   FIRST_LOAD_POLL_INTERVAL_MS,
@@ -69,6 +71,7 @@ export function SearchSummary({
 }: SearchSummaryProps): ReactElement {
   const source = useSourceStatus();
   const page = search.results.data;
+  const sort = resolveSort(state, useEntitlement().isPaid);
   return (
     <Column gap={8}>
       {source?.loading && <FirstLoadNotice />}
@@ -88,6 +91,10 @@ export function SearchSummary({
             {formatUpdateTime(source.updatedAt, now)}
           </Text>
         ) : null}
+        <SearchExportButton
+          query={{ ...search.criteria, sort }}
+          resultCount={page?.total ?? 0}
+        />
       </Row>
       {page &&
         listSearchNotes(state, page).map(({ message, label, changes }) => (

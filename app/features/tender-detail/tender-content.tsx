@@ -6,6 +6,7 @@ import {
 } from '@tender-finder/domain/tenders';
 import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
+import { observer } from 'mobx-react-lite';
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../platform/use-now';
@@ -21,6 +22,7 @@ import {
 import { ChallengeNotice } from '../agenda';
 import { FitCard, useFit } from '../fit';
 import { ItemReferencePrice, ReferencePriceFilter } from '../market';
+import { ItemMatchLine, useItemMatches } from '../products';
 import { ActionChips } from './action-chips';
 import { AttachmentList } from './attachment-list';
 import { ItemCard } from './item-card';
@@ -30,18 +32,19 @@ import { useSections } from './use-sections';
 
 const MIN_FILTERABLE_ITEM_COUNT = 6;
 
-export function TenderContent({
+export const TenderContent = observer(function TenderContent({
   tender,
   firstItemNumber,
 }: {
   tender: TenderDetail;
   firstItemNumber: string | undefined;
-}): ReactElement {
+}) {
   const now = useNow();
   const fitQuery = useFit(tender);
+  const { ownItems, summary } = useItemMatches(tender);
   const { options, section, setSection, sectionItems } = useSections(
     tender,
-    fitQuery.data?.itemNumbers,
+    ownItems,
     firstItemNumber,
   );
   const [priceUf, setPriceUf] = useState<Uf>();
@@ -87,6 +90,11 @@ export function TenderContent({
       renderItem={({ item }) => (
         <View style={styles.row}>
           <ItemCard controlNumber={tender.controlNumber} item={item}>
+            <ItemMatchLine
+              controlNumber={tender.controlNumber}
+              item={item}
+              ownItem={ownItems.get(item.number)}
+            />
             <ItemReferencePrice tender={tender} item={item} uf={priceUf} />
           </ItemCard>
         </View>
@@ -94,7 +102,7 @@ export function TenderContent({
       ListHeaderComponent={
         <Column style={styles.header}>
           <TenderSummary tender={tender} now={now} />
-          <FitCard query={fitQuery} />
+          <FitCard query={fitQuery} ownItemsSummary={summary} />
           <ActionChips tender={tender} />
           <OfficialRecord tender={tender} />
           <ChallengeNotice tender={tender} now={now} />
@@ -128,7 +136,7 @@ export function TenderContent({
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PAGE_PADDING, paddingBottom: PAGE_PADDING },

@@ -23,14 +23,14 @@ function buildOption(
 /** The company's own items are shown first, unless the search matched another one. */
 export function useSections(
   { items, attachments }: TenderDetail,
-  ownItemNumbers: number[] | undefined,
+  matchesByNumber: ReadonlyMap<number, unknown>,
   firstItemNumber: string | undefined,
 ): Sections {
   const [chosenSection, setSection] = useState<Section>();
-  const ownItems = useMemo(() => {
-    const numbers = new Set(ownItemNumbers);
-    return items.filter(({ number }) => numbers.has(number));
-  }, [items, ownItemNumbers]);
+  const ownItems = useMemo(
+    () => items.filter(({ number }) => matchesByNumber.has(number)),
+    [items, matchesByNumber],
+  );
   const hasOwnSection = ownItems.length > 0 && ownItems.length < items.length;
   const options = [
     ...(hasOwnSection ? [buildOption('ownItems', 'Seus itens', ownItems)] : []),
@@ -39,7 +39,7 @@ export function useSections(
   ];
   const isOtherItemMatched =
     firstItemNumber !== undefined &&
-    !ownItemNumbers?.includes(Number(firstItemNumber));
+    !matchesByNumber.has(Number(firstItemNumber));
   const defaultSection =
     hasOwnSection && !isOtherItemMatched ? 'ownItems' : 'items';
   const section =

@@ -1,25 +1,11 @@
 import type { Fit } from '@tender-finder/domain/fit';
-import type { Decimal } from '@tender-finder/domain/numbers';
-import {
-  type TenderItem,
-  tenderNotFoundProblem,
-} from '@tender-finder/domain/tenders';
-import Big from 'big.js';
+import { tenderNotFoundProblem } from '@tender-finder/domain/tenders';
 import type { Context } from '../../platform/context';
 import { ProblemError } from '../../platform/http';
 import { findTender, listTenderItems } from '../tenders';
 import type { FitProfile } from './fit-profile';
 import { listReasons } from './reasons';
 import { scoreTenders } from './score-tenders';
-
-function sumEstimates(items: TenderItem[]): Decimal | null {
-  let total = new Big(0);
-  for (const { estUnitValue, quantity } of items) {
-    if (estUnitValue === null) return null;
-    total = total.plus(new Big(estUnitValue).times(quantity));
-  }
-  return total.gt(0) ? total.toFixed(2) : null;
-}
 
 export async function explainFit(
   { db, clock }: Context,
@@ -57,7 +43,6 @@ export async function explainFit(
     }),
     matchedKeywords: matchedKeywords.map(({ label }) => label),
     itemNumbers: matchedItems.map(({ number }) => number),
-    itemsValue: tender.isValueAbsurd ? null : sumEstimates(matchedItems),
     computedAt: clock.now().toISOString(),
   };
 }

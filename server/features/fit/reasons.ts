@@ -35,9 +35,8 @@ function describeProducts({
       ? 'Pede tudo o que você vende'
       : `Pede ${matchedKeywordCount} dos seus ${keywords.length} produtos`;
   }
-  if (itemCount === 1) return 'O único item é seu';
-  const verb = matchedItemCount === 1 ? 'é seu' : 'são seus';
-  return `${formatNumber(matchedItemCount)} de ${formatNumber(itemCount)} itens ${verb}`;
+  if (itemCount === 1) return 'O único item tem palavra-chave sua';
+  return `Suas palavras-chave estão em ${formatNumber(matchedItemCount)} de ${formatNumber(itemCount)} itens`;
 }
 
 function describeRegion({ profile, tender, scored }: ReasonInput): string {

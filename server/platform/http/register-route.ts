@@ -51,6 +51,7 @@ export function registerRoute(
     method: endpoint.method,
     url: endpoint.path,
     schema: buildSchema(endpoint),
+    bodyLimit: endpoint.maxBodyBytes,
     // A file transfer lasts as long as the client's connection needs.
     handlerTimeout:
       endpoint.upload || endpoint.download ? undefined : HANDLER_TIMEOUT_MS,

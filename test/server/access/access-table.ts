@@ -1,7 +1,12 @@
 /** Who may call each route, stated apart from the endpoints so that the two check each other. */
 export const ACCESS_TABLE: Record<
   string,
-  'anyone' | 'signedIn' | 'members' | 'admins' | 'paidMembers'
+  | 'anyone'
+  | 'signedIn'
+  | 'members'
+  | 'admins'
+  | 'paidMembers'
+  | 'paidOrExpiredMembers'
 > = {
   'GET /healthz': 'anyone',
   'GET /readyz': 'anyone',
@@ -39,6 +44,12 @@ export const ACCESS_TABLE: Record<
   'GET /v1/companies/:companyId/fit-scores/:controlNumber': 'paidMembers',
   'POST /v1/companies/:companyId/free-plan': 'admins',
   'POST /v1/companies/:companyId/item-matches': 'paidMembers',
+  'GET /v1/companies/:companyId/exports/funnel': 'paidOrExpiredMembers',
+  'GET /v1/companies/:companyId/exports/search': 'paidMembers',
+  'POST /v1/companies/:companyId/products': 'paidMembers',
+  'DELETE /v1/companies/:companyId/products': 'members',
+  'POST /v1/companies/:companyId/products/read': 'members',
+  'GET /v1/product-template': 'signedIn',
   'GET /v1/companies/:companyId/invitations': 'admins',
   'POST /v1/companies/:companyId/invitations': 'admins',
   'DELETE /v1/companies/:companyId/invitations/:invitationId': 'admins',

@@ -35,6 +35,10 @@ const EXPECTED_REFUSALS = {
   signedIn: { anonymous: 'unauthenticated' },
   members: NON_MEMBER_REFUSALS,
   admins: { ...NON_MEMBER_REFUSALS, member: 'admin_required' },
+  paidOrExpiredMembers: {
+    ...NON_MEMBER_REFUSALS,
+    free: 'subscription_required',
+  },
   paidMembers: {
     ...NON_MEMBER_REFUSALS,
     free: 'subscription_required',

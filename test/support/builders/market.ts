@@ -52,7 +52,6 @@ export function buildFit(
     ],
     matchedKeywords: ['detergente'],
     itemNumbers: [1],
-    itemsValue: '245',
     computedAt: '2027-01-08T12:00:00.000Z',
     ...overrides,
   };

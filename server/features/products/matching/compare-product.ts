@@ -65,7 +65,10 @@ export function hasSameUnit(
   if (listConflicts(item, product).length > 0) return false;
   const sharedMeasures = listSharedMeasures(item.measures, product.measures);
   // A packet of "café 500 g" is one unit, but a packet of "copo 200 ml" holds many.
-  if (isPackClass(item.unitClass) !== isPackClass(product.unitClass) && !item.packSize)
+  if (
+    isPackClass(item.unitClass) !== isPackClass(product.unitClass) &&
+    !item.packSize
+  )
     return sharedMeasures.some(([unit]) => unit === 'mg');
 
   const [hasItemContent, hasProductContent] = [item, product].map(
@@ -74,8 +77,7 @@ export function hasSameUnit(
   if (!hasItemContent && !hasProductContent) return true;
   // A product of unknown size need not be the item's 5 litres, nor a drum its "unidade".
   return (
-    sharedMeasures.length > 0 ||
-    (isSameClass && item.measures.length === 0)
+    sharedMeasures.length > 0 || (isSameClass && item.measures.length === 0)
   );
 }
 
@@ -138,7 +140,10 @@ export function scoreProduct(
     item.profile.measures,
     product.profile.measures,
   );
-  if (!sharedMeasures.some(hasUnit) && hasOtherModel(item.profile, product.profile))
+  if (
+    !sharedMeasures.some(hasUnit) &&
+    hasOtherModel(item.profile, product.profile)
+  )
     return undefined;
 
   // Deep in a specification a word is no evidence, though it breaks a tie.

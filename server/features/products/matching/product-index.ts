@@ -39,7 +39,10 @@ const MIN_CUT_LENGTH = 3;
 /** `COPO 200ML C/100` */
 const TRAILING_PACK_SIZE = /\b(?:c\/ ?|com )(\d+)$/i;
 
-function buildProfile({ description, unit }: Pick<TenderItem, 'description' | 'unit'>): ProductProfile {
+function buildProfile({
+  description,
+  unit,
+}: Pick<TenderItem, 'description' | 'unit'>): ProductProfile {
   return buildProductProfile({
     description: description.replace(TRAILING_PACK_SIZE, '$1 unidades'),
     unit,
