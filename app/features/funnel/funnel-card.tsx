@@ -42,7 +42,7 @@ export const FunnelCard = observer(function FunnelCard({
     </Text>
   );
   const buyer = (
-    <Text variant="caption" color="muted" numberOfLines={2}>
+    <Text variant="caption" color="muted" numberOfLines={isCompact ? 4 : 2}>
       {formatCardBuyer(tender)}
     </Text>
   );
