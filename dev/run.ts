@@ -50,6 +50,7 @@ async function printProgress(server: DevServer, label: string): Promise<void> {
 
 async function reportFirstLoad(
   server: DevServer,
+  { isLive }: { isLive: boolean },
   signal: AbortSignal,
 ): Promise<void> {
   const reportError = (error: unknown): void => {
@@ -62,7 +63,8 @@ async function reportFirstLoad(
   await waitForFirstLoad(server, signal)
     .then(() => createSampleCards(server.apiUrl))
     .then(() => createSampleHits(server.dependencies))
-    .then(() => createSampleBids(server))
+    // The sample result is published at the PNCP stand-in, which `--live` does not read.
+    .then(() => (isLive ? undefined : createSampleBids(server)))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);
@@ -113,7 +115,11 @@ async function runDevelopment(): Promise<number> {
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signalName, () => shutdown.abort());
   }
-  void reportFirstLoad(server, shutdown.signal);
+  void reportFirstLoad(
+    server,
+    { isLive: options.source.kind === 'live' },
+    shutdown.signal,
+  );
 
   // In a terminal Expo reads Ctrl-C as a key and exits: no signal comes here.
   const interruption = once(shutdown.signal, 'abort').then(() => 0);

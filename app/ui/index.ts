@@ -21,6 +21,7 @@ export * from './number-field';
 export * from './screen';
 export * from './segmented-control';
 export * from './select-field';
+export * from './select-on-focus';
 export * from './sheet';
 export * from './states';
 export * from './tag';

@@ -17,7 +17,7 @@ import type { DevServer } from '../server';
 import { SAMPLE_RATES } from './company-rows';
 import { type NewRow, openSampleSession, type SampleSession } from './session';
 
-const SAMPLE_BRAND = 'Marca Exemplo';
+const SAMPLE_BRAND = 'Exemplo';
 const RIVAL = {
   cnpj: '20321273000145',
   legalName: 'Distribuidora Concorrente Ltda',
@@ -93,8 +93,6 @@ async function createDecidedBid(
   { standIns: { pncp }, controlUrl }: DevServer,
   session: SampleSession,
 ): Promise<void> {
-  // `--live` reads the real source, where nothing can be published.
-  if (!pncp) return;
   const runIngest = (): Promise<Response> =>
     fetch(`${controlUrl}/ingest`, { method: 'POST' });
   const controlNumber = pncp.publishTender({

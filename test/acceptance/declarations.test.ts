@@ -4,6 +4,7 @@ import {
   signInWithNewAccount,
   test,
 } from '../support/browser/fixtures';
+import { recordPrintedTexts } from '../support/browser/printing';
 import {
   buildLegalDetails,
   TYPED_LEGAL_DETAILS,
@@ -24,13 +25,7 @@ test('the browser prints the confirmed declarations while offline', async ({
   server,
 }) => {
   const { controlNumber } = await createTender(server);
-  const printedTexts: string[] = [];
-  await page.exposeFunction('recordPrint', (text: string) =>
-    printedTexts.push(text),
-  );
-  await page.addInitScript(
-    'window.print = () => parent.recordPrint(document.body.textContent)',
-  );
+  const printedTexts = await recordPrintedTexts(page);
   await signInWithNewAccount(page, server);
   await page.goto(
     `/declaracoes?controlNumber=${encodeURIComponent(controlNumber)}`,

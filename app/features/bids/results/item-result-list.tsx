@@ -4,7 +4,11 @@ import {
   listItemAwardsEndpoint,
   listItemResults,
 } from '@tender-finder/domain/bids';
-import { formatNumber, formatUnitPrice } from '@tender-finder/domain/numbers';
+import {
+  type Decimal,
+  formatNumber,
+  formatUnitPrice,
+} from '@tender-finder/domain/numbers';
 import { toTitleCase } from '@tender-finder/domain/tenders';
 import { useQuery } from '@tanstack/react-query';
 import { observer } from 'mobx-react-lite';
@@ -30,6 +34,25 @@ const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 30;
 const MAX_STORED_TENDER_COUNT = 100;
 
+function PriceRow({
+  label,
+  unitPrice,
+}: {
+  label: string;
+  unitPrice: Decimal;
+}): ReactElement {
+  return (
+    <Row align="flex-start">
+      <Column grow>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+      </Column>
+      <Text variant="label">{formatUnitPrice(unitPrice)}</Text>
+    </Row>
+  );
+}
+
 function ItemResultRow({ result }: { result: ItemResult }): ReactElement {
   const { outcome, award, line } = result;
   const { icon, color } = OUTCOME_APPEARANCES[outcome];
@@ -40,11 +63,11 @@ function ItemResultRow({ result }: { result: ItemResult }): ReactElement {
         <Text variant="label" numberOfLines={2}>
           {formatItemTitle({ ...award, number: award.itemNumber })}
         </Text>
-        <Text variant="caption" color="muted">
-          {toTitleCase(award.supplier.name)}:{' '}
-          <Text variant="label">{formatUnitPrice(award.unitValue)}</Text>
-          {line && ` · sua planilha: ${formatUnitPrice(line.unitPrice)}`}
-        </Text>
+        <PriceRow
+          label={toTitleCase(award.supplier.name)}
+          unitPrice={award.unitValue}
+        />
+        {line && <PriceRow label="Sua planilha" unitPrice={line.unitPrice} />}
         <Row gap={6}>
           <Icon source={icon} size={14} color={color} />
           <Text variant="caption" color={color}>

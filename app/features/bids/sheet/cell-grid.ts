@@ -16,7 +16,10 @@ export class CellGrid {
     return () => void this.inputs.delete(key);
   }
 
-  focusInput(rowIndex: number, name: LineFieldName): void {
-    this.inputs.get(`${rowIndex}/${name}`)?.focus();
+  /** Returns false when that row is not mounted. */
+  focusInput(rowIndex: number, name: LineFieldName): boolean {
+    const input = this.inputs.get(`${rowIndex}/${name}`);
+    input?.focus();
+    return Boolean(input);
   }
 }

@@ -75,7 +75,7 @@ export function SheetHeader(props: SheetHeaderProps): ReactElement {
   );
 
   return isWide ? (
-    <Row gap={24} align="stretch" style={styles.header}>
+    <Row gap={12} align="stretch" style={styles.header}>
       <Column gap={8} justify="space-between" grow>
         {title}
         {filters}
@@ -96,5 +96,5 @@ export function SheetHeader(props: SheetHeaderProps): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingBottom: 12 },
   fill: { flex: 1 },
-  wideSettings: { width: 580 },
+  wideSettings: { width: 510 },
 });

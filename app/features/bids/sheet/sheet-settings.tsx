@@ -10,6 +10,7 @@ import {
   Field,
   FieldRow,
   SegmentedControl,
+  SELECT_ON_FOCUS_PROPS,
   TextField,
   useActionRunner,
   useAutosavedField,
@@ -44,7 +45,7 @@ const RateField = observer(function RateField({
     <TextField
       label={LINE_FIELDS[name].label}
       inputMode="decimal"
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS_PROPS}
       editable={!isReadOnly}
       {...props}
     />
@@ -68,7 +69,7 @@ export const SheetSettings = observer(function SheetSettings({
         </FieldRow>
       </View>
       <View style={styles.places}>
-        <Field label="Decimais do preço unitário">
+        <Field label="Decimais do preço">
           <SegmentedControl
             options={PLACES_OPTIONS}
             value={String(store.sheet.unitPricePlaces)}
@@ -86,6 +87,6 @@ export const SheetSettings = observer(function SheetSettings({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  rates: { flexGrow: 3, flexShrink: 1, flexBasis: 300 },
-  places: { flexGrow: 1, flexBasis: 200 },
+  rates: { flexGrow: 3, flexShrink: 1, flexBasis: 294 },
+  places: { flexGrow: 1, flexBasis: 170 },
 });

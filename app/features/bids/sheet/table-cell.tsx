@@ -11,28 +11,40 @@ import type { CellGrid } from './cell-grid';
 import type { LineFieldName } from './line-fields';
 import { type LineProps, useLineField } from './use-line-field';
 
-const ROW_STEPS: Partial<Record<string, number>> = {
-  ArrowUp: -1,
-  ArrowDown: 1,
-};
+/** Only browsers report `shiftKey`. */
+interface KeyPress {
+  key: string;
+  shiftKey?: boolean;
+}
 
-interface TableCellProps extends LineProps {
-  name: LineFieldName;
+interface CellPosition {
   grid: CellGrid;
   rowIndex: number;
+  name: LineFieldName;
+  columns: readonly LineFieldName[];
+}
+
+/** Returns whether the key moved the focus. */
+function moveFocus(
+  { key, shiftKey }: KeyPress,
+  { grid, rowIndex, name, columns }: CellPosition,
+): boolean {
+  if (key === 'ArrowUp') return grid.focusInput(rowIndex - 1, name);
+  if (key === 'ArrowDown') return grid.focusInput(rowIndex + 1, name);
+  // The list recycles rows, so their order in the document is not the one on screen.
+  const isLeavingRow = key === 'Tab' && !shiftKey && name === columns.at(-1);
+  return isLeavingRow && grid.focusInput(rowIndex + 1, columns[0] ?? name);
 }
 
 /** Enter and the vertical arrows move along the column, as in a spreadsheet. */
-export const TableCell = observer(function TableCell({
-  name,
-  grid,
-  rowIndex,
-  ...lineProps
-}: TableCellProps) {
+export const TableCell = observer(function TableCell(
+  props: LineProps & CellPosition,
+) {
+  const { grid, rowIndex, name, line } = props;
   const styles = useStyles();
-  const { label, error, ...inputProps } = useLineField(lineProps, name).props;
+  const { label, error, ...inputProps } = useLineField(props, name).props;
   const isTypedPrice =
-    name === 'typedUnitPrice' && lineProps.line.typedUnitPrice !== null;
+    name === 'typedUnitPrice' && line.typedUnitPrice !== null;
 
   return (
     <Field label={label} isLabelHidden error={error}>
@@ -44,10 +56,7 @@ export const TableCell = observer(function TableCell({
         submitBehavior="submit"
         onSubmitEditing={() => grid.focusInput(rowIndex + 1, name)}
         onKeyPress={(event) => {
-          const step = ROW_STEPS[event.nativeEvent.key];
-          if (!step) return;
-          event.preventDefault();
-          grid.focusInput(rowIndex + step, name);
+          if (moveFocus(event.nativeEvent, props)) event.preventDefault();
         }}
         style={[
           styles.input,

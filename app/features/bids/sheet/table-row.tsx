@@ -1,8 +1,8 @@
 import { formatMoney } from '@tender-finder/domain/numbers';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Column, createStyles, MIN_TARGET_SIZE, Row, Text } from '../../../ui';
+import { useWindowDimensions, View } from 'react-native';
+import { Column, createStyles, Row, Text } from '../../../ui';
 import { formatItemQuantity, formatItemTitle } from '../describe-item';
 import type { CellGrid } from './cell-grid';
 import { LineButton } from './line-button';
@@ -12,18 +12,28 @@ import { LineWarnings } from './line-warnings';
 import { FIGURE_LABELS, listPriceFigures } from './price-figures';
 import { TableCell } from './table-cell';
 
-const INPUT_COLUMNS = [
+const FULL_TABLE_MIN_WINDOW_WIDTH = 1240;
+const ALL_INPUT_COLUMNS = [
   'brand',
   'unitCost',
   'marginPct',
   'typedUnitPrice',
 ] as const;
+const MAIN_INPUT_COLUMNS = ['unitCost', 'typedUnitPrice'] as const;
+
+/** In a narrower window, the brand and the margin are edited in the line's sheet. */
+function useInputColumns(): readonly (typeof ALL_INPUT_COLUMNS)[number][] {
+  return useWindowDimensions().width >= FULL_TABLE_MIN_WINDOW_WIDTH
+    ? ALL_INPUT_COLUMNS
+    : MAIN_INPUT_COLUMNS;
+}
 
 export function TableHeader(): ReactElement {
   const styles = useStyles();
+  const inputColumns = useInputColumns();
   const columns = [
     { label: 'Item', style: styles.item, isText: true },
-    ...INPUT_COLUMNS.map((name) => ({
+    ...inputColumns.map((name) => ({
       label: LINE_FIELDS[name].label,
       style: styles[name],
       isText: name === 'brand',
@@ -48,7 +58,6 @@ export function TableHeader(): ReactElement {
           {label}
         </Text>
       ))}
-      <View style={styles.action} />
     </Row>
   );
 }
@@ -65,6 +74,7 @@ export const TableRow = observer(function TableRow({
   ...cellProps
 }: TableRowProps) {
   const styles = useStyles();
+  const inputColumns = useInputColumns();
   const { line } = cellProps;
   return (
     <Row style={styles.row} testID="bid-line">
@@ -78,9 +88,10 @@ export const TableRow = observer(function TableRow({
         </Text>
         <LineWarnings line={line} />
       </Column>
-      {INPUT_COLUMNS.map((name) => (
+      <LineButton itemNumber={line.item.number} onOpen={onOpen} />
+      {inputColumns.map((name) => (
         <View key={name} style={styles[name]}>
-          <TableCell {...cellProps} name={name} />
+          <TableCell {...cellProps} name={name} columns={inputColumns} />
         </View>
       ))}
       {listPriceFigures({ line, referencePrice }).map(
@@ -99,26 +110,23 @@ export const TableRow = observer(function TableRow({
       <Text variant="label" align="right" style={styles.total}>
         {line.total === null ? '—' : formatMoney(line.total)}
       </Text>
-      <LineButton itemNumber={line.item.number} onOpen={onOpen} />
     </Row>
   );
 });
 
 const useStyles = createStyles((colors) => ({
   row: {
-    paddingLeft: 14,
-    paddingRight: 4,
+    paddingHorizontal: 14,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
   header: { backgroundColor: colors.inset },
-  item: { flex: 3.4 },
-  brand: { flex: 1.2 },
-  unitCost: { flex: 1.1 },
+  item: { flex: 1 },
+  brand: { width: '11%' },
+  unitCost: { width: 92 },
   marginPct: { width: 72 },
-  typedUnitPrice: { flex: 1.15 },
-  figure: { flex: 1.05, fontVariant: ['tabular-nums'] },
-  total: { flex: 1.35, fontVariant: ['tabular-nums'] },
-  action: { width: MIN_TARGET_SIZE },
+  typedUnitPrice: { width: 104 },
+  figure: { width: 80, fontVariant: ['tabular-nums'] },
+  total: { width: 104, fontVariant: ['tabular-nums'] },
 }));

@@ -1,6 +1,7 @@
 import type { BidLine } from '@tender-finder/domain/bids';
 import {
   type AutosavedField,
+  SELECT_ON_FOCUS_PROPS,
   type TextFieldProps,
   useAutosavedField,
 } from '../../../ui';
@@ -52,7 +53,7 @@ export function useLineField(
       label,
       'aria-label': `${label} do item ${itemNumber}`,
       inputMode,
-      selectTextOnFocus: true,
+      ...SELECT_ON_FOCUS_PROPS,
       editable: !isReadOnly,
       onChangeText(text) {
         const result = schema.safeParse(text);
