@@ -15,6 +15,20 @@ const FONTS = Object.entries({
   path: require.resolve(`@expo-google-fonts/inter/${name}/Inter_${name}.ttf`),
 }));
 
+// The names are those of `WIDGET_TITLES` in domain/widgets.
+const WIDGETS = [
+  {
+    name: 'Deadlines',
+    label: 'Prazos',
+    description: 'Os próximos encerramentos e vencimentos.',
+  },
+  {
+    name: 'Opportunities',
+    label: 'Oportunidades',
+    description: 'As licitações novas dos seus alertas.',
+  },
+];
+
 export interface AppIdentity {
   name: string;
   /** The iOS bundle identifier and the Android package name. */
@@ -93,6 +107,33 @@ export function createExpoConfig({
       [
         'expo-splash-screen',
         { image: markImage, imageWidth: 200, backgroundColor: BRAND_COLOR },
+      ],
+      'expo-background-task',
+      [
+        'expo-widgets',
+        {
+          bundleIdentifier: `${applicationId}.widgets`,
+          groupIdentifier: `group.${applicationId}`,
+          widgets: WIDGETS.map(({ label, ...widget }) => ({
+            ...widget,
+            displayName: label,
+            supportedFamilies: ['systemMedium'],
+          })),
+        },
+      ],
+      [
+        'react-native-android-widget',
+        {
+          widgets: WIDGETS.map((widget) => ({
+            ...widget,
+            minWidth: '250dp',
+            minHeight: '140dp',
+            targetCellWidth: 4,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60 * 1000,
+          })),
+        },
       ],
     ],
   };

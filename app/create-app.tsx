@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import { SessionContext, SessionStore } from './features/accounts';
 import { eraseReminders } from './features/notifications';
+import { updateWidgets } from './features/widgets';
 import { Navigation } from './navigation';
 import {
   type AppDependencies,
@@ -14,13 +15,19 @@ import {
   PlatformContext,
 } from './platform/platform';
 import { ConfirmProvider, ThemeProvider, ToastProvider } from './ui';
+import { refreshWithoutScreens } from './user-stores';
 
 export function createApp(dependencies: AppDependencies): ComponentType {
   const platform = createPlatform(dependencies);
   const session = new SessionStore(platform);
   autorun(() => {
-    if (!session.user) void eraseReminders(platform);
+    if (session.user) return;
+    void eraseReminders(platform);
+    updateWidgets(platform, 'signedOut');
   });
+  platform.backgroundRefresh?.setTask(() =>
+    refreshWithoutScreens(platform, session),
+  );
 
   return function App() {
     return (

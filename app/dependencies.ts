@@ -1,6 +1,8 @@
 import './platform/api/abort-signal-polyfill';
 import { systemClock } from '@tender-finder/domain/time';
 import { configuredApiUrl } from './config';
+import { createWidgets } from './native/widgets';
+import { createPhoneBackgroundRefresh } from './platform/background-refresh/phone-background-refresh';
 import { phoneBiometrics } from './platform/biometrics/phone-biometrics';
 import { createStorageCache } from './platform/cache/storage-cache';
 import { phoneFilePicker } from './platform/files/phone-file-picker';
@@ -21,11 +23,12 @@ import { openStorage } from './platform/storage/open-storage';
 export function createDependencies(): AppDependencies {
   if (!configuredApiUrl)
     throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
+  const storage = openStorage('app');
   return {
     apiUrl: configuredApiUrl,
     deviceClock: systemClock,
     generateId,
-    storage: openStorage('app'),
+    storage,
     cache: createStorageCache(openStorage('cache')),
     filePicker: phoneFilePicker,
     fileSharer: phoneFileSharer,
@@ -38,5 +41,7 @@ export function createDependencies(): AppDependencies {
     secrets: keystoreSecrets,
     billing: storeBilling,
     biometrics: phoneBiometrics,
+    widgets: createWidgets({ storage, clock: systemClock }),
+    backgroundRefresh: createPhoneBackgroundRefresh(),
   };
 }

@@ -14,6 +14,7 @@ import { privacyScreens } from './features/privacy';
 import { productScreens } from './features/products';
 import { findTab } from './features/search';
 import { settingsScreens } from './features/settings';
+import { overviewScreens } from './features/overview';
 import { syncScreens } from './features/sync';
 import { teamScreens } from './features/teams';
 import { tenderDetailScreens } from './features/tender-detail';
@@ -42,6 +43,7 @@ export const signedInScreens: ScreenDefinition[] = [
   ...privacyScreens,
   ...productScreens,
   ...settingsScreens,
+  ...overviewScreens,
   ...syncScreens,
   ...teamScreens,
   ...tenderDetailScreens,

@@ -46,6 +46,10 @@ export function SignedInProviders({
     stores.start();
     return () => stores.stop();
   }, [stores]);
+  useLayoutEffect(
+    () => platform.backgroundRefresh?.setTask(() => stores.refresh()),
+    [platform, stores],
+  );
   useResumeEffect(useCallback(() => void stores.refresh(), [stores]));
 
   return (

@@ -1,11 +1,13 @@
 import { commonProblems } from '@tender-finder/domain/api';
 import { formatCount } from '@tender-finder/domain/numbers';
+import { when } from 'mobx';
 import { createAuthenticatedApi, type SessionStore } from './features/accounts';
 import { readAgendaSources } from './features/agenda';
 import { type BillingStores, createBillingStores } from './features/billing';
 import { CompaniesStore } from './features/companies';
 import { NotificationStore } from './features/notifications';
 import { describeNotice, SyncStore } from './features/sync';
+import { WidgetStore } from './features/widgets';
 import { entities } from './entities';
 import type { ApiClient } from './platform/api/api-client';
 import type { Platform } from './platform/platform';
@@ -70,8 +72,19 @@ export function createUserStores(
       userId,
       readAgendaSources,
     });
+  const widgets =
+    platform.widgets &&
+    new WidgetStore({
+      ...platform,
+      api,
+      sync,
+      companies,
+      billingStores: billing,
+      userId,
+    });
 
-  return {
+  let stopWatchingSession: (() => void) | undefined;
+  const stores: UserStores = {
     api,
     sync,
     companies,
@@ -82,6 +95,12 @@ export function createUserStores(
       companies.start();
       billing.start();
       notifications?.start();
+      widgets?.start();
+      // A forced sign-out must stop every write to the device at once.
+      stopWatchingSession = when(
+        () => session.user?.id !== userId,
+        () => stores.stop(),
+      );
     },
     async refresh() {
       await Promise.all([
@@ -91,13 +110,36 @@ export function createUserStores(
         companies.refresh(),
         billing.refresh(),
       ]);
-      await notifications?.rescheduleReminders();
+      await Promise.all([
+        notifications?.rescheduleReminders(),
+        widgets?.refresh(),
+      ]);
     },
     stop() {
+      stopWatchingSession?.();
+      widgets?.stop();
       notifications?.stop();
       billing.stop();
       companies.stop();
       sync.stop();
     },
   };
+  return stores;
+}
+
+/** One refresh in a background launch, where no screen is mounted to show messages. */
+export async function refreshWithoutScreens(
+  platform: Platform,
+  session: SessionStore,
+): Promise<void> {
+  if (!session.user) return;
+  const stores = createUserStores(
+    platform,
+    session,
+    session.user.id,
+    () => undefined,
+  );
+  stores.start();
+  await stores.refresh();
+  stores.stop();
 }

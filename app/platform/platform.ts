@@ -1,5 +1,6 @@
 import type { Clock } from '@tender-finder/domain/time';
 import { type ApiClient, createApiClient } from './api/api-client';
+import type { BackgroundRefresh } from './background-refresh/background-refresh';
 import type { Biometrics } from './biometrics/biometrics';
 import type { Cache } from './cache/cache';
 import type { FilePicker } from './files/file-picker';
@@ -17,6 +18,7 @@ import type { Secrets } from './secrets';
 import { ServerClock } from './server-clock';
 import type { Shortcuts } from './shortcuts/shortcuts';
 import type { Storage } from './storage/storage';
+import type { Widgets } from './widgets';
 
 /** What an entry point hands to the app. A capability that a platform lacks is omitted. */
 export interface AppDependencies {
@@ -37,6 +39,8 @@ export interface AppDependencies {
   billing?: Billing;
   biometrics?: Biometrics;
   shortcuts?: Shortcuts;
+  widgets?: Widgets;
+  backgroundRefresh?: BackgroundRefresh;
 }
 
 export interface Platform extends AppDependencies {

@@ -47,6 +47,8 @@ const darkColors: Colors = {
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
+export const COLORS_BY_SCHEME = { light: lightColors, dark: darkColors };
+
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
 
 export const TONE_COLORS: Record<

@@ -3,6 +3,7 @@ import { isTenderOpen } from '../tenders';
 import {
   addDays,
   type CalendarDate,
+  fromBrasiliaTime,
   type Instant,
   toBrasiliaDate,
 } from '../time';
@@ -140,4 +141,11 @@ export function listDeadlines(sources: AgendaSources, now: Date): Deadline[] {
 
 export function isOverdue({ date, dueAt }: Deadline, now: Date): boolean {
   return dueAt ? new Date(dueAt) < now : date < toBrasiliaDate(now);
+}
+
+/** Chronological order. A deadline that lasts all day ends after that day's others. */
+export function compareDeadlines(left: Deadline, right: Deadline): number {
+  const getEndMs = ({ date, dueAt }: Deadline): number =>
+    dueAt ? Date.parse(dueAt) : fromBrasiliaTime(date, '23:59:59').getTime();
+  return getEndMs(left) - getEndMs(right);
 }

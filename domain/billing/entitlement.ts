@@ -16,6 +16,7 @@ export type PaidFeature =
   | 'competitors'
   | 'declarations'
   | 'widgets'
+  | 'overview'
   | 'bids';
 
 const SUBSCRIBER_ENTITY_NAMES = new Set([

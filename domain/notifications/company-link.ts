@@ -6,3 +6,7 @@ export function buildCompanyLink(path: string, companyId: string): string {
   const separator = path.includes('?') ? '&' : '?';
   return `${path}${separator}${COMPANY_PARAMETER}=${companyId}`;
 }
+
+export function buildTenderPath(controlNumber: string): string {
+  return `/licitacao/${encodeURIComponent(controlNumber)}`;
+}

@@ -13,7 +13,7 @@ import {
   toBrasiliaDate,
   toBrasiliaTime,
 } from '../time';
-import { buildCompanyLink } from './company-link';
+import { buildCompanyLink, buildTenderPath } from './company-link';
 import type { Notice, NoticeKind } from './notice';
 import { getDueTime, getEndTime, listReminderTimes } from './reminder-times';
 
@@ -54,7 +54,7 @@ export function buildDeadlinePath({
   controlNumber,
 }: Deadline): string {
   if (kind === 'reminder') return `/agenda/lembrete?reminderId=${sourceId}`;
-  if (controlNumber) return `/licitacao/${encodeURIComponent(controlNumber)}`;
+  if (controlNumber) return buildTenderPath(controlNumber);
   return `/cofre/documento/${sourceId}`;
 }
 

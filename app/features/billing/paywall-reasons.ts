@@ -34,6 +34,11 @@ export const PAYWALL_REASONS: Record<PaywallReason, Headline> = {
     title: 'Declarações prontas',
     message: 'Gere em PDF, já preenchidas com os dados da empresa.',
   },
+  overview: {
+    title: 'Todas as empresas',
+    message:
+      'Prazos, documentos e alertas de todos os seus clientes em uma tela.',
+  },
   widgets: {
     title: 'Widgets',
     message: 'Prazos e oportunidades na tela inicial do celular.',

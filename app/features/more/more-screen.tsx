@@ -3,18 +3,20 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Calculator from 'lucide-react-native/icons/calculator';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Package from 'lucide-react-native/icons/package';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { observer } from 'mobx-react-lite';
 import { useAppNavigation } from '../../platform/navigation';
 import { ListCard, ListRow, Screen, Section } from '../../ui';
 import { EmailConfirmationNotice, SignOutRow } from '../accounts';
 import { SubscriptionRow } from '../billing';
-import { CompanySwitcher } from '../companies';
+import { CompanySwitcher, useCompanies } from '../companies';
 import { MarketSection } from '../market';
 import { InvitationsNotice } from '../teams';
 
-export function MoreScreen(): ReactElement {
+export const MoreScreen = observer(function MoreScreen() {
+  const hasSeveralCompanies = useCompanies().companies.length > 1;
   const navigation = useAppNavigation();
   return (
     <Screen title="Mais" overline={<CompanySwitcher />}>
@@ -27,6 +29,14 @@ export function MoreScreen(): ReactElement {
           description="Licitações novas e mudanças nas que você acompanha"
           onPress={() => navigation.navigate('Alerts')}
         />
+        {hasSeveralCompanies && (
+          <ListRow
+            icon={LayoutDashboard}
+            title="Todas as empresas"
+            description="Prazos, documentos e alertas de todas juntas"
+            onPress={() => navigation.navigate('Overview')}
+          />
+        )}
       </ListCard>
       <MarketSection />
       <Section title="Ferramentas">
@@ -81,4 +91,4 @@ export function MoreScreen(): ReactElement {
       </Section>
     </Screen>
   );
-}
+});

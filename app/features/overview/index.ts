@@ -1,0 +1,1 @@
+export { overviewScreens } from './screens';

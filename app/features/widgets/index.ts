@@ -1,0 +1,1 @@
+export { updateWidgets, WidgetStore } from './widget-store';
