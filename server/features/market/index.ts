@@ -1,8 +1,5 @@
 export { isHistoryLoading } from './comprasgov/check-files';
-export {
-  buildPriceFilePath,
-  type PriceFileKey,
-} from './comprasgov/download-file';
+export type { PriceFileKey } from './comprasgov/download-file';
 export type { MarketContext, ResultChange, ResultListener } from './context';
 export { type AwardRecord, buildTenderPurchase } from './history/award-record';
 export { listTenderAwards } from './history/list-awards';

@@ -16,7 +16,7 @@ const RETRY_INTERVAL_MS = HOUR_MS;
 
 type PriceFile = Selectable<Tables['priceFile']>;
 
-export interface PriceFileContext extends Context {
+interface PriceFileContext extends Context {
   config: { comprasgovUrl: string };
 }
 

@@ -5,7 +5,7 @@ import yauzl from 'yauzl';
 /** Over ten times the largest month seen. */
 const MAX_UNPACKED_BYTES = 2_000_000_000;
 
-/** Yields rows in chunks. Papa Parse is several times faster here than csv-parse. */
+/** Yields rows in chunks. */
 function parseCsv(content: Readable): AsyncIterable<string[][]> {
   const chunks = new Readable({
     objectMode: true,

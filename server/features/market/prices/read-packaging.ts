@@ -2,7 +2,7 @@ import { readTokens, type Token } from '../../search';
 import { COUNTED_TERMS, isPackClass, UNIT_CLASSES } from './lexicon';
 import { type Measure, readMeasures } from './measures';
 
-export interface SupplyUnit {
+interface SupplyUnit {
   /** A name in `UNIT_CLASSES`, else the unit's own words. Empty when unknown. */
   unitClass: string;
   /** The content: the 2 ml of `Ampola 2,00 ML`. */
