@@ -16,9 +16,9 @@ import { commonProblems } from '@tender-finder/domain/api';
 import { action, makeObservable, observableRef } from 'mobx';
 import type { ApiClient } from '../../platform/api/api-client';
 import { ApiError, isProblem } from '../../platform/api/errors';
-import { removeCachedKeys } from '../../platform/cache/cache';
 import type { Platform } from '../../platform/platform';
-import { getUserKeyPrefix, removeKeys } from '../../platform/storage/storage';
+import { hasUnsentEdits } from '../sync';
+import { eraseDeviceData } from './erase-device-data';
 
 const USER_KEY = 'session/user';
 const PENDING_REVOCATION_KEY = 'session/hasPendingRevocation';
@@ -65,16 +65,12 @@ export class SessionStore {
 
   /** Erases the user's data from the device, unsent edits included, even after a forced sign-out. */
   async signOut(userId: string): Promise<void> {
-    const { storage, cache, localFiles, fileSharer, locks } = this.platform;
-    const keyPrefix = getUserKeyPrefix(userId);
+    const { storage, locks } = this.platform;
     // The lock keeps a refresh in flight from restoring the user.
     await locks.runExclusively(SESSION_LOCK, async () => {
-      removeKeys(storage, keyPrefix);
-      storage.set(PENDING_REVOCATION_KEY, true);
       this.setUser(null);
-      await removeCachedKeys(cache, keyPrefix);
-      await removeCachedKeys(localFiles, keyPrefix);
-      fileSharer.eraseCopies?.();
+      storage.set(PENDING_REVOCATION_KEY, true);
+      await eraseDeviceData(this.platform, userId);
     });
     await this.retryRevocation();
   }
@@ -136,7 +132,8 @@ export class SessionStore {
   }
 
   private async refreshSession(): Promise<string> {
-    if (!this.user)
+    const userId = this.user?.id;
+    if (!userId)
       throw new ApiError(
         commonProblems.unauthenticated,
         'No user is signed in',
@@ -149,10 +146,17 @@ export class SessionStore {
       await this.saveSession(session);
       return session.accessToken;
     } catch (error) {
-      // A forced sign-out keeps the outbox, which replays if the same user returns.
-      if (isProblem(error, commonProblems.unauthenticated)) this.setUser(null);
+      if (isProblem(error, commonProblems.unauthenticated))
+        await this.forceSignOut(userId);
       throw error;
     }
+  }
+
+  /** Unsent edits keep the user's data on the device: they replay if the same user returns. */
+  private async forceSignOut(userId: string): Promise<void> {
+    this.setUser(null);
+    if (!hasUnsentEdits(this.platform.storage, userId))
+      await eraseDeviceData(this.platform, userId);
   }
 
   private async saveSession({

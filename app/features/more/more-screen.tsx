@@ -8,7 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useAppNavigation } from '../../platform/navigation';
-import { ListCard, ListRow, Screen, Section } from '../../ui';
+import { IconButton, ListCard, ListRow, Screen, Section } from '../../ui';
 import { EmailConfirmationNotice, SignOutRow } from '../accounts';
 import { SubscriptionRow } from '../billing';
 import { CompanySwitcher, useCompanies } from '../companies';
@@ -19,7 +19,17 @@ export const MoreScreen = observer(function MoreScreen() {
   const hasSeveralCompanies = useCompanies().companies.length > 1;
   const navigation = useAppNavigation();
   return (
-    <Screen title="Mais" overline={<CompanySwitcher />}>
+    <Screen
+      title="Mais"
+      overline={<CompanySwitcher />}
+      actions={
+        <IconButton
+          icon={Settings}
+          label="Abrir configurações"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
       <EmailConfirmationNotice />
       <InvitationsNotice />
       <ListCard>

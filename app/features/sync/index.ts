@@ -1,7 +1,7 @@
 export { describeNotice } from './describe-edit';
 export { OfflineNotice } from './offline-notice';
 export type { OutboxEntry, SideEffect } from './outbox';
-export type { Replica } from './replica';
+export { hasUnsentEdits, type Replica } from './replica';
 export { syncScreens } from './screens';
 export { SyncBanner } from './sync-banner';
 export { SyncContext, useSync } from './sync-context';

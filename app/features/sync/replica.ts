@@ -20,9 +20,22 @@ import {
   makeObservable,
 } from 'mobx';
 import type { Platform } from '../../platform/platform';
-import { getScopeKeyPrefix } from '../../platform/storage/storage';
+import {
+  getScopeKeyPrefix,
+  getUserKeyPrefix,
+  type Storage,
+} from '../../platform/storage/storage';
 import { ConfirmedRows } from './confirmed-rows';
 import { Outbox, type OutboxEntry } from './outbox';
+
+const OUTBOX_KEY_SEGMENT = 'outbox/';
+
+/** Reads storage, so it needs no open replica. */
+export function hasUnsentEdits(storage: Storage, userId: string): boolean {
+  return storage
+    .listKeys(getUserKeyPrefix(userId))
+    .some((key) => key.includes(OUTBOX_KEY_SEGMENT));
+}
 
 export type ReplicaDependencies = Pick<
   Platform,
@@ -69,7 +82,10 @@ export class Replica {
       dependencies.storage,
       `${this.keyPrefix}rows`,
     );
-    this.outbox = new Outbox(dependencies.storage, `${this.keyPrefix}outbox/`);
+    this.outbox = new Outbox(
+      dependencies.storage,
+      this.keyPrefix + OUTBOX_KEY_SEGMENT,
+    );
     makeObservable(this, { isLoaded: computed, retryEntries: action });
   }
 

@@ -154,6 +154,19 @@ describe('an offline edit', () => {
   });
 });
 
+test('a session revoked from another device erases the data on this one', async () => {
+  const app = await renderApp('empresa');
+  await screen.findByLabelText('Razão social');
+  mockEndpoint(refreshSessionEndpoint, () =>
+    buildProblemResponse(commonProblems.unauthenticated),
+  );
+
+  await app.restart();
+
+  await screen.findByText('Já tenho conta');
+  expect(app.dependencies.storage.listKeys('users/')).toEqual([]);
+});
+
 describe('signing out offline', () => {
   async function signOutDiscardingEdit() {
     const app = await renameCompanyOffline();

@@ -8,7 +8,7 @@ import {
 import { getTenderEndpoint } from '@tender-finder/domain/tenders';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { AppState } from 'react-native';
+import { setAppState } from '../../support/app/app-state';
 import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -143,11 +143,7 @@ describe('card sheet', () => {
     const app = await openCardSheet();
     await app.setConnected(false);
     await fillField('Anotações', 'Pedir amostra');
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-        .calls)
-        listener('background');
-    });
+    await setAppState('background');
     expect(screen.getAllByText(/1 alteração a enviar/)).not.toHaveLength(0);
   });
 

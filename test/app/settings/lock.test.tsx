@@ -10,17 +10,24 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { SecurityLevel } from 'expo-local-authentication';
+import ExpoLocalAuthentication from 'expo-local-authentication/build/ExpoLocalAuthentication';
+import ExpoScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
 import { Linking, Platform } from 'react-native';
 import { phoneBiometrics } from '../../../app/platform/biometrics/phone-biometrics';
 import { setAppState } from '../../support/app/app-state';
 import { fillField, pressControl } from '../../support/app/interactions';
-import { createTestApp, TEST_USER } from '../../support/app/render-app';
+import {
+  createTestApp,
+  renderApp,
+  TEST_USER,
+} from '../../support/app/render-app';
+import { mockSearch } from '../../support/app/search';
 import { USER_SCOPE } from '../../support/app/sync-stand-in';
 
-const nativeAuthentication = requireNativeModule('ExpoLocalAuthentication');
-const nativeScreenCapture = requireNativeModule('ExpoScreenCapture');
+// jest-expo's mocks of the native modules, below the real libraries.
+const nativeAuthentication = jest.mocked(ExpoLocalAuthentication);
+const nativeScreenCapture = jest.mocked(ExpoScreenCapture);
 
 const LOCKED_TITLE = 'Aplicativo bloqueado';
 const ABOUT_TEXT = 'Fontes dos dados';
@@ -77,6 +84,7 @@ async function unlockApp() {
 }
 
 beforeEach(() => {
+  mockSearch();
   // As on a sleeping device, only the wall clock moves.
   jest.spyOn(performance, 'now').mockReturnValue(0);
   nativeAuthentication.getEnrolledLevelAsync.mockResolvedValue(
@@ -197,6 +205,14 @@ describe('with the lock on', () => {
 });
 
 describe('the lock switch', () => {
+  test('says that it needs a phone where the platform has no biometrics', async () => {
+    await renderApp('configuracoes');
+
+    expect(
+      await screen.findByText('Disponível só no aplicativo para celular'),
+    ).toBeVisible();
+  });
+
   test.each([
     { biometricLock: false, success: true, expected: true },
     { biometricLock: false, success: false, expected: false },
