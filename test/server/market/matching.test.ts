@@ -67,6 +67,8 @@ test.each([
     'Luva de procedimento P | Caixa 100,00 UN',
     'LUVA DE PROCEDIMENTO TAM: P C/100UND | UND',
   ],
+  ['litres as millilitres', 'Álcool 1 L | Frasco', 'Álcool | Frasco 1000 ML'],
+  ['kilograms as grams', 'Café 0,5 kg | Pacote', 'Café 500 g | PCT'],
   ['a spelled-out unit', 'Areia média | Metro Cúbico', 'Areia média | M³'],
   [
     'a more specific product',
@@ -126,6 +128,8 @@ test.each([
     'Desloratadina | Mililitro',
     'Desloratadina | Frasco 100,00 ML',
   ],
+  ['litres for millilitres', 'Álcool 5 L | UN', 'Álcool 5 ml | UN'],
+  ['kilograms for grams', 'Açúcar 5 kg | UN', 'Açúcar 5 g | UN'],
   ['another volume', 'Seringa 10 ml | UN', 'Seringa 20ml | UN'],
   [
     'another size',

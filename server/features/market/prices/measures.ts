@@ -30,7 +30,10 @@ function formatAmount(amount: number, writtenAmount: string): string {
 export function readMeasures(text: string, token: Token): Measure[] {
   if (!token.measure) return [['', token.term, token.term]];
   const { number, unit } = token.measure;
-  const [baseUnit, factor] = BASE_UNITS[unit] ?? [unit, 1];
+  const [baseUnit, baseFactor] = BASE_UNITS[unit] ?? [unit, 1];
+  // `5 L` has the number `5`, the unit `ml` and the term `5000ml`.
+  const termFactor = parseFloat(token.term) / parseFloat(number) || 1;
+  const factor = baseFactor * termFactor;
   if (baseUnit !== 'mg' && baseUnit !== 'ui')
     return [[baseUnit, formatAmount(Number(number) * factor, number), number]];
 
