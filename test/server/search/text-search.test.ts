@@ -73,6 +73,17 @@ describe('ranking', () => {
     });
   });
 
+  it('highlights the name of an item that matched through a category', async () => {
+    await createTenders({ items: ['Vassoura, material: nylon'] });
+
+    const { body } = await search({ q: 'material de limpeza' });
+
+    expect(body.items[0].matchedItem?.segments).toEqual([
+      { text: 'Vassoura', isMatch: true },
+      { text: ', material: nylon', isMatch: false },
+    ]);
+  });
+
   it('finds the last item of a 1,545-item tender', async () => {
     await createTenders({
       items: [...Array(1544).fill('Parafuso'), 'Martelo'],

@@ -1,5 +1,6 @@
 import type { MatchedItem } from '@tender-finder/domain/search';
 import { findSubject } from '../analysis/find-subject';
+import { GOODS_CLASSIFIER_TERMS } from '../analysis/lexicon';
 import { FILLER_TERMS } from '../analysis/query-lexicon';
 import { HEADS } from '../analysis/roles';
 import { readTokens } from '../analysis/thesaurus';
@@ -9,8 +10,12 @@ const EXCERPT_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 30;
 
 function findMatches(text: string, terms: ReadonlySet<string>): Token[] {
+  // "Material de limpeza" must not highlight the "material: aço" of an item.
+  const isGeneric = (term: string): boolean =>
+    FILLER_TERMS.has(term) ||
+    (terms.size > 1 && GOODS_CLASSIFIER_TERMS.has(term));
   return readTokens(text).filter(
-    ({ term }) => terms.has(term) && !FILLER_TERMS.has(term),
+    ({ term }) => terms.has(term) && !isGeneric(term),
   );
 }
 
