@@ -1,4 +1,4 @@
-import Big, { type BigSource } from 'big.js';
+import Big, { type BigConstructor, type BigSource } from 'big.js';
 import type { Decimal } from '../numbers';
 import type { CalculatorInput } from './calculator-input';
 
@@ -36,17 +36,26 @@ function roundMoney(amount: Big): Decimal {
   return amount.toFixed(MONEY_PLACES, Big.roundHalfUp);
 }
 
+/** A constructor whose quotients are rounded to integers. */
+function createIntegerBig(roundingMode: number): BigConstructor {
+  return Object.assign(Big(), { DP: 0, RM: roundingMode });
+}
+
+// Made once: a constructor for each division doubles the time to price a sheet.
+const HalfUpBig = createIntegerBig(Big.roundHalfUp);
+const RoundUpBig = createIntegerBig(Big.roundUp);
+
 /** Rounds the exact quotient once. A plain `div` would first round it to 20 places. */
 function divideRounded(
   dividend: BigSource,
   divisor: BigSource,
   places: number,
-  roundingMode: number = Big.roundHalfUp,
+  RoundingBig: BigConstructor = HalfUpBig,
 ): Decimal {
-  const RoundingBig = Big();
-  RoundingBig.DP = places;
-  RoundingBig.RM = roundingMode;
-  return new RoundingBig(dividend).div(divisor).toFixed(places);
+  const scaledQuotient = new RoundingBig(dividend)
+    .times(`1e${places}`)
+    .div(divisor);
+  return scaledQuotient.times(`1e-${places}`).toFixed(places);
 }
 
 export function calculateBidValue(
@@ -77,7 +86,7 @@ export function calculateBidPrice(
       fullCost,
       unitDivisor,
       unitPricePlaces,
-      Big.roundUp,
+      RoundUpBig,
     ),
   };
 }

@@ -79,7 +79,7 @@ const STYLE_SHEET = html`<style>
   th,
   td {
     padding: 3pt 4pt;
-    border: 0.5pt solid #888;
+    border-bottom: 0.5pt solid #888;
     text-align: left;
     vertical-align: top;
   }

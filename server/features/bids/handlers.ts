@@ -13,6 +13,15 @@ import { findPricedCard, findRowId, getBidKey } from './queries';
 import { refreshResult } from './refresh-result';
 import { refreshTotal } from './refresh-total';
 
+/** A write of only these fields changes no price. */
+const UNPRICED_FIELDS = new Set([
+  'controlNumber',
+  'itemNumber',
+  'brand',
+  'terms',
+  'validityDays',
+]);
+
 /**
  * A table handler that reprices the card after each write. Only the server sees
  * every teammate's lines, so only its total is right. Rows are deleted with their card.
@@ -27,7 +36,9 @@ function createRepricingHandler<E extends Entity>(
   async function repriceCard(
     context: WriteContext,
     rowId: string,
+    writtenFields: string[],
   ): Promise<void> {
+    if (writtenFields.every((name) => UNPRICED_FIELDS.has(name))) return;
     const { db, scope } = context;
     const card = await findPricedCard(
       db,
@@ -43,11 +54,14 @@ function createRepricingHandler<E extends Entity>(
     read: rows.read,
     async create(context, rowId, fields) {
       await rows.create(context, rowId, fields);
-      await repriceCard(context, rowId);
+      const filledFields = Object.keys(fields).filter(
+        (name) => fields[name] !== null,
+      );
+      await repriceCard(context, rowId, filledFields);
     },
     async update(context, rowId, fields) {
       await rows.update(context, rowId, fields);
-      await repriceCard(context, rowId);
+      await repriceCard(context, rowId, Object.keys(fields));
     },
   };
 }

@@ -57,7 +57,7 @@ export const ItemChoice = observer(function ItemChoice({
   const styles = useStyles();
   const runAction = useActionRunner();
   const { tender, sheet } = store;
-  const suggestedItems = useSuggestedItems(tender);
+  const { suggestedItems, isLoading } = useSuggestedItems(tender);
   const [searchText, setSearchText] = useState('');
   const [editedNumbers, setEditedNumbers] = useState<number[]>();
   const allowLeaving = useDiscardGuard(editedNumbers !== undefined);
@@ -114,6 +114,7 @@ export const ItemChoice = observer(function ItemChoice({
                 ? `Precificar ${formatCount(numbers.size, 'item', 'itens')}`
                 : 'Marque os itens que vai disputar'
             }
+            isLoading={isLoading}
             isDisabled={numbers.size === 0 || isOverLimit}
             onPress={() => runAction(saveChoice)}
           />

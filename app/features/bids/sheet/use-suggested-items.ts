@@ -3,9 +3,12 @@ import type { TenderDetail } from '@tender-finder/domain/tenders';
 import { useItemMatches } from '../../products';
 
 /** Call it in an `observer`. The items that the company sells, with a cost where the units agree. */
-export function useSuggestedItems(tender: TenderDetail): ChosenItem[] {
-  const { ownItems } = useItemMatches(tender);
-  return tender.items.flatMap(({ number, status }) => {
+export function useSuggestedItems(tender: TenderDetail): {
+  suggestedItems: ChosenItem[];
+  isLoading: boolean;
+} {
+  const { ownItems, isLoading } = useItemMatches(tender);
+  const suggestedItems = tender.items.flatMap(({ number, status }) => {
     const ownItem = ownItems.get(number);
     if (!ownItem || status === 'cancelled') return [];
     return {
@@ -14,4 +17,5 @@ export function useSuggestedItems(tender: TenderDetail): ChosenItem[] {
       brand: ownItem.product?.brand || undefined,
     };
   });
+  return { suggestedItems, isLoading };
 }
