@@ -14,7 +14,7 @@ import type { ChangeEvent, WatchedChange } from './change';
 export interface ChangeDescription {
   /** `Adiada de 14 para 21 jan` */
   headline: string;
-  /** The values before and after, in full, or the attachment's title. */
+  /** The values before and after, a line for each, or the attachment's title. */
   detail: string;
   tone: 'primary' | 'warning' | 'danger';
 }
@@ -40,7 +40,7 @@ function describeClosingChange(
 ): ChangeDescription {
   const formatClosing = (closing: Instant | null): string =>
     closing ? formatDateTime(closing) : 'sem prazo';
-  const detail = `Antes: ${formatClosing(before)}. Agora: ${formatClosing(after)}.`;
+  const detail = `Antes: ${formatClosing(before)}\nAgora: ${formatClosing(after)}`;
   if (!after) return { headline: 'Prazo retirado', detail, tone: 'warning' };
   if (!before) return { headline: 'Prazo definido', detail, tone: 'primary' };
   const move = formatMove(before, after, now);
@@ -68,7 +68,7 @@ export function describeChange(
     }
     case 'status': {
       const statusName = TENDER_STATUS_NAMES[change.after];
-      const detail = `Antes: ${TENDER_STATUS_NAMES[change.before]}. Agora: ${statusName}.`;
+      const detail = `Antes: ${TENDER_STATUS_NAMES[change.before]}\nAgora: ${statusName}`;
       if (change.after === 'published')
         return { headline: 'Retomada', detail, tone: 'primary' };
       return {

@@ -83,7 +83,7 @@ test('the digest tells of a suspension, and its link unsubscribes without signin
   const { text } = messages.find(({ subject }) =>
     subject.startsWith('Seu resumo'),
   )!;
-  expect(text).toContain('Antes: Divulgada. Agora: Suspensa.');
+  expect(text).toContain('Antes: Divulgada\nAgora: Suspensa');
   await page.goto(/\S+unsubscribe\S+/.exec(text)![0]);
   await page.getByRole('button', { name: 'Parar de receber' }).click();
   await expect(

@@ -108,7 +108,7 @@ async function collectChanges(
       .flatMap(({ changes }) =>
         changes.map((change) => describeChange(change, clock.now())),
       )
-      .map(({ headline, detail }) => `${headline}. ${detail}`),
+      .flatMap(({ headline, detail }) => [headline, ...detail.split('\n')]),
     path: `/funil?cardId=${id}`,
   }));
   return createSection(
@@ -124,6 +124,8 @@ async function collectDeadlines(
   const now = clock.now();
   const getSources = await loadAgendaSources(db, [companyId], now);
   const entries = buildAgendaEntries(getSources(companyId), [], now)
+    // Challenge dates are estimates, and would displace the closings.
+    .filter(({ deadline }) => deadline.kind !== 'challenge')
     .filter(
       ({ deadline }) =>
         notifPrefs[getNoticeKind(deadline)] && !isOverdue(deadline, now),

@@ -260,9 +260,7 @@ describe('a postponed tender', () => {
 
     await screen.findByText('Mudanças na licitação');
     expect(
-      screen.getByText(
-        'Antes: 14/01/2027 às 09:00. Agora: 21/01/2027 às 09:00.',
-      ),
+      screen.getByText('Antes: 14/01/2027 às 09:00 Agora: 21/01/2027 às 09:00'),
     ).toBeTruthy();
   });
 });

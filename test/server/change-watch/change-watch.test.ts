@@ -68,7 +68,7 @@ test('a postponement is pushed to the whole team, with both dates and a link to 
   const expectedPush = {
     kind: 'deadlines',
     title: 'Adiada de 22 para 29 jan',
-    body: 'Cadeiras\nAntes: 22/01/2027 às 09:00. Agora: 29/01/2027 às 09:00.',
+    body: 'Cadeiras\nAntes: 22/01/2027 às 09:00\nAgora: 29/01/2027 às 09:00',
     link: `/funil?cardId=${card.id}&empresa=${company.id}`,
   };
   expect([...listPushes(), ...providers.listPushes(token)]).toMatchObject([
