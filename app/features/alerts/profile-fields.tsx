@@ -89,7 +89,7 @@ export function ProfileFields({
             name="name"
             label="Nome do alerta"
             placeholder="Ex.: Limpeza – SP"
-            hint="Aparece na notificação."
+            hint="Aparece na notificação. Em branco, o nome é automático."
           />
         </Card>
       </Section>

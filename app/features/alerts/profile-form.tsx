@@ -3,6 +3,7 @@ import {
   type AlertProfile,
   alertProfileEntity,
   alertProfileInputSchema,
+  suggestProfileName,
 } from '@tender-finder/domain/alerts';
 import { formatDecimalInput } from '@tender-finder/domain/numbers';
 import { pickChangedFields } from '@tender-finder/domain/sync';
@@ -43,7 +44,11 @@ export function ProfileForm({
     schema: alertProfileInputSchema,
     defaultValues: {
       ...initialCriteria,
-      name: profile?.name ?? '',
+      // A suggested name stays blank, so that it follows the edited criteria.
+      name:
+        profile && profile.name !== suggestProfileName(profile)
+          ? profile.name
+          : '',
       valueMin: formatDecimalInput(initialCriteria.valueMin),
       valueMax: formatDecimalInput(initialCriteria.valueMax),
     },
