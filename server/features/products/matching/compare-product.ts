@@ -63,12 +63,11 @@ export function hasSameUnit(
   if (item.unitCount !== product.unitCount) return false;
   if (compareUnits(item, product) === undefined) return false;
   if (listConflicts(item, product).length > 0) return false;
+  if (item.packSize) return true;
+
   const sharedMeasures = listSharedMeasures(item.measures, product.measures);
   // A packet of "café 500 g" is one unit, but a packet of "copo 200 ml" holds many.
-  if (
-    isPackClass(item.unitClass) !== isPackClass(product.unitClass) &&
-    !item.packSize
-  )
+  if (isPackClass(item.unitClass) !== isPackClass(product.unitClass))
     return sharedMeasures.some(([unit]) => unit === 'mg');
 
   const [hasItemContent, hasProductContent] = [item, product].map(

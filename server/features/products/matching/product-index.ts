@@ -45,7 +45,7 @@ function buildProfile({
 }: Pick<TenderItem, 'description' | 'unit'>): ProductProfile {
   return buildProductProfile({
     description: description.replace(TRAILING_PACK_SIZE, '$1 unidades'),
-    unit,
+    unit: unit.replace(/^(resmas?|rm)$/i, 'resma com 500 folhas'),
     catalogCode: null,
   });
 }
