@@ -27,9 +27,10 @@ export function useSpreadsheetDownload<E extends Endpoint & { download: true }>(
 
   function download(input: EndpointInput<E>): Promise<void> {
     setIsDownloading(true);
-    return fileSharer
-      .shareStream(file, (destination) =>
-        api.call(endpoint, input, { destination, timeoutMs: TIMEOUT_MS }),
+    return api
+      .call(endpoint, input, { timeoutMs: TIMEOUT_MS })
+      .then((content) =>
+        fileSharer.shareBytes(file, content as Uint8Array<ArrayBuffer>),
       )
       .finally(() => setIsDownloading(false));
   }

@@ -11,7 +11,7 @@ export {
   marketJobs,
   startMarketJobs,
 } from './jobs';
-export { isPackClass } from './prices/lexicon';
+export { COUNTED_TERMS, isPackClass } from './prices/lexicon';
 export {
   isContent,
   listSharedMeasures,
@@ -22,7 +22,12 @@ export {
   buildProductProfile,
   type ProductProfile,
 } from './prices/product-profile';
-export { compareForms, compareUnits, isBulkUnit } from './prices/score-match';
+export {
+  compareForms,
+  compareUnits,
+  isBulkUnit,
+  isCombination,
+} from './prices/score-match';
 export { parseItemResults } from './results/parse-results';
 export { createMarketRoutes } from './routes';
 export type * from './tables';

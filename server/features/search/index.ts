@@ -1,5 +1,6 @@
 export { analyzeText, listHeadTerms } from './analysis/analyze-text';
 export { findSubject } from './analysis/find-subject';
+export { CLASSIFIER_TERMS } from './analysis/lexicon';
 export { type AnalyzedText, DESCRIBES, HEADS, NAMES } from './analysis/roles';
 export { readTerms, readTokens } from './analysis/thesaurus';
 export type { Token } from './analysis/tokenize';

@@ -30,6 +30,7 @@ it.each([
     'Copo descartável Alfa 200ml c/100|PCT',
     'Copo descartável de 200 ml, pacote com 100 unidades|Pacote',
   ],
+  ['Cloridrato de metformina 850 mg|CP', 'METFORMINA 850MG|Comprimido'],
   ['Pneu Alfa 175/70 R14', 'PNEU 175/70R14'],
   ['Papel A4|Resma', 'Papel A4 branco, 75 g/m², resma com 500 folhas|Resma'],
 ])('applies the cost of %s to %s', (product, item) => {
@@ -58,6 +59,13 @@ it.each([
   ['Luva nitrílica M', 'Luva de raspa, tamanho M'],
   ['Detergente neutro Alfa 500 ml', 'Detergente enzimático 500 ml'],
   ['Tubo PVC soldável 25mm', 'Tubo endotraqueal, material PVC, calibre 7,0'],
+  ['Cloridrato de metformina 500 mg', 'Cloridrato de ciprofloxacino 500 mg'],
+  ['Ácido fólico 5 mg', 'Ácido valproico 5 mg'],
+  ['Amoxicilina 500 mg', 'Amoxicilina 500 mg + clavulanato de potássio 125 mg'],
+  [
+    'Papel A4 Alfa 75g 500 folhas',
+    'Papel carbono azul A4, pacote com 100 folhas',
+  ],
   ['Dipirona 500 mg', 'Dipirona 1 g'],
   ['Seringa descartável 10 ml', 'Seringa descartável 20 ml'],
   ['Toner CE285A preto', 'Cartucho de toner CE278A preto'],

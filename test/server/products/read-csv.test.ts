@@ -36,6 +36,8 @@ it.each(
     'a title and blank rows': `Tabela de custos, 2027, janeiro\n;;\n\n${HEADER};;\n${ROWS}\n \n`,
     'a total row': `${HEADER}${ROWS}TOTAL GERAL;;1.239,06`,
     'a sum with no label': `${HEADER}${ROWS};;1.239,06`,
+    'a second header line and a rule': `${HEADER};(un);R$\n-----\n${ROWS}`,
+    'computed numbers': `${HEADER}Sabão em pó;CX;1,23456E+03\nAçúcar 1 kg;PCT;4,499999999999999`,
     'a repeated header': HEADER + ROWS + HEADER,
     'trailing delimiters': HEADER + ROWS.replaceAll('\n', ';;\n'),
     'commas and quotes':

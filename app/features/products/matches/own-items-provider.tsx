@@ -12,6 +12,9 @@ import { useEntitlement } from '../../billing';
 import { useCompany } from '../../companies';
 import { useMatchQueryOptions } from './use-match-query-options';
 
+/** Bounds the requests that opening a very large funnel sends. */
+const MAX_SUMMARIZED_COUNT = 500;
+
 type SummariesByNumber = Record<string, string | null | undefined>;
 
 const SummariesContext = createContext<SummariesByNumber>({});
@@ -34,10 +37,11 @@ export const OwnItemsProvider = observer(function OwnItemsProvider({
 }: OwnItemsProviderProps) {
   const buildQueryOptions = useMatchQueryOptions();
   const choices = useCompany().replica.listRows(itemChoiceEntity);
-  const tenderCount = useEntitlement().isPaid ? controlNumbers.length : 0;
+  const latestNumbers = controlNumbers.slice(-MAX_SUMMARIZED_COUNT);
+  const tenderCount = useEntitlement().isPaid ? latestNumbers.length : 0;
   const queries = [];
   for (let index = 0; index < tenderCount; index += MAX_MATCHED_TENDER_COUNT) {
-    const batch = controlNumbers.slice(index, index + MAX_MATCHED_TENDER_COUNT);
+    const batch = latestNumbers.slice(index, index + MAX_MATCHED_TENDER_COUNT);
     queries.push(buildQueryOptions(batch, `batch/${index}`));
   }
 

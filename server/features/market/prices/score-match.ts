@@ -43,7 +43,7 @@ export const compareForms: Comparison = (item, product) => {
 };
 
 /** Two doses in one unit are two ingredients. */
-function isCombination({ measures }: ProductProfile): boolean {
+export function isCombination({ measures }: ProductProfile): boolean {
   const units = measures.filter(isDose).map(([unit]) => unit);
   return new Set(units).size < units.length;
 }

@@ -2,6 +2,7 @@ import {
   compareForms,
   compareUnits,
   isBulkUnit,
+  isCombination,
   isContent,
   isPackClass,
   listSharedMeasures,
@@ -10,18 +11,10 @@ import {
   type ProductProfile,
 } from '../../market';
 import { type AnalyzedText, DESCRIBES, NAMES, readTerms } from '../../search';
+import type { AnalyzedProduct } from './analyze-product';
 
 export interface AnalyzedItem {
   text: AnalyzedText;
-  profile: ProductProfile;
-}
-
-export interface AnalyzedProduct {
-  headTerm: string;
-  /** The name alone says what it is, as "água sanitária" does and "luva" does not. */
-  isSpecific: boolean;
-  /** The words after the name. Some are brands, which no item has. */
-  qualifiers: string[];
   profile: ProductProfile;
 }
 
@@ -88,6 +81,17 @@ function hasOtherModel(item: ProductProfile, product: ProductProfile): boolean {
   ].every((measures) => measures.some(([unit]) => unit === ''));
 }
 
+function isOtherMedicine(
+  item: ProductProfile,
+  product: ProductProfile,
+): boolean {
+  const haveMeasures = item.measures.length > 0 && product.measures.length > 0;
+  return (
+    compareForms(item, product) === undefined ||
+    (haveMeasures && isCombination(item) !== isCombination(product))
+  );
+}
+
 /** The item's name has a word, such as the "endotraqueal" of "tubo endotraqueal", that the product lacks. */
 function hasOtherQualifier(
   { text, profile }: AnalyzedItem,
@@ -132,7 +136,7 @@ export function scoreProduct(
   const conflicts = listConflicts(item.profile, product.profile);
   if (
     !conflicts.every(isContent) ||
-    compareForms(item.profile, product.profile) === undefined
+    isOtherMedicine(item.profile, product.profile)
   )
     return undefined;
   const sharedMeasures = listSharedMeasures(

@@ -1,17 +1,19 @@
 import type { TenderItem } from '@tender-finder/domain/tenders';
-import { buildProductProfile, type ProductProfile } from '../../market';
+import type { ProductProfile } from '../../market';
 import {
+  type AnalyzedText,
   analyzeText,
-  compileKeyword,
   listHeadTerms,
   readTerms,
 } from '../../search';
 import type { StoredProduct } from '../queries';
 import {
   type AnalyzedProduct,
-  hasSameUnit,
-  scoreProduct,
-} from './compare-product';
+  analyzeProduct,
+  buildProfile,
+  listNameTerms,
+} from './analyze-product';
+import { hasSameUnit, scoreProduct } from './compare-product';
 
 interface ProductMatch {
   productId: string;
@@ -26,52 +28,38 @@ export interface ProductIndex {
 
 interface Entry {
   product: StoredProduct;
-  /** As a search reads the name: what it is, then what qualifies it. */
   terms: string[];
   /** Filled when an item first needs it. */
   analysis?: AnalyzedProduct;
 }
 
-// What a product is shows at the start of its name.
-const MAX_NAME_LENGTH = 100;
+const MAX_DESCRIPTION_LENGTH = 250;
+/** A list may hold a thousand screws, and a full comparison is slow. */
+const MAX_COMPARED_COUNT = 10;
 const MIN_ABBREVIATION_LENGTH = 5;
 const MIN_CUT_LENGTH = 3;
-/** `COPO 200ML C/100` */
-const TRAILING_PACK_SIZE = /\b(?:c\/ ?|com )(\d+)$/i;
 
-function buildProfile({
-  description,
-  unit,
-}: Pick<TenderItem, 'description' | 'unit'>): ProductProfile {
-  return buildProductProfile({
-    description: description.replace(TRAILING_PACK_SIZE, '$1 unidades'),
-    unit: unit.replace(/^(resmas?|rm)$/i, 'resma com 500 folhas'),
-    catalogCode: null,
-  });
-}
-
-function createEntry(product: StoredProduct): Entry {
-  const [clause] = compileKeyword(
-    product.name.slice(0, MAX_NAME_LENGTH),
-  ).clauses;
-  const terms = (clause?.terms ?? []).filter((term) => !/^\d/.test(term));
-  const brandTerms = readTerms(product.brand ?? '');
-  const unbrandedTerms = terms.filter((term) => !brandTerms.includes(term));
-  return { product, terms: unbrandedTerms.length > 0 ? unbrandedTerms : terms };
+function createEntries(products: StoredProduct[]): Entry[] {
+  const brands = new Set(products.map(({ brand }) => brand));
+  const termsByBrand = new Map(
+    [...brands].map((brand) => [brand, readTerms(brand ?? '')]),
+  );
+  return products.map((product) => ({
+    product,
+    terms: listNameTerms(product.name, termsByBrand.get(product.brand) ?? []),
+  }));
 }
 
 function getAnalysis(entry: Entry): AnalyzedProduct {
-  if (entry.analysis) return entry.analysis;
-  const { name: description, unit } = entry.product;
-  const [headTerm = '', ...qualifiers] = entry.terms;
-  const profile = buildProfile({ description, unit });
-  entry.analysis = {
-    headTerm,
-    isSpecific: !readTerms(description).includes(headTerm),
-    qualifiers,
-    profile,
-  };
+  entry.analysis ??= analyzeProduct(entry.product, entry.terms);
   return entry.analysis;
+}
+
+function toMatch(entry: Entry, itemProfile: ProductProfile): ProductMatch {
+  return {
+    productId: entry.product.id,
+    hasSameUnit: hasSameUnit(itemProfile, getAnalysis(entry).profile),
+  };
 }
 
 /** Stock systems cut words short: `DETERG LIQ 500ML`. */
@@ -83,25 +71,41 @@ function listSpellings(term: string): string[] {
   return spellings;
 }
 
+/** The entries that share the most terms with `text`. */
+function selectClosest(entries: Entry[], text: AnalyzedText): Entry[] {
+  const entriesBySharedCount: Entry[][] = [];
+  for (const entry of entries) {
+    let sharedCount = 0;
+    for (const term of entry.terms) if (text.has(term)) sharedCount += 1;
+    const group = (entriesBySharedCount[sharedCount] ??= []);
+    if (group.length < MAX_COMPARED_COUNT) group.push(entry);
+  }
+  return entriesBySharedCount.reverse().flat().slice(0, MAX_COMPARED_COUNT);
+}
+
 export function createProductIndex(products: StoredProduct[]): ProductIndex {
-  const entriesById = new Map(
-    products.map((product) => [product.id, createEntry(product)]),
-  );
+  const entries = createEntries(products);
   const entriesByHeadTerm = new Map<string | undefined, Entry[]>();
-  for (const entry of entriesById.values()) {
-    const entries = entriesByHeadTerm.get(entry.terms[0]);
-    if (entries) entries.push(entry);
+  for (const entry of entries) {
+    const group = entriesByHeadTerm.get(entry.terms[0]);
+    if (group) group.push(entry);
     else entriesByHeadTerm.set(entry.terms[0], [entry]);
   }
 
   return {
     findBestMatch(item) {
-      if (products.length === 0) return undefined;
-      const text = analyzeText(item.description);
+      if (entries.length === 0) return undefined;
+      const text = analyzeText(
+        item.description.slice(0, MAX_DESCRIPTION_LENGTH),
+      );
       const candidates = listHeadTerms(text)
         .flatMap(listSpellings)
-        .flatMap((term) => entriesByHeadTerm.get(term) ?? []);
+        .flatMap((term) => {
+          const group = entriesByHeadTerm.get(term);
+          return group ? selectClosest(group, text) : [];
+        });
       if (candidates.length === 0) return undefined;
+
       const profile = buildProfile(item);
       let best: { entry: Entry; score: number } | undefined;
       for (const entry of candidates) {
@@ -109,24 +113,11 @@ export function createProductIndex(products: StoredProduct[]): ProductIndex {
         if (score !== undefined && (!best || score > best.score))
           best = { entry, score };
       }
-      return (
-        best && {
-          productId: best.entry.product.id,
-          hasSameUnit: hasSameUnit(profile, getAnalysis(best.entry).profile),
-        }
-      );
+      return best && toMatch(best.entry, profile);
     },
     compareProduct(item, productId) {
-      const entry = entriesById.get(productId);
-      return (
-        entry && {
-          productId,
-          hasSameUnit: hasSameUnit(
-            buildProfile(item),
-            getAnalysis(entry).profile,
-          ),
-        }
-      );
+      const entry = entries.find(({ product }) => product.id === productId);
+      return entry && toMatch(entry, buildProfile(item));
     },
   };
 }

@@ -14,9 +14,13 @@ export type CostReader = (cell: Cell) => { cost: Decimal } | { cause: string };
 const AFFIXES = /^'|^(r?\$|brl)|(r\$|brl|reais)$/gi;
 /** `1.234` or `1,234`: a thousand, or a little over one. */
 const AMBIGUOUS_NUMBER = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+/** How a spreadsheet saves a very small number: `5,5E-03`. */
+const SCIENTIFIC_NUMBER = /^\d([.,]\d{1,20})?e[+-]?\d{1,2}$/i;
+/** The digits of `3,3333333333333335` past the places that `parseDecimal` takes. */
+const FLOAT_NOISE = /(?<=[.,]\d{10})\d+$/;
 
 function stripAffixes(text: string): string {
-  return text.replace(AFFIXES, '').trim();
+  return text.normalize('NFKC').replace(AFFIXES, '').trim();
 }
 
 /** The decimal separator that a cell proves its column to use. */
@@ -68,9 +72,12 @@ export function createCostReader(column: Cell[]): CostReader {
       return {
         cause: `O custo ${quoteCell(cell)} é negativo. Corrija o valor.`,
       };
+    if (SCIENTIFIC_NUMBER.test(text)) return roundCost(text.replace(',', '.'));
     const ambiguousParts = AMBIGUOUS_NUMBER.exec(text);
     if (ambiguousParts) return readAmbiguous(ambiguousParts);
-    const value = /[%$]/.test(text) ? null : parseDecimal(text);
+    const value = /[%$]/.test(text)
+      ? null
+      : parseDecimal(text.replace(FLOAT_NOISE, ''));
     return value === null
       ? {
           cause: `O custo ${quoteCell(cell)} não é um valor em reais. Escreva como 1.234,56.`,

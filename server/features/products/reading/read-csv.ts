@@ -73,7 +73,9 @@ function parseRows(text: string, delimiter: string): TableRow[] {
     });
     firstLine = line + 1;
   }
-  return [];
+  const syntaxError =
+    'Daqui em diante nada foi lido: há aspas demais fora do lugar. Salve como XLSX.';
+  return [...rows, { line: firstLine, cells: [], syntaxError }];
 }
 
 function hasExtraColumns(

@@ -11,6 +11,7 @@ import { type Cell, countFilledCells, quoteCell, type TableRow } from './table';
 type RowResult = { product: ProductFields } | { cause: string };
 
 const TOTAL_LABEL = /^((sub-? ?|valor |custo )?tota(l|is)|soma)\b/i;
+const DECORATION = /^([^\p{L}\p{N}]*|R\$|\(\D*\))$/u;
 /** A replacement character, or UTF-8 that was once read as Windows-1252: `SabÃ£o`. */
 const GARBLED_TEXT = /\ufffd|Ã[¡-¿ƒ‡‰š•]|\p{Ll}Ã/u;
 
@@ -36,6 +37,11 @@ function isRepeatedHeader(row: TableRow, header: Header): boolean {
 
 function isUnlabelledSum(row: TableRow, { columns }: Header): boolean {
   return countFilledCells(row) === 1 && getCell(row, columns.unitCost) !== '';
+}
+
+/** A rule of dashes, or the `(R$)` below a title. */
+function isDecoration({ cells, syntaxError }: TableRow): boolean {
+  return !syntaxError && cells.every((cell) => DECORATION.test(String(cell)));
 }
 
 function readRow(
@@ -81,6 +87,7 @@ export function readRows(
   const productRows = rows.filter(
     (row) =>
       row.line > header.row.line &&
+      !isDecoration(row) &&
       !isTotalRow(row, header) &&
       !isRepeatedHeader(row, header) &&
       !(row === rows.at(-1) && isUnlabelledSum(row, header)),

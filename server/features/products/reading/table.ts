@@ -27,7 +27,7 @@ export class UnreadableFileError extends Error {
 /** Drops invisible characters and turns any run of spaces or line breaks into one space. */
 export function cleanCellText(text: string): string {
   return text
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
