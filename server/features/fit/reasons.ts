@@ -36,7 +36,7 @@ function describeProducts({
       : `Pede ${matchedKeywordCount} dos seus ${keywords.length} produtos`;
   }
   if (itemCount === 1) return 'O único item tem palavra-chave sua';
-  return `Suas palavras-chave estão em ${formatNumber(matchedItemCount)} de ${formatNumber(itemCount)} itens`;
+  return `Palavras-chave em ${formatNumber(matchedItemCount)} de ${formatNumber(itemCount)} itens`;
 }
 
 function describeRegion({ profile, tender, scored }: ReasonInput): string {

@@ -61,7 +61,7 @@ describe.each(['published', 'suspended'] as const)(
         keywords: ['detergente', 'pneu', 'cadeira', 'cimento'],
         items: ['Detergente neutro', 'Detergente de coco', 'Arroz'],
         points: 27,
-        text: 'Suas palavras-chave estão em 2 de 3 itens',
+        text: 'Palavras-chave em 2 de 3 itens',
       },
       {
         keywords: ['detergente', 'pneu'],
@@ -93,13 +93,13 @@ describe.each(['published', 'suspended'] as const)(
         keywords: ['detergente -neutro', 'pneu', 'cadeira'],
         items: ['Detergente neutro', 'Detergente de coco'],
         points: 20,
-        text: 'Suas palavras-chave estão em 1 de 2 itens',
+        text: 'Palavras-chave em 1 de 2 itens',
       },
       {
         keywords: ['"luva azul"', 'pneu', 'cadeira'],
         items: ['Luva azul', 'Luva nitrílica azul'],
         points: 20,
-        text: 'Suas palavras-chave estão em 1 de 2 itens',
+        text: 'Palavras-chave em 1 de 2 itens',
       },
       {
         keywords: [],
