@@ -25,6 +25,8 @@ const UNTRANSPILED_PACKAGES = [
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -11,3 +11,6 @@ afterEach(() => {
   jest.clearAllMocks();
 });
 afterAll(() => apiServer.close());
+
+// React captures a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
