@@ -1,14 +1,19 @@
 import { z } from 'zod';
-import { storeConfigSchema } from './features/billing';
-import { pushConfigSchema } from './features/notifications';
-import { operatorConfigSchema } from './features/privacy';
-import { s3ConfigSchema } from './platform/files';
-import { requiredText } from './platform/setting-schemas';
-
-const commaSeparatedList = z
-  .string()
-  .transform((text) => text.split(',').map((element) => element.trim()))
-  .default([]);
+import {
+  appStoreSettingsSchema,
+  googlePlaySettingsSchema,
+} from './features/billing';
+import {
+  apnsSettingsSchema,
+  fcmSettingsSchema,
+} from './features/notifications';
+import { operatorSettingsSchema } from './features/privacy';
+import { s3SettingsSchema } from './platform/files';
+import {
+  commaSeparatedListSchema,
+  httpUrlSchema,
+  requiredText,
+} from './platform/setting-schemas';
 
 const port = z.coerce.number().int().min(0).max(65535);
 
@@ -20,16 +25,18 @@ const settingsSchema = z.object({
   PORT: port.default(3000),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.optional(),
-  PUBLIC_URL: requiredText.pipe(z.url({ protocol: /^https?$/ })),
-  CORS_ORIGINS: commaSeparatedList,
-  TRUSTED_PROXIES: commaSeparatedList.pipe(
-    z.array(
-      z.union(
-        [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-        'must be an IP address or a CIDR range',
+  PUBLIC_URL: httpUrlSchema,
+  CORS_ORIGINS: commaSeparatedListSchema.default([]),
+  TRUSTED_PROXIES: commaSeparatedListSchema
+    .default([])
+    .pipe(
+      z.array(
+        z.union(
+          [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+          'must be an IP address or a CIDR range',
+        ),
       ),
     ),
-  ),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -49,7 +56,7 @@ const settingsSchema = z.object({
   // Unused when the S3_ settings are present.
   FILES_DIRECTORY: z.string().default('.data/files'),
 
-  PNCP_URL: z.url({ protocol: /^https?$/ }).default('https://pncp.gov.br'),
+  PNCP_URL: httpUrlSchema.default('https://pncp.gov.br'),
   // PNCP allows 5 list calls in 15 s, then blocks for 40 s, and asks for over
   // 1 s between any two calls.
   PNCP_LIST_PAUSE_MS: durationMs.default(3100),
@@ -58,9 +65,9 @@ const settingsSchema = z.object({
   PNCP_RETRY_PAUSE_MS: durationMs.default(5000),
   PNCP_TIMEOUT_MS: durationMs.min(1).default(75_000),
   INGEST_PARTITION_TIMEOUT_MS: durationMs.min(1).default(600_000),
-  COMPRASGOV_URL: z
-    .url({ protocol: /^https?$/ })
-    .default('https://repositorio.dados.gov.br/seges/comprasgov'),
+  COMPRASGOV_URL: httpUrlSchema.default(
+    'https://repositorio.dados.gov.br/seges/comprasgov',
+  ),
 });
 
 const coreConfigSchema = settingsSchema.transform((settings) => ({
@@ -94,11 +101,32 @@ const coreConfigSchema = settingsSchema.transform((settings) => ({
   comprasgovUrl: settings.COMPRASGOV_URL.replace(/\/$/, ''),
 }));
 
+/** Settings that are all absent, or valid together once any name starts with `prefix`. */
+function defineOptionalGroup<Key extends string, Group>(
+  key: Key,
+  prefix: string,
+  groupSchema: z.ZodType<Group>,
+): z.ZodType<Record<Key, Group | undefined>> {
+  return z
+    .record(z.string(), z.unknown())
+    .transform((settings): unknown =>
+      Object.keys(settings).some((name) => name.startsWith(prefix))
+        ? settings
+        : undefined,
+    )
+    .pipe(groupSchema.optional())
+    .transform((group) => ({ [key]: group }) as Record<Key, Group | undefined>);
+}
+
 const configSchema = coreConfigSchema
-  .and(pushConfigSchema)
-  .and(operatorConfigSchema)
-  .and(s3ConfigSchema)
-  .and(storeConfigSchema);
+  .and(defineOptionalGroup('apns', 'APNS_', apnsSettingsSchema))
+  .and(defineOptionalGroup('appStore', 'APP_STORE_', appStoreSettingsSchema))
+  .and(defineOptionalGroup('fcm', 'FCM_', fcmSettingsSchema))
+  .and(
+    defineOptionalGroup('googlePlay', 'GOOGLE_PLAY_', googlePlaySettingsSchema),
+  )
+  .and(defineOptionalGroup('operator', 'OPERATOR_', operatorSettingsSchema))
+  .and(defineOptionalGroup('s3', 'S3_', s3SettingsSchema));
 
 export type Config = z.output<typeof configSchema>;
 

@@ -29,17 +29,8 @@ export const privateKeySchema = createParsedTextSchema(
   'must be a private key in PEM format',
 );
 
-/** Settings that are all absent, or valid together once any name starts with `prefix`. */
-export function createOptionalGroupSchema<Output>(
-  prefix: string,
-  groupSchema: z.ZodType<Output>,
-): z.ZodType<Output | undefined> {
-  return z
-    .record(z.string(), z.unknown())
-    .transform((settings): unknown =>
-      Object.keys(settings).some((name) => name.startsWith(prefix))
-        ? settings
-        : undefined,
-    )
-    .pipe(groupSchema.optional());
-}
+export const httpUrlSchema = requiredText.pipe(z.url({ protocol: /^https?$/ }));
+
+export const commaSeparatedListSchema = requiredText.transform((text) =>
+  text.split(',').map((element) => element.trim()),
+);

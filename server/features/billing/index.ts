@@ -7,7 +7,10 @@ export {
 export { createBillingJobHandlers } from './jobs';
 export { findPaidCompanyIds } from './paid-companies';
 export { createBillingRoutes } from './routes';
-export { storeConfigSchema } from './store-settings';
+export {
+  appStoreSettingsSchema,
+  googlePlaySettingsSchema,
+} from './store-settings';
 export { createStores, type Stores } from './stores';
 export { findSubscription } from './subscription-queries';
 export type * from './tables';

@@ -2,15 +2,11 @@ import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
 import { serviceAccountSchema } from '../../platform/google-auth';
 import {
-  createOptionalGroupSchema,
+  commaSeparatedListSchema,
   createParsedTextSchema,
   privateKeySchema,
   requiredText,
 } from '../../platform/setting-schemas';
-
-const listSchema = requiredText.transform((text) =>
-  text.split(',').map((item) => item.trim()),
-);
 
 const certificateSchema = createParsedTextSchema(
   (text) => new X509Certificate(Buffer.from(text, 'base64')).raw,
@@ -23,16 +19,18 @@ const environmentSchema = z.enum(
   'must be Production or Sandbox',
 );
 
-const appStoreSchema = z
+export const appStoreSettingsSchema = z
   .object({
     APP_STORE_BUNDLE_ID: requiredText,
     APP_STORE_APP_ID: requiredText.regex(/^\d+$/, 'must be a number'),
     APP_STORE_ISSUER_ID: requiredText,
     APP_STORE_KEY_ID: requiredText,
     APP_STORE_PRIVATE_KEY: privateKeySchema,
-    APP_STORE_ROOT_CERTIFICATES: listSchema.pipe(z.array(certificateSchema)),
+    APP_STORE_ROOT_CERTIFICATES: commaSeparatedListSchema.pipe(
+      z.array(certificateSchema),
+    ),
     // App Review buys in the sandbox against the production server.
-    APP_STORE_ENVIRONMENTS: listSchema
+    APP_STORE_ENVIRONMENTS: commaSeparatedListSchema
       .pipe(z.array(environmentSchema))
       .default(['Production', 'Sandbox']),
     APP_STORE_REVOCATION_CHECKS: z.stringbool().default(true),
@@ -55,9 +53,9 @@ const appStoreSchema = z
       Sandbox: settings.APP_STORE_SANDBOX_URL,
     },
   }));
-export type AppStoreConfig = z.output<typeof appStoreSchema>;
+export type AppStoreConfig = z.output<typeof appStoreSettingsSchema>;
 
-const googlePlaySchema = z
+export const googlePlaySettingsSchema = z
   .object({
     GOOGLE_PLAY_PACKAGE_NAME: requiredText,
     GOOGLE_PLAY_SERVICE_ACCOUNT: serviceAccountSchema,
@@ -76,14 +74,9 @@ const googlePlaySchema = z
     apiUrl: settings.GOOGLE_PLAY_API_URL,
     jwksUrl: settings.GOOGLE_PLAY_JWKS_URL,
   }));
-export type GooglePlayConfig = z.output<typeof googlePlaySchema>;
+export type GooglePlayConfig = z.output<typeof googlePlaySettingsSchema>;
 
-export const storeConfigSchema = z.intersection(
-  createOptionalGroupSchema('APP_STORE_', appStoreSchema).transform(
-    (appStore) => ({ appStore }),
-  ),
-  createOptionalGroupSchema('GOOGLE_PLAY_', googlePlaySchema).transform(
-    (googlePlay) => ({ googlePlay }),
-  ),
-);
-export type StoreConfig = z.output<typeof storeConfigSchema>;
+export interface StoreConfig {
+  appStore?: AppStoreConfig;
+  googlePlay?: GooglePlayConfig;
+}

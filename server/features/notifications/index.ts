@@ -5,7 +5,7 @@ export {
 } from './enqueue-pushes';
 export { createNotificationJobHandlers } from './jobs';
 export { createPushSenders, type PushSenders } from './push-senders';
-export { pushConfigSchema } from './push-settings';
+export { apnsSettingsSchema, fcmSettingsSchema } from './push-settings';
 export { registerDevice } from './register-device';
 export { createNotificationRoutes } from './routes';
 export type * from './tables';

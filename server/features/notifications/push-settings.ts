@@ -1,21 +1,21 @@
 import { z } from 'zod';
 import { serviceAccountSchema } from '../../platform/google-auth';
 import {
-  createOptionalGroupSchema,
+  httpUrlSchema,
   privateKeySchema,
   requiredText,
 } from '../../platform/setting-schemas';
 
-const urlSchema = z.url({ protocol: /^https?$/ });
-
-const apnsSchema = z
+export const apnsSettingsSchema = z
   .object({
     APNS_BUNDLE_ID: requiredText,
     APNS_TEAM_ID: requiredText,
     APNS_KEY_ID: requiredText,
     APNS_PRIVATE_KEY: privateKeySchema,
-    APNS_PRODUCTION_URL: urlSchema.default('https://api.push.apple.com'),
-    APNS_SANDBOX_URL: urlSchema.default('https://api.sandbox.push.apple.com'),
+    APNS_PRODUCTION_URL: httpUrlSchema.default('https://api.push.apple.com'),
+    APNS_SANDBOX_URL: httpUrlSchema.default(
+      'https://api.sandbox.push.apple.com',
+    ),
   })
   .transform((settings) => ({
     bundleId: settings.APNS_BUNDLE_ID,
@@ -25,23 +25,20 @@ const apnsSchema = z
     productionUrl: settings.APNS_PRODUCTION_URL,
     sandboxUrl: settings.APNS_SANDBOX_URL,
   }));
-export type ApnsConfig = z.output<typeof apnsSchema>;
+export type ApnsConfig = z.output<typeof apnsSettingsSchema>;
 
-const fcmSchema = z
+export const fcmSettingsSchema = z
   .object({
     FCM_SERVICE_ACCOUNT: serviceAccountSchema,
-    FCM_API_URL: urlSchema.default('https://fcm.googleapis.com'),
+    FCM_API_URL: httpUrlSchema.default('https://fcm.googleapis.com'),
   })
   .transform((settings) => ({
     serviceAccount: settings.FCM_SERVICE_ACCOUNT,
     apiUrl: settings.FCM_API_URL,
   }));
-export type FcmConfig = z.output<typeof fcmSchema>;
+export type FcmConfig = z.output<typeof fcmSettingsSchema>;
 
-export const pushConfigSchema = z.intersection(
-  createOptionalGroupSchema('APNS_', apnsSchema).transform((apns) => ({
-    apns,
-  })),
-  createOptionalGroupSchema('FCM_', fcmSchema).transform((fcm) => ({ fcm })),
-);
-export type PushConfig = z.output<typeof pushConfigSchema>;
+export interface PushConfig {
+  apns?: ApnsConfig;
+  fcm?: FcmConfig;
+}

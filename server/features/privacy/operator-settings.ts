@@ -4,12 +4,9 @@ import {
   normalizeCnpj,
 } from '@tender-finder/domain/companies';
 import { z } from 'zod';
-import {
-  createOptionalGroupSchema,
-  requiredText,
-} from '../../platform/setting-schemas';
+import { requiredText } from '../../platform/setting-schemas';
 
-const operatorSettingsSchema = z
+export const operatorSettingsSchema = z
   .object({
     OPERATOR_NAME: requiredText,
     OPERATOR_CNPJ: requiredText.refine(isValidCnpj, 'must be a valid CNPJ'),
@@ -30,8 +27,3 @@ const operatorSettingsSchema = z
 
 /** The business that runs the service: the controller, in the LGPD's terms. */
 export type Operator = z.output<typeof operatorSettingsSchema>;
-
-export const operatorConfigSchema = createOptionalGroupSchema(
-  'OPERATOR_',
-  operatorSettingsSchema,
-).transform((operator) => ({ operator }));

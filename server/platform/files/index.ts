@@ -1,5 +1,5 @@
 export { createDiskFileStore } from './disk-file-store';
 export type { FileStore } from './file-store';
 export { createS3FileStore } from './s3-file-store';
-export { s3ConfigSchema } from './s3-settings';
+export { s3SettingsSchema } from './s3-settings';
 export { withTemporaryFile } from './temporary-file';

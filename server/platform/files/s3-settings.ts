@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { createOptionalGroupSchema, requiredText } from '../setting-schemas';
+import { httpUrlSchema, requiredText } from '../setting-schemas';
 
-const s3SettingsSchema = z
+export const s3SettingsSchema = z
   .object({
-    S3_ENDPOINT: requiredText.pipe(z.url({ protocol: /^https?$/ })),
+    S3_ENDPOINT: httpUrlSchema,
     S3_REGION: z.string().default('us-east-1'),
     S3_BUCKET: requiredText,
     S3_ACCESS_KEY_ID: requiredText,
@@ -17,8 +17,3 @@ const s3SettingsSchema = z
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
   }));
 export type S3Options = z.output<typeof s3SettingsSchema>;
-
-export const s3ConfigSchema = createOptionalGroupSchema(
-  'S3_',
-  s3SettingsSchema,
-).transform((s3) => ({ s3 }));
