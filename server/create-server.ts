@@ -61,12 +61,6 @@ export async function createServer(
     jobHandlers,
     async start() {
       await recordFirstStart(dependencies);
-      if (config.metricsAddress) {
-        monitoringServer = await startMonitoringServer(
-          httpDependencies,
-          config.metricsAddress,
-        );
-      }
       if (config.role !== 'worker') {
         await http.listen({ host: config.host, port: config.port });
       }
@@ -78,6 +72,13 @@ export async function createServer(
           dependencies,
           jobHandlers,
           config.workerConcurrency,
+        );
+      }
+      // Last, so that the process reports ready only once all of it runs.
+      if (config.metricsAddress) {
+        monitoringServer = await startMonitoringServer(
+          httpDependencies,
+          config.metricsAddress,
         );
       }
     },

@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { systemClock } from '@tender-finder/domain/time';
+import { SECOND_MS, systemClock } from '@tender-finder/domain/time';
 import { ConfigError, readConfig } from './config';
 import { createServer } from './create-server';
 import { createDependencies } from './dependencies';
@@ -9,6 +9,9 @@ import { migrateDatabase } from './migrations';
 const WEB_APP_DIRECTORY = fileURLToPath(
   new URL('../../app/dist', import.meta.url),
 );
+
+// Under the 30 seconds after which orchestrators usually send SIGKILL.
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
 
 async function runServer(): Promise<void> {
   const dependencies = createDependencies(readConfig(), systemClock);
@@ -23,6 +26,10 @@ async function runServer(): Promise<void> {
     process.once('SIGINT', resolve).once('SIGTERM', resolve);
   });
   dependencies.log.info({ signal }, 'Shutting down');
+  setTimeout(() => {
+    dependencies.log.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await server.stop();
 }
 

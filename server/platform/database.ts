@@ -6,7 +6,10 @@ import {
   PostgresDialect,
 } from 'kysely';
 import pg from 'pg';
+import { wrapConnectionErrors } from './database-outage';
 import type { Logger } from './log';
+
+export { isDatabaseOutage } from './database-outage';
 
 /** Each feature adds the tables it owns, in its `tables.ts`. */
 // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- filled by module augmentation
@@ -28,6 +31,8 @@ export interface DatabaseOptions {
 }
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+// The system's default takes two hours to notice a host that has gone.
+const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 
 /** Reads columns in the domain's types. `numeric` stays a string by default. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -54,6 +59,7 @@ export function createPool(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: statementTimeoutMs,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
   });
   // Without listeners, a dropped connection would end the process.
@@ -68,22 +74,7 @@ export function createPool(
 /** Identifiers are camelCase in TypeScript and snake_case in raw SQL. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: wrapConnectionErrors(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-}
-
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout).
-const OUTAGE_SQLSTATE = /^(08|53|57)/;
-// The driver reports these without a SQLSTATE.
-const OUTAGE_MESSAGE =
-  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|Connection terminated|not queryable|timeout exceeded when trying to connect/;
-
-/** Tells a failure of PostgreSQL itself from a failure of one statement. */
-export function isDatabaseOutage(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError)
-    return OUTAGE_SQLSTATE.test(error.code ?? '');
-  if (error instanceof AggregateError)
-    return error.errors.some(isDatabaseOutage);
-  return error instanceof Error && OUTAGE_MESSAGE.test(error.message);
 }

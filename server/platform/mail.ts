@@ -19,34 +19,47 @@ export interface SmtpOptions {
   from: string;
 }
 
-const SMTP_TIMEOUT_MS = 20 * SECOND_MS;
+const SMTP_TIMEOUTS_MS = {
+  connectionTimeout: 10 * SECOND_MS,
+  greetingTimeout: 10 * SECOND_MS,
+  socketTimeout: 20 * SECOND_MS,
+};
+// Sends fail at once for this long after a timeout. Otherwise a mail server
+// that hangs would occupy every job slot, and delay alerts and pushes.
+const PAUSE_AFTER_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Keeps only the codes: a server's reply quotes the recipient, and job errors are logged. */
-function throwRedactedError({
-  code,
-  responseCode,
-}: {
+interface SmtpError {
   code?: string;
   responseCode?: number;
-}): never {
-  throw new Error(
+}
+
+/** Keeps only the codes: a server's reply quotes the recipient, and job errors are logged. */
+function createRedactedError({ code, responseCode }: SmtpError): Error {
+  return new Error(
     `SMTP delivery failed: code ${code ?? 'none'}, responseCode ${responseCode ?? 'none'}`,
   );
 }
 
 export function createSmtpMailer({ url, from }: SmtpOptions): Mailer {
   const transportUrl = new URL(url);
-  for (const option of [
-    'connectionTimeout',
-    'greetingTimeout',
-    'socketTimeout',
-  ]) {
-    transportUrl.searchParams.set(option, String(SMTP_TIMEOUT_MS));
+  for (const [option, timeoutMs] of Object.entries(SMTP_TIMEOUTS_MS)) {
+    transportUrl.searchParams.set(option, String(timeoutMs));
   }
   const transport = createTransport(transportUrl.href);
+  let pausedUntilMs = 0;
+
   return {
     async send(message) {
-      await transport.sendMail({ from, ...message }).catch(throwRedactedError);
+      if (performance.now() < pausedUntilMs)
+        throw new Error('SMTP delivery is paused after a timeout');
+      try {
+        await transport.sendMail({ from, ...message });
+      } catch (error) {
+        const smtpError = error as SmtpError;
+        if (smtpError.code === 'ETIMEDOUT')
+          pausedUntilMs = performance.now() + PAUSE_AFTER_TIMEOUT_MS;
+        throw createRedactedError(smtpError);
+      }
     },
   };
 }

@@ -33,7 +33,11 @@ export async function discardUpload(
     .insertInto('vaultFile')
     .values({ storageKey, uploadedAt: clock.now() })
     .onConflict((conflict) =>
-      conflict.column('storageKey').doUpdateSet({ companyId: null }),
+      conflict
+        .column('storageKey')
+        .doUpdateSet({ companyId: null })
+        // A commit whose reply was lost stands: a retry may have been told so.
+        .where('vaultFile.fileRef', 'is', null),
     )
     .execute();
   await enqueueFileErasure(db);

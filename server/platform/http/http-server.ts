@@ -26,6 +26,7 @@ import { isScreenRequest, registerWebApp } from './web-app';
 const REQUEST_BODY_TIMEOUT_MS = 15 * MINUTE_MS;
 // Below this, compressing costs more time than it saves.
 const MIN_COMPRESSED_BYTES = 32 * 1024;
+const IDLE_SWEEP_INTERVAL_MS = 100;
 
 export interface HttpOptions {
   /** Addresses and ranges whose X-Forwarded-For header is believed. */
@@ -105,6 +106,22 @@ async function registerRoutes(
   });
 }
 
+/**
+ * Closing the server ends only the connections that are idle at that moment.
+ * One that is busy would delay the shutdown by its keep-alive timeout.
+ */
+function closeConnectionsOnShutdown(fastify: FastifyInstance): void {
+  fastify.addHook('preClose', (done) => {
+    const timer = setInterval(() => {
+      fastify.server.closeIdleConnections();
+    }, IDLE_SWEEP_INTERVAL_MS).unref();
+    fastify.server.once('close', () => {
+      clearInterval(timer);
+    });
+    done();
+  });
+}
+
 export async function createHttpServer(
   dependencies: HttpServerDependencies,
   options: HttpOptions,
@@ -136,6 +153,7 @@ export async function createHttpServer(
     );
     done();
   });
+  closeConnectionsOnShutdown(fastify);
 
   await registerPlugins(fastify, options);
   await registerRoutes(fastify, dependencies);

@@ -23,6 +23,16 @@ async function releaseJobsOfDeadWorkers(db: Database): Promise<void> {
     FROM dead HAVING count(*) > 0`.execute(db);
 }
 
+/** The worker must have stopped running jobs. */
+export async function releaseJobsOfWorker(
+  db: Database,
+  workerId: string,
+): Promise<void> {
+  await sql`SELECT graphile_worker.force_unlock_workers(${[workerId]})`.execute(
+    db,
+  );
+}
+
 /**
  * graphile-worker keeps a killed worker's jobs locked for four hours. Workers
  * therefore report that they are alive, and release the jobs of those that

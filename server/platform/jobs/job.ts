@@ -49,6 +49,10 @@ export function createJobHandler<Payload>(
   };
 }
 
+function buildJobKey({ name }: Job<unknown>, key: string): string {
+  return `${name}:${key}`;
+}
+
 /** Pass the transaction that causes the job, so that both commit or neither. */
 export async function enqueueJob<Payload>(
   db: Database,
@@ -63,8 +67,22 @@ export async function enqueueJob<Payload>(
       queue_name => ${job.queueName ?? null},
       run_at => now() + ${delayMs} * interval '1 millisecond',
       max_attempts => ${job.maxAttempts ?? null},
-      job_key => ${key === undefined ? null : `${job.name}:${key}`},
+      job_key => ${key === undefined ? null : buildJobKey(job, key)},
       job_key_mode => 'preserve_run_at',
       priority => ${priority}
     )`.execute(db);
+}
+
+/** Tells whether the job with this key exists and has attempts left. */
+export async function isJobQueued(
+  db: Database,
+  job: Job<unknown>,
+  key: string,
+): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 FROM graphile_worker.jobs
+    WHERE key = ${buildJobKey(job, key)} AND attempts < max_attempts`.execute(
+    db,
+  );
+  return rows.length > 0;
 }

@@ -6,11 +6,6 @@ import {
   type WorkerDependencies,
 } from '../../../server/platform/jobs';
 
-// Only with batching does graphile-worker wait until outcomes are written.
-const AWAIT_OUTCOMES = {
-  worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 },
-};
-
 /** Runs the jobs that are due, and those that they enqueue. */
 export async function runDueJobs(
   dependencies: WorkerDependencies,
@@ -26,7 +21,6 @@ export async function runDueJobs(
     await runOnce({
       ...createRunnerOptions(dependencies, handlers),
       events,
-      preset: AWAIT_OUTCOMES,
     });
   } while (wasQueueLocked);
 }
