@@ -12,11 +12,11 @@ import { createIngestRoutes, requestTenderDetails } from './features/ingest';
 import { createMarketRoutes, isHistoryLoading } from './features/market';
 import { createHealthRoutes } from './features/monitoring';
 import { createNotificationRoutes } from './features/notifications';
-import { createReminderRoutes } from './features/reminders';
-import { createSearchRoutes } from './features/search';
 import { createPlaceRoutes } from './features/places';
 import { createPrivacyRoutes, recordAccess } from './features/privacy';
 import { createProductRoutes } from './features/products';
+import { createReminderRoutes } from './features/reminders';
+import { createSearchRoutes } from './features/search';
 import { createSettingsRoutes } from './features/settings';
 import { createSyncRoutes } from './features/sync';
 import { createTeamRoutes } from './features/teams';
@@ -48,8 +48,8 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createSettingsRoutes(dependencies),
     ...createSyncRoutes(dependencies, syncRules),
     ...createTeamRoutes(dependencies),
-    ...createTenderRoutes(dependencies, (tender) =>
-      requestTenderDetails(dependencies, tender),
+    ...createTenderRoutes(dependencies, (tender, userId) =>
+      requestTenderDetails(dependencies, tender, userId),
     ),
     ...createIngestRoutes(dependencies, [
       () => isHistoryLoading(dependencies.db),

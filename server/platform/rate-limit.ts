@@ -17,12 +17,12 @@ function buildKey({ name }: RateLimit, subject: string): string {
   return `${name}:${createHash('sha256').update(subject).digest('base64url')}`;
 }
 
-/** Counts one use in a fixed window that all processes share. Throws past the limit. */
-export async function consumeRateLimit(
+/** Counts one use in a fixed window that all processes share. Returns false past the limit. */
+export async function tryConsumeRateLimit(
   { db, clock }: Context,
   limit: RateLimit,
   subject: string,
-): Promise<void> {
+): Promise<boolean> {
   const now = clock.now();
   const { rows } = await sql<{ useCount: number }>`
     INSERT INTO rate_limit AS stored (key, use_count, expires_at)
@@ -31,7 +31,16 @@ export async function consumeRateLimit(
       use_count = CASE WHEN stored.expires_at > ${now} THEN stored.use_count + 1 ELSE 1 END,
       expires_at = CASE WHEN stored.expires_at > ${now} THEN stored.expires_at ELSE excluded.expires_at END
     RETURNING use_count`.execute(db);
-  if (rows.some(({ useCount }) => useCount > limit.maxCount)) {
+  return rows.every(({ useCount }) => useCount <= limit.maxCount);
+}
+
+/** Counts one use, and refuses the request past the limit. */
+export async function consumeRateLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  if (!(await tryConsumeRateLimit(context, limit, subject))) {
     throw new ProblemError(
       commonProblems.rateLimited,
       `Rate limit ${limit.name} allows ${limit.maxCount} uses in ${limit.windowMs} ms`,

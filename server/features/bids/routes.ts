@@ -7,7 +7,9 @@ import {
   priceBid,
 } from '@tender-finder/domain/bids';
 import { tenderNotFoundProblem } from '@tender-finder/domain/tenders';
+import { HOUR_MS } from '@tender-finder/domain/time';
 import { defineRoute, ProblemError, type Route } from '../../platform/http';
+import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { createZipStream } from '../../platform/zip-stream';
 import { listTenderAwards } from '../market';
 import { findTender, listTenderItems, type StoredTender } from '../tenders';
@@ -17,6 +19,12 @@ import {
   loadDocumentPack,
   type PackContext,
 } from './document-pack';
+
+const BID_FILES_BY_USER: RateLimit = {
+  name: 'bid_files_by_user',
+  maxCount: 300,
+  windowMs: HOUR_MS,
+};
 
 export function createBidRoutes(context: PackContext): Route[] {
   const { db } = context;
@@ -31,7 +39,8 @@ export function createBidRoutes(context: PackContext): Route[] {
   }
 
   return [
-    defineRoute(exportBidEndpoint, async ({ params, body }) => {
+    defineRoute(exportBidEndpoint, async ({ caller, params, body }) => {
+      await consumeRateLimit(context, BID_FILES_BY_USER, caller.userId);
       const tender = await requireTender(params.controlNumber);
       const lines = priceBid(body, await listTenderItems(db, tender.id));
       return {
@@ -41,7 +50,8 @@ export function createBidRoutes(context: PackContext): Route[] {
     }),
     defineRoute(
       downloadDocumentPackEndpoint,
-      async ({ params, scope: { companyId } }) => {
+      async ({ caller, params, scope: { companyId } }) => {
+        await consumeRateLimit(context, BID_FILES_BY_USER, caller.userId);
         const tender = await requireTender(params.controlNumber);
         const pack = await loadDocumentPack(context, companyId, tender);
         return {

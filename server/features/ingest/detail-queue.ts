@@ -1,9 +1,10 @@
 import { isTenderOpen } from '@tender-finder/domain/tenders';
-import { MINUTE_MS } from '@tender-finder/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database';
-import { enqueueJob, enqueueSingleRun } from '../../platform/jobs';
+import { enqueueJob, enqueueSingleRun, isJobQueued } from '../../platform/jobs';
+import { type RateLimit, tryConsumeRateLimit } from '../../platform/rate-limit';
 import type { StoredTender } from '../tenders';
 import type { IngestContext } from './context';
 import { openedDetailsJob, queuedDetailsJob } from './job-definitions';
@@ -91,10 +92,18 @@ export async function queueTenderDetails(
   await enqueueSingleRun(tx, queuedDetailsJob);
 }
 
+// Everyone shares PNCP's 3,400 calls an hour, and a tender takes two or more.
+const PRIORITY_LOADS_BY_USER: RateLimit = {
+  name: 'priority_loads_by_user',
+  maxCount: 300,
+  windowMs: HOUR_MS,
+};
+
 /** Loads the details of a tender that a user has opened, ahead of the queue. */
 export async function requestTenderDetails(
   context: Context,
   tender: StoredTender,
+  userId: string,
 ): Promise<void> {
   const { db } = context;
   if (tender.itemCount === null) {
@@ -106,11 +115,16 @@ export async function requestTenderDetails(
       .execute();
   }
   if (!(await findStaleTender(context, tender.id))) return;
+  // The app polls while it waits, and only its first request counts.
+  const key = String(tender.id);
+  if (await isJobQueued(db, openedDetailsJob, key)) return;
+  if (!(await tryConsumeRateLimit(context, PRIORITY_LOADS_BY_USER, userId)))
+    return;
   await enqueueJob(
     db,
     openedDetailsJob,
     { tenderId: tender.id },
-    { key: String(tender.id), priority: -1 },
+    { key, priority: -1 },
   );
 }
 

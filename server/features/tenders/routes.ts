@@ -13,10 +13,10 @@ import {
 
 export function createTenderRoutes(
   { db }: Context,
-  onTenderOpened: (tender: StoredTender) => Promise<void>,
+  onTenderOpened: (tender: StoredTender, userId: string) => Promise<void>,
 ): Route[] {
   return [
-    defineRoute(getTenderEndpoint, async ({ params }) => {
+    defineRoute(getTenderEndpoint, async ({ caller, params }) => {
       const tender = await findTender(db, params.controlNumber);
       if (!tender) {
         throw new ProblemError(
@@ -27,7 +27,7 @@ export function createTenderRoutes(
       const [items, attachments] = await Promise.all([
         listTenderItems(db, tender.id),
         listTenderAttachments(db, tender.id),
-        onTenderOpened(tender),
+        onTenderOpened(tender, caller.userId),
       ]);
       return { ...tender, items, attachments };
     }),
