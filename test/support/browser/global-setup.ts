@@ -3,11 +3,15 @@ import { resolve } from 'node:path';
 
 export const DEV_WEB_APP_DIRECTORY = resolve('dev/app/dist');
 
-/** Exports the dev app for the web. `SKIP_WEB_EXPORT=1` reuses the last export. */
-export default function exportDevWebApp() {
+/** Exports a workspace's app for the web. `SKIP_WEB_EXPORT=1` reuses the last export. */
+export function exportWebApp(workspace: 'app' | 'dev/app') {
   if (process.env.SKIP_WEB_EXPORT) return;
-  execFileSync('npm', ['run', 'build', '--workspace', 'dev/app'], {
+  execFileSync('npm', ['run', 'build', '--workspace', workspace], {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
+}
+
+export default function exportDevWebApp() {
+  exportWebApp('dev/app');
 }
