@@ -21,10 +21,14 @@ export type BidResult = z.infer<typeof bidResultSchema>;
 export const bidResultEntity = defineEntity({
   name: 'bidResult',
   scopeKind: 'company',
-  fieldsSchema: z.object({}),
-  derivedSchema: bidResultSchema,
+  fieldsSchema: bidResultSchema,
   label: 'Resultado da licitação',
-  fieldLabels: {},
+  fieldLabels: {
+    wonItemCount: 'itens ganhos',
+    lostItemCount: 'itens perdidos',
+    pendingItemCount: 'itens sem resultado',
+    wonValue: 'valor ganho',
+  },
 });
 
 export function summarizeResults(

@@ -14,7 +14,6 @@ import {
   listItemMatchesEndpoint,
   productEntity,
 } from '@tender-finder/domain/products';
-import { syncCompanyEndpoint } from '@tender-finder/domain/sync';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { mockEndpoint } from '../../support/app/api-server';
@@ -70,9 +69,11 @@ async function openSheet(options?: Parameters<typeof createBidApp>[0]) {
   return app;
 }
 
-async function stopSyncing() {
+async function openSheetOffline() {
+  const app = await openSheet();
   await screen.findByTestId('bid-total');
-  mockEndpoint(syncCompanyEndpoint, () => HttpResponse.error());
+  await app.setConnected(false);
+  return app;
 }
 
 async function fillAndBlurField(label: string, text: string) {
@@ -127,6 +128,7 @@ describe('the sheet', () => {
   test('shows the break-even price, the reference price and the estimate', async () => {
     mockEndpoint(getReferencePricesEndpoint, () => ({
       items: ITEMS.map(() => buildPriceEvidence()),
+      coverage: null,
     }));
     await openSheet();
 
@@ -174,8 +176,7 @@ describe('the sheet', () => {
   });
 
   test('gives its total to the card offline, across a restart', async () => {
-    const app = await openSheet();
-    await stopSyncing();
+    const app = await openSheetOffline();
     await fillAndBlurField('Preço do item 1', '2');
 
     await app.restart('funil');
@@ -211,7 +212,7 @@ describe('the pack', () => {
       HttpResponse.text(body.editedItems[0].typedUnitPrice),
     );
     const app = await openSheet();
-    await stopSyncing();
+    app.sync.decideResult = () => ({ status: 'failed' });
     await fillField('Preço do item 1', '2,2');
 
     await pressControl('Gerar proposta');
