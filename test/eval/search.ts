@@ -10,7 +10,7 @@ import { migrateDatabase } from '../../server/migrations';
 import { createMeasurement } from '../bench/measurement';
 import type { GroupOptions } from '../bench/run-groups';
 import { requireSuccess } from '../bench/latency';
-import { startStockSearch } from '../bench/search-baseline';
+import { createStockIndex, startStockSearch } from '../bench/search-baseline';
 import { storeSourceTenders } from '../bench/search-data';
 import { createUser } from '../support/server/accounts';
 import {
@@ -110,6 +110,7 @@ export async function* evaluateSearch({
       createServerFixture(server.http.listeningOrigin, dependencies),
       queries,
     );
+    await createStockIndex(dependencies.db);
     const stock = await startStockSearch(dependencies);
     const stockScores = await scoreServer(stock, queries).finally(stock.stop);
 
