@@ -1,52 +1,54 @@
-import { type Clock, MINUTE_MS } from '@tender-finder/domain/time';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { type Clock, SECOND_MS } from '@tender-finder/domain/time';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
 import type { Caller } from '../../platform/http';
 
 const ALGORITHM = 'HS256';
 const AUDIENCE = 'tender-finder-api';
-const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_LIFETIME = '15m';
+
+const claimsSchema = z.object({
+  sub: z.string(),
+  sid: z.string(),
+  exp: z.number(),
+});
 
 export interface AccessTokens {
-  sign(caller: Caller): Promise<string>;
+  sign(caller: Caller): string;
   /** Returns null for a malformed, forged or expired token. */
-  verify(accessToken: string): Promise<Caller | null>;
+  verify(accessToken: string): Caller | null;
 }
 
+/**
+ * Synchronous, because WebCrypto would queue every request's check in the
+ * thread pool, behind password hashes and compression.
+ */
 export function createAccessTokens(secret: string, clock: Clock): AccessTokens {
-  const key = crypto.subtle.importKey(
-    'raw',
-    Buffer.from(secret),
-    { name: 'HMAC', hash: 'SHA-256' },
-    false,
-    ['sign', 'verify'],
-  );
+  const key = createSecretKey(secret, 'utf8');
+  const getEpochSeconds = (): number =>
+    Math.floor(clock.now().getTime() / SECOND_MS);
   return {
-    async sign({ userId, sessionId }) {
-      const now = clock.now();
-      return new SignJWT({ sid: sessionId })
-        .setProtectedHeader({ alg: ALGORITHM })
-        .setSubject(userId)
-        .setAudience(AUDIENCE)
-        .setIssuedAt(now)
-        .setExpirationTime(new Date(now.getTime() + ACCESS_TOKEN_LIFETIME_MS))
-        .sign(await key);
+    sign({ userId, sessionId }) {
+      return jwt.sign({ sid: sessionId, iat: getEpochSeconds() }, key, {
+        algorithm: ALGORITHM,
+        subject: userId,
+        audience: AUDIENCE,
+        expiresIn: ACCESS_TOKEN_LIFETIME,
+      });
     },
-    async verify(accessToken) {
+    verify(accessToken) {
       try {
-        const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-          accessToken,
-          await key,
-          {
+        const { sub, sid } = claimsSchema.parse(
+          jwt.verify(accessToken, key, {
             algorithms: [ALGORITHM],
             audience: AUDIENCE,
-            requiredClaims: ['sub', 'sid', 'exp'],
-            currentDate: clock.now(),
-          },
+            clockTimestamp: getEpochSeconds(),
+          }),
         );
-        return { userId: payload.sub, sessionId: payload.sid };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return null;
-        throw error;
+        return { userId: sub, sessionId: sid };
+      } catch {
+        return null;
       }
     },
   };

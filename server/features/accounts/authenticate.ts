@@ -8,7 +8,7 @@ export async function authenticate(
   { db, accessTokens }: { db: Database; accessTokens: AccessTokens },
   accessToken: string,
 ): Promise<Caller> {
-  const caller = await accessTokens.verify(accessToken);
+  const caller = accessTokens.verify(accessToken);
   if (!caller) {
     throw new ProblemError(
       commonProblems.unauthenticated,

@@ -63,7 +63,7 @@ export function createAccountRoutes(
     transport: TokenTransport,
   ): Promise<Session> {
     await onTokenIssued(session.userId, reply.request.ip);
-    const accessToken = await accessTokens.sign(session);
+    const accessToken = accessTokens.sign(session);
     const user = await getUser(db, session.userId);
     if (transport === 'body')
       return { accessToken, user, refreshToken: session.refreshToken };

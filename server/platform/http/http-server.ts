@@ -12,11 +12,11 @@ import Fastify, {
 } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Metrics } from '../metrics';
 import type { AccessChecks } from './access';
+import { compileSerializer } from './compile-serializer';
 import { handleError, sendProblem } from './error-handler';
 import { registerRoute } from './register-route';
 import type { Route } from './route';
@@ -135,7 +135,7 @@ export async function createHttpServer(
     requestTimeout: REQUEST_BODY_TIMEOUT_MS,
   });
   fastify.setValidatorCompiler(validatorCompiler);
-  fastify.setSerializerCompiler(serializerCompiler);
+  fastify.setSerializerCompiler(compileSerializer);
   fastify.setErrorHandler(handleError);
   fastify.addHook('onResponse', (request, reply, done) => {
     const labels = {

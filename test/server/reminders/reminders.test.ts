@@ -73,7 +73,7 @@ async function reportLocalReminders(
   { userId, sessionId }: Caller,
   localIds: string[],
 ) {
-  const accessToken = await server.dependencies.accessTokens.sign({
+  const accessToken = server.dependencies.accessTokens.sign({
     userId,
     sessionId,
   });

@@ -32,7 +32,7 @@ export async function signInUser(
     server.dependencies,
     user.id,
   );
-  const accessToken = await server.dependencies.accessTokens.sign({
+  const accessToken = server.dependencies.accessTokens.sign({
     userId: user.id,
     sessionId,
   });
