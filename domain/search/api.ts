@@ -75,7 +75,7 @@ export const matchedItemSchema = z.object({
 });
 export type MatchedItem = z.infer<typeof matchedItemSchema>;
 
-export const searchResultSchema = tenderSchema.extend({
+const searchResultSchema = tenderSchema.extend({
   matchedItem: matchedItemSchema.nullable(),
   /** The words appear, but not as what is being bought. */
   isMention: z.boolean(),
@@ -95,7 +95,7 @@ export const searchPageSchema = z.object({
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 
-export const searchFacetsSchema = z.object({
+const searchFacetsSchema = z.object({
   total: z.int(),
   countByUf: z.record(z.string(), z.int()),
   countByDay: z.record(z.string(), z.int()),

@@ -3,10 +3,10 @@ import type { MatchedItem } from '@tender-finder/domain/search';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import {
-  buildExcerpt,
+  buildKeywordExcerpt,
+  compileKeyword,
   type Keyword,
   matchStoredTenders,
-  readTerms,
   type TenderMatches,
 } from '../search';
 import type { StoredTender } from '../tenders';
@@ -91,12 +91,12 @@ async function addMatchedItems<Hit extends StoredHit & Explanation>(
   return hits.map((hit) => {
     const item = items.find(({ tenderId }) => tenderId === hit.tender.id);
     if (!item) return { ...hit, matchedItem: null };
-    const terms = hit.reasons
-      .flatMap(({ keywords }) => keywords)
-      .flatMap((label) => readTerms(label));
+    const keywords = hit.reasons
+      .flatMap((reason) => reason.keywords)
+      .map(compileKeyword);
     const matchedItem = {
       number: item.number,
-      segments: buildExcerpt(item.description, new Set(terms)),
+      segments: buildKeywordExcerpt(item.description, keywords),
       otherItemCount: hit.itemIndexes.length - 1,
     };
     return { ...hit, matchedItem };

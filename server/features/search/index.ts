@@ -20,9 +20,9 @@ export {
   type Keyword,
 } from './matching/keyword';
 export { createKeywordIndex } from './matching/keyword-index';
-export { type KeywordMatch, matchKeyword } from './matching/match-keyword';
+export { matchKeyword } from './matching/match-keyword';
 export { parseExclusions } from './matching/parse-query';
-export { buildExcerpt } from './querying/build-excerpt';
+export { buildKeywordExcerpt } from './querying/build-excerpt';
 export {
   buildFilterSql,
   buildRegionSql,
@@ -33,7 +33,7 @@ export {
 export { buildKeywordMatchesSql } from './querying/match-sql';
 export { createSearchRoutes } from './routes';
 export type * from './tables';
-export { type ResolvedSearch, runSearch } from './querying/run-search';
+export { runSearch } from './querying/run-search';
 export {
   readSearchPage,
   searchByKeywords,

@@ -11,7 +11,7 @@ import type { Context } from '../../platform/context';
 import type { Caller } from '../../platform/http';
 import { toStoredTender } from '../tenders';
 import type { Keyword } from './matching/keyword';
-import { buildExcerpt } from './querying/build-excerpt';
+import { buildExcerpt, buildKeywordExcerpt } from './querying/build-excerpt';
 import {
   buildFilterSql,
   buildRegionSql,
@@ -32,7 +32,7 @@ import {
 } from './querying/run-search';
 
 /** The response schema drops each result's `id`. */
-export type StoredSearchPage = Omit<SearchPage, 'items'> & {
+type StoredSearchPage = Omit<SearchPage, 'items'> & {
   items: (SearchResult & { id: number })[];
 };
 
@@ -46,11 +46,14 @@ const SORT_KEYS: Record<SearchSort, Sql> = {
 
 function toMatchedItem(
   { item }: Hit,
-  terms: ReadonlySet<string>,
+  { terms, keywords }: ResolvedSearch,
 ): MatchedItem | null {
   if (!item) return null;
   const { number, description, otherItemCount } = item;
-  return { number, segments: buildExcerpt(description, terms), otherItemCount };
+  const segments = keywords
+    ? buildKeywordExcerpt(description, keywords)
+    : buildExcerpt(description, new Set(terms));
+  return { number, segments, otherItemCount };
 }
 
 /** `sortKey` is a numeric expression over the columns of `search.matches`. */
@@ -59,18 +62,18 @@ export async function readSearchPage(
   query: PageQuery,
   sortKey: Sql,
 ): Promise<StoredSearchPage> {
-  const { db, terms, correctedQuery } = search;
+  const { db, correctedQuery } = search;
   const { rows } = await buildPageSql(search, query, sortKey).execute(db);
   const { total = 0, mentionCount = 0, unknownValueCount = 0 } = rows[0] ?? {};
   const hits = rows.filter((row) => row.id !== null).slice(0, query.limit);
   const lastHit = hits.at(-1);
-  const termSet = new Set(terms);
   return {
-    items: hits.map((hit) => ({
-      ...toStoredTender(hit),
-      matchedItem: toMatchedItem(hit, termSet),
-      isMention: hit.isMention,
-    })),
+    items: hits.map((hit) =>
+      Object.assign(toStoredTender(hit), {
+        matchedItem: toMatchedItem(hit, search),
+        isMention: hit.isMention,
+      }),
+    ),
     total,
     nextCursor:
       lastHit && rows.length > query.limit ? encodeCursor(lastHit) : null,

@@ -163,6 +163,22 @@ describe('company default', () => {
     );
   });
 
+  it('highlights only the keyword that the item buys', async () => {
+    await createTenders({
+      items: ['Vassoura, produto resistente à água, para artigos de papel'],
+    });
+    const company = await createCompany(server, user, {
+      keywords: ['material de limpeza', 'água sanitária', 'papel toalha'],
+      regionUfs: [],
+    });
+
+    const { body } = await search({ companyId: company.id });
+
+    expect(
+      body.items[0].matchedItem?.segments.filter(({ isMatch }) => isMatch),
+    ).toEqual([{ text: 'Vassoura', isMatch: true }]);
+  });
+
   it('refuses a company of which the caller is not a member', async () => {
     const company = await createCompany(server, await createUser(server));
 

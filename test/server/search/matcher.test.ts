@@ -102,6 +102,8 @@ describe('what an item buys', () => {
     ['leite sem lactose', 'Leite UHT zero lactose'],
     ['luva sem pó', 'Luva de látex, isenta de pó'],
     ['manutenção de gerador', 'Gerador - Manutenção preventiva'],
+    ['cadeira', 'Mesa e cadeira infantil'],
+    ['split', 'Central de ar condicionado'],
     ['autoclave 50l', 'Autoclave 50LAutoclave 50L'],
   ])('finds "%s" in "%s"', (query, description) => {
     expect(isItemMatch(query, description)).toBe(true);
@@ -119,6 +121,9 @@ describe('what an item buys', () => {
     ['agulha', 'Porta agulha'],
     ['água', 'Água sanitária'],
     ['gelo', 'Máquina de gelo'],
+    ['cabelo', 'Máquina cortar cabelo'],
+    ['locação de carro', 'Locação de carro de som'],
+    ['EPI', 'Protetor solar facial'],
     ['água sem gás', 'Água com gás'],
     ['cadeira de rodas', 'Cadeira com rodas'],
     ['cadeira giratória', 'Cadeira de rodas, rodas dianteiras giratórias'],
@@ -161,6 +166,22 @@ describe('what an object buys', () => {
     ['serviço de pintura', 'Aquisição de material de pintura'],
   ])('does not find "%s" in "%s"', (query, object) => {
     expect(isObjectMatch(query, object)).toBe(false);
+  });
+});
+
+describe('a vehicle listed as an item', () => {
+  const isVehicleMatch = (object: string) =>
+    matchKeyword(
+      compileKeyword('ônibus'),
+      analyzeTender({ object, items: [{ description: 'Ônibus, 44 lugares' }] }),
+    ) !== undefined;
+
+  it('is not bought by a tender for insurance', () => {
+    expect(isVehicleMatch('Cobertura de seguro da frota')).toBe(false);
+  });
+
+  it('is bought by a tender for vehicles and their insurance', () => {
+    expect(isVehicleMatch('Aquisição de veículos e seguro')).toBe(true);
   });
 });
 

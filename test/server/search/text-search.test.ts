@@ -93,6 +93,19 @@ describe('ranking', () => {
 
     expect(body.items[0].matchedItem?.number).toBe(1545);
   });
+
+  it('indexes the first 4,500 items of a larger tender', async () => {
+    await createTenders({
+      items: [...Array(4499).fill('Parafuso'), 'Martelo', 'Martelo'],
+    });
+
+    const { body } = await search({ q: 'martelo' });
+
+    expect(body.items[0].matchedItem).toMatchObject({
+      number: 4500,
+      otherItemCount: 0,
+    });
+  });
 });
 
 describe('mentions', () => {

@@ -50,6 +50,13 @@ function getMaxGap(terms: string[], textKind: TextKind): number {
   return textKind === 'item' && isNounCompound ? NEARBY_GAP : Infinity;
 }
 
+/** "Locação de carro de som" is no "locação de carro". */
+function endsInCompound(sequence: string[], terms: string[]): boolean {
+  const [head = '', ...others] = terms;
+  const index = sequence.indexOf(others.at(-1) ?? '', sequence.indexOf(head));
+  return findRuleAt(COMPOUND_RULES, sequence, index) !== undefined;
+}
+
 /** Whether what `passage` buys is the phrase `terms`, whose first is its head. */
 export function buysPhrase(
   { text, textKind, sequence }: Passage,
@@ -58,7 +65,11 @@ export function buysPhrase(
   const [head = ''] = terms;
   const sharedRole = getSharedRole(text, terms);
   if (!(getRole(text, head) & HEADS && sharedRole & DESCRIBES)) return false;
-  if (SERVICE_TERMS.has(head) && text.has(SUPPLIES_TERM)) return false;
+  if (
+    SERVICE_TERMS.has(head) &&
+    (text.has(SUPPLIES_TERM) || endsInCompound(sequence, terms))
+  )
+    return false;
   if (sharedRole & NAMES) return true;
 
   const start = sequence.indexOf(head);

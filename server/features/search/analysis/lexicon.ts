@@ -17,7 +17,7 @@ export const HIRING_TERMS = parseTerms('contratacao contratar credenciamento');
 export const LABEL_TERMS = parseTerms(`
   lote item cota ampla concorrencia principal reservada exclusivo exclusividade
   participacao me epp mei cod codigo catmat catser br id descricao
-  especificacao ii iii iv vi vii viii ix`);
+  especificacao detalhe detalhamento ii iii iv vi vii viii ix`);
 
 /** What precedes the subject in an object. */
 export const NOTICE_TERMS = parseTerms(`
@@ -77,8 +77,7 @@ export const SERVICE_TERMS = parseTerms(`
   locacao aluguel seguro limpeza lavagem higienizacao desinfeccao calibracao
   afericao transporte coleta destinacao gerenciamento gestao rastreamento
   recapagem recauchutagem pintura construcao ampliacao demolicao assentamento
-  elaboracao fiscalizacao treinamento operacao assistencia hospedagem fretamento
-  sonorizacao dedetizacao`);
+  elaboracao fiscalizacao treinamento operacao assistencia hospedagem fretamento`);
 
 /** Services that come with a sale: fornecimento e instalação de portas. */
 export const DELIVERY_TERMS = parseTerms(`
@@ -128,7 +127,14 @@ const QUALIFIER_TERMS = parseTerms(`
 const ADJECTIVE_SUFFIX =
   /...(?:ic|iv|ad|os|ori|ari)o$|....(?:al|ar)$|...(?:vel|ente)$/;
 
+/** These end as "escolar" does. The catalogue omits the "de" of "máquina de cortar grama". */
+const INFINITIVES = parseWords(`
+  cortar fabricar costurar soldar embalar plastificar encadernar grampear
+  descascar triturar fatiar passar limpar raspar pintar aparar dobrar perfurar
+  calcular etiquetar pulverizar amassar misturar`);
+
 export function isQualifier(term: string): boolean {
+  if (INFINITIVES.has(term)) return false;
   return QUALIFIER_TERMS.has(term) || ADJECTIVE_SUFFIX.test(term);
 }
 
@@ -138,7 +144,6 @@ export const ADJECTIVES_BY_NOUN: ReadonlyMap<string, string> = new Map(
     hospital: 'hospitalar',
     escola: 'escolar',
     predio: 'predial',
-
     cirurgia: 'cirurgico',
     crianca: 'infantil',
     esporte: 'esportivo',

@@ -42,6 +42,8 @@ const CLAUSE_PREPOSITIONS = parseWords(
 const LIST_SEPARATORS = parseWords(
   ', ; : ( ) - / e ou como compreendendo abrangendo contemplando',
 );
+// Straight after an item's head, these add another: "mesa e cadeira".
+const HEAD_CONJUNCTIONS = parseWords('/ e ou');
 // These introduce an owner or a place: "material da rede de saúde".
 const CONTRACTED_PREPOSITIONS = parseWords(
   'do da dos das no na nos nas ao aos',
@@ -91,7 +93,7 @@ export function readNounPhrases(tokens: Token[], isNotice: boolean): Subject {
     const allowsList =
       isNotice ||
       state.hasServiceHead ||
-      (term === '/' && previousTerm === state.head);
+      (HEAD_CONJUNCTIONS.has(term) && previousTerm === state.head);
     if (endsSubject(token, allowsList || state.expectsHead)) break;
     if (previousTerm === 'em' && term === 'atendimento') break;
 

@@ -25,7 +25,7 @@ export const ROLES = {
 /** An object or an item description: the role of each of its terms. */
 export type AnalyzedText = Map<string, Role>;
 
-export type MatchLevel = 'named' | 'described' | 'mentioned';
+type MatchLevel = 'named' | 'described' | 'mentioned';
 
 /**
  * The matching rule. `match-sql.ts` states it again over the index's bit

@@ -5,13 +5,13 @@ import { stemWord } from './stem';
 import { isContentToken, type Token, tokenize } from './tokenize';
 
 /** A text that has `terms` also has the term `concept`. */
-export interface Rule {
+interface Rule {
   terms: string[];
   concept: string;
 }
 
 /** Rules by their first term, longest first. */
-export type RuleIndex = ReadonlyMap<string, Rule[]>;
+type RuleIndex = ReadonlyMap<string, Rule[]>;
 
 export function createRuleIndex(rules: Rule[]): RuleIndex {
   const index = new Map<string, Rule[]>();

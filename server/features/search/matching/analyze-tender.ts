@@ -1,5 +1,5 @@
 import { analyzeText } from '../analysis/analyze-text';
-import { type AnalyzedText, ROLES } from '../analysis/roles';
+import { type AnalyzedText, getRole, HEADS, ROLES } from '../analysis/roles';
 
 export interface TenderText {
   object: string;
@@ -31,12 +31,24 @@ function analyzeItem(item: TenderText['items'][number]): Unit {
   return { source: item.description, text };
 }
 
+function buysTerm({ text }: Unit, term: string): boolean {
+  return Boolean(getRole(text, term) & HEADS);
+}
+
+/** The items of a fleet's insurance name the vehicles that it covers. */
+function demoteInsuredVehicles(object: Unit, items: Unit[]): void {
+  if (!buysTerm(object, 'seguro') || buysTerm(object, 'veiculo')) return;
+  for (const { text } of items.filter((item) => buysTerm(item, 'veiculo'))) {
+    for (const [term, role] of text) text.set(term, role & ~HEADS);
+  }
+}
+
 /** Prepares a tender, open or closed, for any number of `matchKeyword` calls. */
 export function analyzeTender({ object, items }: TenderText): AnalyzedTender {
-  const units = [
-    { source: object, text: analyzeText(object, 'object') },
-    ...items.map(analyzeItem),
-  ];
+  const objectUnit = { source: object, text: analyzeText(object, 'object') };
+  const itemUnits = items.map(analyzeItem);
+  demoteInsuredVehicles(objectUnit, itemUnits);
+  const units = [objectUnit, ...itemUnits];
   const unitIndexesByTerm = new Map<string, number[]>();
   for (const [unitIndex, { text }] of units.entries()) {
     for (const term of text.keys()) {

@@ -3,8 +3,11 @@ import { findSubject } from '../analysis/find-subject';
 import { GOODS_CLASSIFIER_TERMS } from '../analysis/lexicon';
 import { FILLER_TERMS } from '../analysis/query-lexicon';
 import { HEADS } from '../analysis/roles';
-import { readTokens } from '../analysis/thesaurus';
+import { readTerms, readTokens } from '../analysis/thesaurus';
 import type { Token } from '../analysis/tokenize';
+import { analyzeTender } from '../matching/analyze-tender';
+import type { Keyword } from '../matching/keyword';
+import { matchKeyword } from '../matching/match-keyword';
 
 const EXCERPT_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 30;
@@ -65,4 +68,16 @@ export function buildExcerpt(
     .filter(([, role]) => role & HEADS)
     .map(([token]) => token);
   return splitSegments(opening, heads.slice(0, 1));
+}
+
+/** Highlights only the keywords that the item buys: not the "água" of a detergent. */
+export function buildKeywordExcerpt(
+  description: string,
+  keywords: Keyword[],
+): MatchedItem['segments'] {
+  const item = analyzeTender({ object: '', items: [{ description }] });
+  const terms = keywords
+    .filter((keyword) => matchKeyword(keyword, item))
+    .flatMap(({ label }) => readTerms(label));
+  return buildExcerpt(description, new Set(terms));
 }

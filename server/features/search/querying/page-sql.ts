@@ -20,7 +20,7 @@ export interface Hit extends Omit<StoredTender, 'sourceUrl'> {
 }
 
 /** The counts repeat on each row. An empty page has one row with no hit. */
-export type PageRow = (Hit | { id: null }) & {
+type PageRow = (Hit | { id: null }) & {
   total: number;
   mentionCount: number;
   unknownValueCount: number;

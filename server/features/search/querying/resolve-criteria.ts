@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
 import type { Caller } from '../../../platform/http';
 import { getCompanyProfile, requireMembership } from '../../companies';
-import { readTerms } from '../analysis/thesaurus';
 import { loadKeywords } from '../load-keywords';
 import type { Keyword } from '../matching/keyword';
 import { TIERS } from '../matching/tiers';
@@ -60,7 +59,8 @@ export function resolveKeywords(
 ): ResolvedText {
   return {
     matches: buildMergedMatchesSql(buildKeywordMatchesSql(keywords, filter)),
-    terms: keywords.flatMap(({ label }) => readTerms(label)),
+    terms: [],
+    keywords,
     correctedQuery: null,
   };
 }

@@ -1,7 +1,7 @@
 import { searchProblems } from '@tender-finder/domain/search';
 import { sql } from 'kysely';
 import { ProblemError } from '../../../platform/http';
-import { MAX_CLAUSE_TERMS } from '../matching/keyword';
+import { type Keyword, MAX_CLAUSE_TERMS } from '../matching/keyword';
 import { type ParsedQuery, parseQuery } from '../matching/parse-query';
 import { correctQuery } from '../spelling/correct-query';
 import type { Sql } from './filter-sql';
@@ -17,6 +17,8 @@ export interface ResolvedText {
   isSingleScan?: boolean;
   /** The terms to highlight. */
   terms: string[];
+  /** Highlighted in place of `terms`, each in the items that buy it. */
+  keywords?: Keyword[];
   correctedQuery: string | null;
 }
 

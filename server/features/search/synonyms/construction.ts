@@ -58,6 +58,8 @@ export const CONSTRUCTION: Sector = {
   categories: {
     asfalto:
       'CBUQ, pavimentação asfáltica, recapeamento, emulsão asfáltica, tapa-buraco',
+    'cimento portland':
+      'cimento CP, cimento CPII, cimento CPIII, cimento CPIV, cimento CPV, cimento 50kg',
     CBUQ: 'pavimentação CBUQ, recapeamento CBUQ',
     pavimentação: 'pavimentação asfáltica, recapeamento, calçamento',
     calçamento:

@@ -60,7 +60,6 @@ export const FACILITIES: Sector = {
     entulho: 'remoção de entulho, caçamba de entulho, locação de caçamba',
     inseticida: 'larvicida, formicida, cupinicida',
     veneno: 'inseticida, raticida, herbicida',
-    portaria: 'controlador de acesso posto',
     vigilância:
       'vigilante, vigilância patrimonial, vigilância armada, vigilância desarmada',
     vigilante: 'vigilância patrimonial',
@@ -83,5 +82,5 @@ export const FACILITIES: Sector = {
     papel filme, papel de parede, papel lençol, pedra sanitária, cabo de
     vassoura, cabo de rodo, ar condicionado, condicionador de ar, cortina de ar,
     lã de aço, vigilância sanitária, vigilância em saúde, filtro solar,
-    porteiro eletrônico`,
+    protetor solar, porteiro eletrônico`,
 };

@@ -78,6 +78,6 @@ export const OFFICE: Sector = {
   compounds: `cadeira de rodas, cadeira de banho, cadeira odontológica, mesa de
     som, mesa de áudio, mesa digitalizadora, mesa cirúrgica, cama elástica, banco de dados,
     banco de preços, banco de capacitor, banco de bateria, pasta de dente, pasta
-    dental, pasta térmica, quadro de distribuição, quadro de comando, 
-    livro ata, livro de ponto, livro de protocolo`,
+    dental, pasta térmica, quadro de distribuição, quadro de comando,
+    refrigerador de água, livro ata, livro de ponto, livro de protocolo`,
 };

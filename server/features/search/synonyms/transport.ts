@@ -28,6 +28,7 @@ export const TRANSPORT: Sector = {
     lava jato, lava rápido, lavagem de veículo, lavagem automotiva, higienização de veículo
     funilaria, lanternagem
     gestão de frota, gerenciamento de frota
+    seguro, cobertura de seguro, apólice de seguro, cobertura securitária
     seguro de veículo, seguro veicular, seguro automotivo, seguro de frota, seguro de automóvel, seguro de carro
     transporte escolar, transporte de aluno, transporte de estudante
     passagem aérea, bilhete aéreo
