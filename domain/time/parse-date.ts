@@ -21,7 +21,8 @@ function parseMonth(text: string): number {
 export function parseDate(text: string): CalendarDate | null {
   const folded = foldText(text)
     .trim()
-    .replace(/\s+de\s+/g, ' ');
+    .replace(/\s+/g, ' ')
+    .replaceAll(' de ', ' ');
 
   const yearFirst = YEAR_FIRST.exec(folded);
   if (yearFirst) {

@@ -34,6 +34,8 @@ export interface Description {
 const MAX_OFFSETS = { measure: 20, form: 14, size: 12, bareNumber: 8 };
 // Longer numbers are the buyer's stock codes.
 const MAX_BARE_NUMBER_LENGTH = 4;
+// Measures are compared pairwise, and a table of numbers has few words to end the reading.
+const MAX_MEASURE_COUNT = 40;
 const MAX_COMPOUND_TOKEN_COUNT = 4;
 
 /** Skips prefixes such as `Lote 1 -` and `0012781 -`. */
@@ -88,7 +90,8 @@ export function readDescription(text: string): Description {
   for (const [index, token] of tokens.entries()) {
     const { kind, term } = token;
     const offset = words.size;
-    if (offset > MAX_OFFSETS.measure) break;
+    if (offset > MAX_OFFSETS.measure || measures.length >= MAX_MEASURE_COUNT)
+      break;
     if (kind === 'number' && token !== packSizeToken) {
       if (isMeasure(token, offset)) measures.push(...readMeasures(text, token));
       if (offset === 1 && measures.some(isDose)) nameKind = 'single';
