@@ -29,9 +29,7 @@ export function useSpreadsheetDownload<E extends Endpoint & { download: true }>(
     setIsDownloading(true);
     return api
       .call(endpoint, input, { timeoutMs: TIMEOUT_MS })
-      .then((content) =>
-        fileSharer.shareBytes(file, content as Uint8Array<ArrayBuffer>),
-      )
+      .then((content) => fileSharer.shareBytes(file, content))
       .finally(() => setIsDownloading(false));
   }
   return { download, isDownloading };

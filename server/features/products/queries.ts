@@ -1,4 +1,5 @@
 import type { ItemChoice, ProductFields } from '@tender-finder/domain/products';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 
 export type StoredProduct = ProductFields & { id: string };
@@ -13,6 +14,17 @@ export function listProducts(
     .where('companyId', '=', companyId)
     .orderBy('id')
     .execute();
+}
+
+/** Changes with any write to the company's products. Null when it has none. */
+export async function getProductsDigest(
+  db: Database,
+  companyId: string,
+): Promise<string | null> {
+  const { rows } = await sql<{ digest: string | null }>`
+    SELECT sum(hashtextextended(product::text, 0))::text AS digest
+    FROM product WHERE company_id = ${companyId}`.execute(db);
+  return rows[0]?.digest ?? null;
 }
 
 export function listItemChoices(

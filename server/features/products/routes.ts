@@ -11,6 +11,7 @@ import { MINUTE_MS } from '@tender-finder/domain/time';
 import type { Context } from '../../platform/context';
 import { defineRoute, type Route } from '../../platform/http';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
+import { createProductIndexLoader } from './matching/index-cache';
 import { listItemMatches } from './matching/list-item-matches';
 import { readProductFile } from './reading/read-product-file';
 import { deleteProducts, importProducts } from './save-products';
@@ -23,9 +24,15 @@ const READ_LIMIT: RateLimit = {
 };
 
 export function createProductRoutes(context: Context): Route[] {
+  const { db } = context;
+  const loadProductIndex = createProductIndexLoader(db);
   return [
     defineRoute(listItemMatchesEndpoint, async ({ scope, body }) => ({
-      items: await listItemMatches(context.db, scope, body.controlNumbers),
+      items: await listItemMatches(
+        { db, loadProductIndex },
+        scope,
+        body.controlNumbers,
+      ),
     })),
     defineRoute(readProductsEndpoint, async ({ caller, upload }) => {
       await consumeRateLimit(context, READ_LIMIT, caller.userId);

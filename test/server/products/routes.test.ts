@@ -206,6 +206,26 @@ describe('item matches', () => {
     ]);
   });
 
+  it('follow a product that was renamed', async () => {
+    const client = await createClient();
+    await client.importItems([buildProduct()]);
+    const [{ productId }] = await client.listMatches();
+
+    await client.syncRows('product', [
+      {
+        entity: 'product',
+        op: 'update',
+        rowId: productId!,
+        fields: { name: 'Arroz' },
+      },
+    ]);
+
+    expect((await client.listMatches())[0]).toMatchObject({
+      itemNumber: 20,
+      productId,
+    });
+  });
+
   it('compare the unit of a chosen product', async () => {
     const client = await createClient();
     await client.importItems([buildProduct({ name: 'Cereal' })]);

@@ -10,8 +10,9 @@ import type { CompanyScope } from '../../../platform/http';
 import { getCompanyProfile } from '../../companies';
 import { loadKeywords, matchStoredTenders } from '../../search';
 import { listTenderItems, listTendersByControlNumber } from '../../tenders';
-import { listItemChoices, listProducts } from '../queries';
-import { createProductIndex, type ProductIndex } from './product-index';
+import { listItemChoices } from '../queries';
+import type { LoadProductIndex } from './index-cache';
+import type { ProductIndex } from './product-index';
 
 type KeywordsByItemIndex = Map<number, string>;
 
@@ -67,17 +68,20 @@ function matchItems(
 
 /** Leaves out the unknown tenders. */
 export async function listItemMatches(
-  db: Database,
+  {
+    db,
+    loadProductIndex,
+  }: { db: Database; loadProductIndex: LoadProductIndex },
   scope: CompanyScope,
   controlNumbers: string[],
 ): Promise<TenderItemMatches[]> {
-  const [tenders, keywordsByTenderId, products, choices] = await Promise.all([
-    listTendersByControlNumber(db, controlNumbers),
-    matchKeywords(db, scope, controlNumbers),
-    listProducts(db, scope.companyId),
-    listItemChoices(db, scope.companyId, controlNumbers),
-  ]);
-  const productIndex = createProductIndex(products);
+  const [tenders, keywordsByTenderId, productIndex, choices] =
+    await Promise.all([
+      listTendersByControlNumber(db, controlNumbers),
+      matchKeywords(db, scope, controlNumbers),
+      loadProductIndex(scope.companyId),
+      listItemChoices(db, scope.companyId, controlNumbers),
+    ]);
   const results: TenderItemMatches[] = [];
   // One tender at a time lets other requests run between them.
   for (const tender of tenders) {
