@@ -1,5 +1,6 @@
 export { BuyerLink } from './buyers/buyer-link';
 export { MarketSection } from './market-section';
+export { formatPrice } from './prices/format-price';
 export {
   ItemReferencePrice,
   ReferencePriceFilter,

@@ -1,3 +1,5 @@
+// msw's responses have Node's streams, which cannot pipe to Expo's polyfill.
+import { WritableStream } from 'node:stream/web';
 import {
   assertFileSize,
   type FilePicker,

@@ -3,6 +3,7 @@ import type { ReferencePrice } from '@tender-finder/domain/market';
 import { type Decimal, formatUnitPrice } from '@tender-finder/domain/numbers';
 import type { ReactElement } from 'react';
 import { Column, createStyles, RADIUS, Row, Text } from '../../../ui';
+import { formatPrice } from '../../market';
 
 export const FIGURE_LABELS = {
   breakEven: 'Mínimo',
@@ -21,7 +22,7 @@ interface PriceFiguresProps {
   referencePrice: ReferencePrice | undefined;
 }
 
-function formatFigure(price: Decimal | null | undefined): string {
+function formatFigure(price: Decimal | null): string {
   return price ? formatUnitPrice(price) : '—';
 }
 
@@ -38,7 +39,7 @@ export function listPriceFigures({
     },
     {
       label: FIGURE_LABELS.reference,
-      text: formatFigure(referencePrice?.median),
+      text: referencePrice?.median ? formatPrice(referencePrice.median) : '—',
       note: referencePrice?.status === 'too_varied' ? 'varia muito' : undefined,
     },
     {

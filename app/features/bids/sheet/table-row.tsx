@@ -124,9 +124,9 @@ const useStyles = createStyles((colors) => ({
   header: { backgroundColor: colors.inset },
   item: { flex: 1 },
   brand: { width: '11%' },
-  unitCost: { width: 92 },
+  unitCost: { width: 86 },
   marginPct: { width: 72 },
-  typedUnitPrice: { width: 104 },
+  typedUnitPrice: { width: 94 },
   figure: { width: 80, fontVariant: ['tabular-nums'] },
-  total: { width: 104, fontVariant: ['tabular-nums'] },
+  total: { width: '11%', fontVariant: ['tabular-nums'] },
 }));
