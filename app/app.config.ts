@@ -57,7 +57,7 @@ export function createExpoConfig({
     },
     android: {
       package: applicationId,
-      // Without it the app gets no pushes. See docs/push.md.
+      // Without it the app gets no pushes. See docs/operations.md.
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       // Lets a local reminder fire on time.
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
