@@ -1,5 +1,6 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
+import type { StatementNamer } from './prepared-statements';
 
 // Classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown,
 // timeout), and 25006: a primary that became a read-only standby.
@@ -25,12 +26,17 @@ function throwQueryError(error: Error): never {
 }
 
 /** Marks connection errors where they arise. Elsewhere they look like any other service's. */
-export function wrapConnectionErrors(pool: pg.Pool): PostgresPool {
+export function wrapConnectionErrors(
+  pool: pg.Pool,
+  getStatementName: StatementNamer,
+): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect().catch(throwConnectionError);
       const query = (text: string, values: unknown[]) =>
-        client.query(text, values).catch(throwQueryError);
+        client
+          .query({ name: getStatementName(text), text, values })
+          .catch(throwQueryError);
       return {
         // Kysely uses its other overload only for cursors, which are not configured.
         query: query as unknown as PostgresPoolClient['query'],

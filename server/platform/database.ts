@@ -8,6 +8,7 @@ import {
 import pg from 'pg';
 import { wrapConnectionErrors } from './database-outage';
 import type { Logger } from './log';
+import { createStatementNamer } from './prepared-statements';
 
 export { isDatabaseOutage } from './database-outage';
 
@@ -74,7 +75,9 @@ export function createPool(
 /** Identifiers are camelCase in TypeScript and snake_case in raw SQL. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: wrapConnectionErrors(pool) }),
+    dialect: new PostgresDialect({
+      pool: wrapConnectionErrors(pool, createStatementNamer()),
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -1,6 +1,8 @@
 import { commonProblems } from '@tender-finder/domain/api';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database';
 import { type Caller, ProblemError } from '../../platform/http';
+import { PREPARED } from '../../platform/prepared-statements';
 import type { AccessTokens } from './access-tokens';
 
 /** The session is looked up on every request, so that revoking it is immediate. */
@@ -15,12 +17,9 @@ export async function authenticate(
       'The access token is invalid or expired',
     );
   }
-  const session = await db
-    .selectFrom('session')
-    .select('id')
-    .where('id', '=', caller.sessionId)
-    .executeTakeFirst();
-  if (!session) {
+  const { rows: sessions } = await sql`${PREPARED}
+    SELECT id FROM session WHERE id = ${caller.sessionId}`.execute(db);
+  if (sessions.length === 0) {
     throw new ProblemError(
       commonProblems.unauthenticated,
       'The session was revoked',

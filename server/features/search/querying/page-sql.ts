@@ -4,7 +4,8 @@ import { instantSchema } from '@tender-finder/domain/time';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { ProblemError } from '../../../platform/http';
-import type { StoredTender } from '../../tenders';
+import { PREPARED } from '../../../platform/prepared-statements';
+import { type StoredTender, TENDER_COLUMNS } from '../../tenders';
 import { buildValueRangeSql, type Sql } from './filter-sql';
 import { IS_BOUGHT_SQL } from './match-sql';
 import type { ResolvedText } from './resolve-text';
@@ -14,7 +15,6 @@ export type PageQuery = SearchCriteria & { limit: number; cursor?: string };
 export interface Hit extends Omit<StoredTender, 'sourceUrl'> {
   isMention: boolean;
   sortKey: string;
-
   /** The first item in which the query matched or, in a mention, occurs. */
   item: { number: number; description: string; otherItemCount: number } | null;
 }
@@ -25,6 +25,10 @@ type PageRow = (Hit | { id: null }) & {
   mentionCount: number;
   unknownValueCount: number;
 };
+
+const TENDER_COLUMNS_SQL = sql.join(
+  TENDER_COLUMNS.map((column) => sql.ref(`tender.${column}`)),
+);
 
 const FIRST_ITEM_SQL = sql.raw(`
   SELECT json_build_object('number', number, 'description', description,
@@ -78,14 +82,16 @@ export function buildPageSql(
   const [strategy, fence] = isSingleScan
     ? [sql`NOT MATERIALIZED`, sql``]
     : [sql`MATERIALIZED`, sql`OFFSET 0`];
-  return sql`
+  // The best plan for a join depends on how common its terms are.
+  const preparation = isSingleScan ? PREPARED : sql``;
+  return sql`${preparation}
     WITH hit AS ${strategy} (
       SELECT tender_id, proposal_close_at, tier, ${unitBits} AS unit_bits,
         NOT ${IS_BOUGHT_SQL} AS is_mention, ${sortKey} AS sort_key,
         ${buildValueRangeSql(query)} AS is_in_range
       FROM (${matches} ${fence}) search_match
     )
-    SELECT counts.*, tender.*, is_mention, sort_key::text,
+    SELECT counts.*, ${TENDER_COLUMNS_SQL}, is_mention, sort_key::text,
       (${FIRST_ITEM_SQL}) AS item
     FROM (
       SELECT count(*) FILTER (WHERE ${isListed} AND is_in_range) AS total,
@@ -97,7 +103,7 @@ export function buildPageSql(
       SELECT * FROM hit
       WHERE ${isListed} AND is_in_range AND ${buildAfterCursorSql(query.cursor)}
       ORDER BY ${mentionsLast} sort_key, proposal_close_at, tender_id
-      LIMIT ${query.limit + 1}
+      LIMIT ${sql.lit(query.limit + 1)}
     ) page ON true
     LEFT JOIN tender ON id = tender_id
     ORDER BY is_mention, page.sort_key, page.proposal_close_at, tender_id`;

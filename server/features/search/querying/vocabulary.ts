@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../platform/database';
+import { PREPARED } from '../../../platform/prepared-statements';
 import { PLACE_PREFIX } from '../analysis/place-terms';
 import { IS_BOUGHT_SQL } from './match-sql';
 
@@ -21,12 +22,12 @@ export async function countTenders(
   { db, now }: IndexReader,
   terms: string[],
 ): Promise<TenderCounts> {
-  const { rows } = await sql<{ term: string; tenderCount: number }>`
+  const { rows } = await sql<{ term: string; tenderCount: number }>`${PREPARED}
     SELECT sought.term, count(*) AS tender_count
     FROM unnest(${[...new Set(terms)]}::text[]) sought (term), LATERAL (
       SELECT FROM search_posting
       WHERE term = sought.term AND proposal_close_at > ${now}
-      ORDER BY proposal_close_at LIMIT ${MAX_TENDER_COUNT}
+      ORDER BY proposal_close_at LIMIT ${sql.lit(MAX_TENDER_COUNT)}
     ) posting
     GROUP BY sought.term ORDER BY sought.term`.execute(db);
   return new Map(rows.map(({ term, tenderCount }) => [term, tenderCount]));
