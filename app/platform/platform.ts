@@ -59,7 +59,7 @@ function getDeviceId({ storage, generateId }: AppDependencies): string {
 }
 
 export function createPlatform(dependencies: AppDependencies): Platform {
-  const connectivity = new Connectivity();
+  const connectivity = new Connectivity(dependencies.deviceClock);
   dependencies.network.subscribe((isConnected) =>
     connectivity.setDeviceConnected(isConnected),
   );

@@ -11,10 +11,8 @@ export function useResumeEffect(refresh: () => void): void {
       if (state === 'active') refresh();
     });
     const disposeReaction = reaction(
-      () => connectivity.isOnline,
-      (isOnline) => {
-        if (isOnline) refresh();
-      },
+      () => connectivity.reconnectCount,
+      () => refresh(),
     );
     return () => {
       subscription.remove();

@@ -34,7 +34,7 @@ export function createSyncDevice(
   const localFiles = createMemoryFiles();
   const deviceId = randomUUID();
   const notices: SyncNotice[] = [];
-  const client = createApiClient(server.url, new Connectivity());
+  const client = createApiClient(server.url, new Connectivity(server.clock));
   let clockSkewMs = 0;
   let deliverableReplyCount = Infinity;
 
