@@ -59,6 +59,7 @@ describe('spelling', () => {
     ['seringa 10ml', 'Seringa 10 ML'],
     ['cabo 2,5mm²', 'Cabo 1x2.50 mm'],
     ['split 12000 btu', 'Ar condicionado 12.000 BTUs'],
+    ['split 12 mil btus', 'Ar condicionado 12.000 BTUs'],
     ['arroz 5kg', 'Arroz, pacote de 05 quilos'],
     ['detergente 0,5 l', 'Detergente 500ml'],
     ['agulha 25x7', 'Agulha 25 X 07 mm'],

@@ -81,6 +81,14 @@ function joinMeasure(
   unit: Token,
 ): Token | undefined {
   if (number?.kind !== 'number' || number.measure) return undefined;
+  // "12 mil" is a number, and may still take a unit.
+  const thousands = unit.term === 'mil' && Number(number.term);
+  if (thousands)
+    return {
+      ...number,
+      term: String(Math.round(thousands * 1000)),
+      end: unit.end,
+    };
   const measure = normalizeMeasure(number.term, unit.term);
   return (
     measure && {

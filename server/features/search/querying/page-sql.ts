@@ -82,8 +82,8 @@ export function buildPageSql(
   const [strategy, fence] = isSingleScan
     ? [sql`NOT MATERIALIZED`, sql``]
     : [sql`MATERIALIZED`, sql`OFFSET 0`];
-  // The best plan for a join depends on how common its terms are.
-  const preparation = isSingleScan ? PREPARED : sql``;
+  // The best plan for a join or a pattern depends on the words searched.
+  const preparation = isSingleScan && !query.simplified ? PREPARED : sql``;
   return sql`${preparation}
     WITH hit AS ${strategy} (
       SELECT tender_id, proposal_close_at, tier, ${unitBits} AS unit_bits,
