@@ -8,6 +8,7 @@ import { extractPdfText } from '../../../server/features/vault/reading/extract-t
 import { parseCertificate } from '../../../server/features/vault/reading/parse-certificate';
 import { readCertificateEndpoint } from '@tender-finder/domain/vault';
 import { COURT_WORDINGS } from './wordings/courts';
+import { MIXED_WORDINGS } from './wordings/mixed';
 import { STATE_WORDINGS } from './wordings/states';
 import { TOWN_WORDINGS } from './wordings/towns';
 import { HOLDER, HOLDER_CNPJ } from './wordings/wording';
@@ -24,6 +25,7 @@ describe.each([
   ['state_cnd', STATE_WORDINGS],
   ['municipal_cnd', TOWN_WORDINGS],
   ['bankruptcy', COURT_WORDINGS],
+  ['certificate', MIXED_WORDINGS],
 ])('a %s PDF', (type, wordings) => {
   it.each(wordings)('is read with $layout', async ({ text, expected }) => {
     for (const layout of PDF_LAYOUTS) {

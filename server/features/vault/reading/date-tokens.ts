@@ -31,7 +31,7 @@ const DATE = new RegExp(
 
 // As in "Portaria Conjunta RFB/PGFN nº 1.751, de 2/10/2014".
 const LEGAL_CITATION =
-  /\b(?:lei|lc|decreto|portaria|instrucao|in|resolucao|provimento|ato|ordem de servico|medida provisoria|comunicado|norma)\b[^\d:]{0,50}\d[\d./-]*[a-z/-]{0,10}\d{0,4}(?:,? (?:de|publicad[ao] em)|,| -) $/;
+  /\b(?:lei|lc|dec(?:reto)?|port(?:aria)?|instrucao|in|res(?:olucao)?|provimento|ato|ordem de servico|medida provisoria|comunicado|norma)\b[^\d:]{0,50}\d[\d./-]*[a-z/-]{0,10}\d{0,4}(?:,? (?:de|publicad[ao] em)|,| -) $/;
 
 /** The first role whose pattern matches at a position wins. */
 const LABEL_PATTERNS: Record<DateRole, RegExp> = {
@@ -42,7 +42,7 @@ const LABEL_PATTERNS: Record<DateRole, RegExp> = {
   expiry:
     /(?:(?:fim|termino) d[ae] )?(?:validade|vigencia)|valid[ao]|vigente|vigora(?:ra)?|expira(?:ra|cao)?|vence(?:ra)?|(?:efeitos|eficacia|vale|valera|(?:utilizad|usad|aceit)[ao]) ate/,
   issue:
-    /emissao|expedicao|geracao|(?:emitid|expedid|gerad|lavrad|passad|extraid|datad)[ao]|liberacao|data da certidao|certidao no?\.? [\d./-]+,? de(?= \d)/,
+    /emissao|expedicao|geracao|(?:emitid|expedid|gerad|lavrad|passad|extraid|datad|finalizad|fornecid|liberad)[ao]|liberacao|data da certidao|certidao no?\.? [\d./-]+,? de(?= \d)/,
   print:
     /impress(?:ao|[ao])|obtid[ao]|assinad[ao]|data(?: ?(?:e|\/) ?hora)?(?= ?:)/,
   due: /vencimento/,

@@ -22,10 +22,11 @@ const CLAUSE_ENDINGS: Partial<Record<DateRole, RegExp>> = {
   expiry:
     /\b(?:ate|(?:encerra|termina|finda)(?:-?se)? (?:em|no dia))(?: o dia| a data de)?:? ?$/,
 };
-const SENTENCE_END = /(?<!\b(?:arts?|no?|ltda))\. /;
+const SENTENCE_END = /(?<!\b(?:arts?|no?|ltda|dec|res|port|inc|pref|mun))\. /;
 
 // "Vila Exemplo (MG), em " before a date.
-const PLACE_PREFIX = /[a-z)] ?(?:,| -|\/[a-z]{2})(?: em| aos?| no dia)? $/;
+const PLACE_PREFIX =
+  /[a-z)] ?(?:,| -|\/[a-z]{2}|\([a-z]{2}\))(?: em| aos?| no dia)? $/;
 
 export function isAfterPlaceName(text: string, { start }: Span): boolean {
   return PLACE_PREFIX.test(text.slice(Math.max(0, start - 20), start));

@@ -2,7 +2,7 @@ import type { CalendarDate } from '@tender-finder/domain/time';
 import type { CertificateReading } from '@tender-finder/domain/vault';
 import type { DateRole } from './date-tokens';
 import { isAfterPlaceName, labelDates, type LabelledDate } from './label-dates';
-import { addDuration, readDuration } from './read-duration';
+import { addDuration, type Duration, readDuration } from './read-duration';
 import { simplifyDateText } from './simplify-date-text';
 
 type CertificateDates = Pick<
@@ -10,7 +10,7 @@ type CertificateDates = Pick<
   'issuedAt' | 'expiresAt' | 'expirySource'
 >;
 
-const RANGE_SEPARATOR = /^ ?(?:a|ate|e|ao dia|-):? ?$/;
+const RANGE_SEPARATOR = /^[ ,]*(?:ao?|ate|e|-)(?: o)?(?: dia| a data de)?:? ?$/;
 
 /** As in "válida somente com o selo". It must not claim a date that stands nearby. */
 const LABEL_WITHOUT_DATE =
@@ -55,17 +55,25 @@ function inferTableDates(
   text: string,
   dates: LabelledDate[],
   statedIssueDate: CalendarDate | undefined,
+  duration: Duration | undefined,
 ): CalendarDate[] {
   const hasExpiryLabel = /\b(?:validade|valid[ao] ate)\b/.test(text);
-  const hasUnusedIssueLabel =
-    !statedIssueDate && /\b(?:emissao|expedicao|emitid[ao] em)\b/.test(text);
-  const labelCount = Number(hasExpiryLabel) + Number(hasUnusedIssueLabel);
+  const hasIssueLabel = /\b(?:emissao|expedicao|emitid[ao] em)\b/.test(text);
+  const lacksIssueDate =
+    !statedIssueDate && (hasIssueLabel || duration !== undefined);
+  const expectedCount = Number(hasExpiryLabel) + Number(lacksIssueDate);
   const unusedDates = new Set(
     dates
       .filter(({ role, date }) => !role && date !== statedIssueDate)
       .map(({ date }) => date),
   );
-  return unusedDates.size <= labelCount ? [...unusedDates].sort() : [];
+  if (unusedDates.size > expectedCount) return [];
+  // An issue date that stands just before the expiry label was paired with it.
+  if (lacksIssueDate && unusedDates.size === 1) {
+    for (const { role, date } of dates)
+      if (role === 'expiry') unusedDates.add(date);
+  }
+  return [...unusedDates].sort();
 }
 
 export function readDates(normalizedText: string): CertificateDates {
@@ -86,7 +94,7 @@ export function readDates(normalizedText: string): CertificateDates {
 
   const statedIssueDate =
     findDate('issue') ?? findSignatureDate(text, dates) ?? findDate('start');
-  const tableDates = inferTableDates(text, dates, statedIssueDate);
+  const tableDates = inferTableDates(text, dates, statedIssueDate, duration);
   const issuedAt =
     statedIssueDate ?? tableDates[0] ?? findDate('print') ?? null;
 

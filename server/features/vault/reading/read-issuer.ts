@@ -12,7 +12,7 @@ const STATE_NAME = new RegExp(
   `(?:^|\\bd[aeo] )(${[...UF_BY_NAME.keys()].sort((a, b) => b.length - a.length).join('|')})\\b`,
 );
 const TOWN_NAME =
-  /(?:prefeitura(?: municipal| do munic[ií]pio| da cidade)?|munic[ií]pio) (d[aeo] \p{L}(?:[\p{L}' ]|(?<! )-){1,50}?) ?(?:$|[,./(–]| -|-\p{L}{2}$|\b(?:cnpj|estado|secretaria|certi))/imu;
+  /(?:prefeitura(?: municipal| do munic[ií]pio| da cidade)?|pref\. ?mun\.|munic[ií]pio) (d[aeo] \p{L}(?:[\p{L}' ]|(?<! )-){1,50}?) ?(?:$|[,./(–]| -|-\p{L}{2}$|\b(?:cnpj|estado|secretaria|certi))/imu;
 
 function findUf(normalizedText: string): Uf | undefined {
   return UF_BY_NAME.get(STATE_NAME.exec(normalizedText)?.[1] ?? '');

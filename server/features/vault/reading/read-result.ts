@@ -13,14 +13,14 @@ const STATED_RESULT = new RegExp(
 );
 
 const NEGATIVE_EFFECT =
-  /\b(?:com|c\/|tem|mesmos|produz) ?(?:os? )?efeito(?:s|\(s\))? (?:d[ae] )?(?:uma )?(?:certidao )?negativ/;
+  /\b(?:com|c\/|tem|mesmos?|produz|possui|surte) ?(?:os? )?(?:efeito(?:s|\(s\))?|forca) (?:d[ae] )?(?:uma )?(?:certidao )?negativ/;
 /** The effect is denied, or belongs to another certificate that could be requested. */
 const DENIED_EFFECT =
-  /\b(?:nao (?:tem|produz)|obter|obtencao|requerer|solicitar|impede[m]?)\b[^.]{0,60}?efeito/g;
+  /\b(?:nao (?:tem|produz|possui|surte)|obter|obtencao|requerer|solicitar|impede[m]?)\b[^.]{0,60}?(?:efeito|forca)/g;
 const NO_DEBTS =
-  /\bnada deve|\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao(?: fiscal)?(?: do contribuinte)?(?: e)?:? regular|\bquites?\b/;
+  /\bnada deve|\b(?:nao|nada) (?:consta|exist|possui|ha\b|(?:foi|foram) (?:encontrad|localizad|constatad|identificad))|inexist|situacao(?: fiscal)?(?: do contribuinte)?(?: e)?:? regular|situacao fiscal[^.]{0,200}: regular\b|(?<!nao (?:se )?)\b(?:encontra(?:-?se)?|esta) (?:regular|em dia)\b|nao (?:se encontra|esta) em debito|\bquites?\b/;
 const DEBTS =
-  /verifi(?:cou|quei) constar|(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)/;
+  /verifi(?:cou|quei) constar|(?<!nao |nada )\b(?:consta(?:m|r|rem)?|existe(?:m)?|possui) (?:[ao]s? seguintes? )?(?:debito|pendencia|como inadimplente|processo|aco?[ae]|distribuic)|(?<!nao (?:se )?)\b(?:encontra(?:-?se)?|esta) (?:em debito|inadimplente|(?:em situacao )?irregular)/;
 const SUSPENDED_DEBTS =
   /(?<!sem |nao [a-z ]{0,20})exigibilidade (?:esta )?suspensa/;
 

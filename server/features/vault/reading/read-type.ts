@@ -37,9 +37,12 @@ const TITLES: TypePatterns<DocumentType | 'certificate' | null> = [
   ],
   [
     'certificate',
-    /certid(?:ao|oes)|debitos tributarios|certific(?:ado|amos|a|o)\b/,
+    /certid(?:ao|oes)|debitos tributarios|certific(?:ado|amos|a|o)\b|(?:declaracao|atestado) de (?:inexistencia de debito|regularidade fiscal)/,
   ],
 ];
+
+// A purpose above the title names another document: "Finalidade: alvará".
+const PURPOSE = /\b(?:finalidade|para fins de)\b.{0,120}?(?=certidao)/;
 
 const COURT =
   /poder judiciario|tribunal de justica|\bcomarca\b|distribui(?:dor\b|cao|coes)|\bforo\b|\btj[a-z]{2,3}\b/;
@@ -60,7 +63,7 @@ const TAX_AUTHORITIES: TypePatterns<DocumentType> = [
   ],
   [
     'municipal_cnd',
-    /prefeitura|municipio d[aeo] |(?:secretaria|fazenda|publica|receita|ativa|tributario|negativa|certidao) municipal|municipais|geral do municipio|mobiliari/,
+    /prefeitura|\bpref\. ?mun|municipio d[aeo] |(?:secretaria|fazenda|publica|receita|ativa|tributario|negativa|certidao) municipal|municipais|geral do municipio|mobiliari/,
   ],
   [
     'state_cnd',
@@ -119,7 +122,7 @@ function readCertificateType(
 
 export function readType(normalizedText: string): DocumentType | null {
   const heading = normalizedText.slice(0, HEADING_LENGTH);
-  const title = findEarliestMatch(heading, TITLES) ?? null;
+  const title = findEarliestMatch(heading.replace(PURPOSE, ''), TITLES) ?? null;
   return title === 'certificate'
     ? readCertificateType(normalizedText, heading)
     : title;
