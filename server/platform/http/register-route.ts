@@ -39,6 +39,13 @@ function buildSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** A blank parameter, as in `?q=&limit=`, means the same as an absent one. */
+function omitBlankParameters(query: object): object {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
+}
+
 export function registerRoute(
   fastify: FastifyInstance,
   checks: AccessChecks,
@@ -62,6 +69,10 @@ export function registerRoute(
         request,
         await checkAccess(checks, endpoint, request),
       );
+    },
+    preValidation(request, _reply, done) {
+      request.query = omitBlankParameters(request.query as object);
+      done();
     },
     async handler(request, reply) {
       const output = await route.handle({
