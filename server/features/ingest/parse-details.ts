@@ -45,11 +45,18 @@ const itemRecordSchema = z.object({
   temResultado: z.boolean().nullish(),
 });
 
+/** Some of PNCP's links carry a stray port, as in `pncp.gov.br:50439`. */
+function normalizeFileUrl(link: string): string {
+  const url = new URL(link);
+  if (url.hostname === 'pncp.gov.br') url.port = '';
+  return url.href;
+}
+
 const fileRecordSchema = z.object({
   sequencialDocumento: z.int(),
   titulo: sourceTextSchema,
   tipoDocumentoNome: sourceTextSchema,
-  url: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).href),
+  url: z.url({ protocol: /^https?$/ }).transform(normalizeFileUrl),
   dataPublicacaoPncp: sourceInstantSchema,
   statusAtivo: z.boolean().nullish(),
 });

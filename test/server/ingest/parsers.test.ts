@@ -179,6 +179,15 @@ describe('attachment', () => {
     expect(parseTenderAttachment({ ...record, statusAtivo: false })).toBeNull();
   });
 
+  test('loses a stray port in its PNCP link', () => {
+    expect(
+      parseTenderAttachment({
+        ...record,
+        url: 'https://pncp.gov.br:50439/pncp-api/arquivos/1',
+      })?.url,
+    ).toBe('https://pncp.gov.br/pncp-api/arquivos/1');
+  });
+
   test('is unreadable unless its link is HTTP(S)', () => {
     expect(() =>
       parseTenderAttachment({ ...record, url: 'javascript:alert(1)' }),
