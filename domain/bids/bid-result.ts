@@ -36,9 +36,7 @@ export function summarizeResults(
   lines: readonly BidLine[],
   items: readonly TenderItem[],
 ): BidResult {
-  const wonAwards = results
-    .filter(({ outcome }) => outcome === 'won')
-    .map(({ award }) => award);
+  const wonAwards = results.flatMap(({ ownAwards }) => ownAwards);
   const awardedNumbers = new Set(results.map(({ award }) => award.itemNumber));
   const offeredItems = lines.filter(isLineOffered).map(({ item }) => item);
   const pendingItems = (offeredItems.length > 0 ? offeredItems : items).filter(
@@ -47,7 +45,7 @@ export function summarizeResults(
       (status === 'in_progress' || status === 'awarded'),
   );
   return {
-    wonItemCount: wonAwards.length,
+    wonItemCount: results.filter(({ outcome }) => outcome === 'won').length,
     lostItemCount: results.filter(({ outcome }) => outcome === 'lost').length,
     pendingItemCount: pendingItems.length,
     wonValue: sumMoney(

@@ -19,6 +19,8 @@ export interface ItemResult {
   outcome: (typeof OUTCOME_ORDER)[number];
   /** The company's own award or, without one, the item's lowest. */
   award: ItemAward;
+  /** Every award to the company: a buyer may award one item in several parts. */
+  ownAwards: ItemAward[];
   /** Undefined when the sheet offered no price for the item. */
   line: OfferedLine | undefined;
 }
@@ -28,12 +30,20 @@ function compareItem(
   line: OfferedLine | undefined,
   companyCnpj: string,
 ): ItemResult {
-  const ownAward = awards.find(({ supplier }) => supplier.id === companyCnpj);
-  if (ownAward) return { outcome: 'won', award: ownAward, line };
+  const ownAwards = awards.filter(
+    ({ supplier }) => supplier.id === companyCnpj,
+  );
+  const [ownAward] = ownAwards;
+  if (ownAward) return { outcome: 'won', award: ownAward, ownAwards, line };
   const lowestAward = awards.reduce((lowest, award) =>
     new Big(award.unitValue).lt(lowest.unitValue) ? award : lowest,
   );
-  return { outcome: line ? 'lost' : 'not_bid', award: lowestAward, line };
+  return {
+    outcome: line ? 'lost' : 'not_bid',
+    award: lowestAward,
+    ownAwards,
+    line,
+  };
 }
 
 /** One result for each awarded item: the won ones first, then the lost, then the rest. */

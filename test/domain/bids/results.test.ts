@@ -83,6 +83,16 @@ describe('a card', () => {
     });
   });
 
+  test('adds up an item that was awarded in parts', () => {
+    const awards = ['60', '40'].map((quantity) =>
+      buildItemAward({ supplier: COMPANY, quantity }),
+    );
+
+    expect(
+      summarizeResults(listItemResults(awards, [], COMPANY.id), [], []),
+    ).toMatchObject({ wonItemCount: 1, wonValue: '140.00' });
+  });
+
   test.each([
     ['Ganhou 2 de 3 itens', buildResult(2, 1)],
     ['Ganhou 1 item', buildResult(1, 0)],
