@@ -1,7 +1,7 @@
 import type { ServerDependencies } from './dependencies';
 import { createAccountRoutes } from './features/accounts';
 import { createAlertRoutes } from './features/alerts';
-import { createBidRoutes } from './features/bids';
+import { createBidRoutes, mapItemWinners } from './features/bids';
 import { createBillingRoutes } from './features/billing';
 import { createCatalogRoutes } from './features/catalog';
 import { createCompanyRoutes } from './features/companies';
@@ -48,9 +48,12 @@ export function createRoutes(dependencies: ServerDependencies): Route[] {
     ...createSettingsRoutes(dependencies),
     ...createSyncRoutes(dependencies, syncRules),
     ...createTeamRoutes(dependencies),
-    ...createTenderRoutes(dependencies, (tender, userId) =>
-      requestTenderDetails(dependencies, tender, userId),
-    ),
+    ...createTenderRoutes(dependencies, {
+      onTenderOpened: (tender, userId) =>
+        requestTenderDetails(dependencies, tender, userId),
+      mapItemWinners: (controlNumber, userId) =>
+        mapItemWinners(dependencies, controlNumber, userId),
+    }),
     ...createIngestRoutes(dependencies, [
       () => isHistoryLoading(dependencies.db),
       async () => (await dependencies.isImportRunning?.()) ?? false,

@@ -6,7 +6,6 @@ import { itemAwardSchema } from './item-results';
 
 const BID_ENDPOINT = {
   access: 'member',
-  requiresSubscription: true,
   params: companyParamsSchema.extend({ controlNumber: controlNumberSchema }),
   problems: [tenderNotFoundProblem],
 } as const;
@@ -34,5 +33,6 @@ export const listItemAwardsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/companies/:companyId/bids/:controlNumber/awards',
   summary: "List who won a tender's items, and at what price",
+  requiresSubscription: true,
   response: z.object({ items: z.array(itemAwardSchema) }),
 });

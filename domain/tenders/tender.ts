@@ -77,8 +77,17 @@ export const tenderAttachmentSchema = z.object({
 });
 export type TenderAttachment = z.infer<typeof tenderAttachmentSchema>;
 
+/** An item's lowest award. Null without a result, and for a caller with no subscribed company. */
+const itemWinnerSchema = z.object({
+  /** Also null when the winner is a person or a foreign supplier. */
+  winnerCnpj: z.string().nullish(),
+  winnerName: z.string().nullish(),
+  awardedUnitValue: decimalSchema.nullish(),
+});
+export type ItemWinner = z.infer<typeof itemWinnerSchema>;
+
 export const tenderDetailSchema = tenderSchema.extend({
-  items: z.array(tenderItemSchema),
+  items: z.array(tenderItemSchema.extend(itemWinnerSchema.shape)),
   attachments: z.array(tenderAttachmentSchema),
 });
 export type TenderDetail = z.infer<typeof tenderDetailSchema>;

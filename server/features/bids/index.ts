@@ -1,5 +1,6 @@
 export { attachBidRows } from './card-rows';
 export { bidHandlers } from './handlers';
+export { mapItemWinners } from './item-winners';
 export {
   bidIngestListener,
   bidResultListener,

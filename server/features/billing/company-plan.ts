@@ -107,6 +107,19 @@ export async function requireSubscription(
   }
 }
 
+/** Guards an export of the company's own data, which a former subscriber keeps. */
+export async function requirePaidOrExpiredPlan(
+  context: Context,
+  { companyId }: CompanyScope,
+): Promise<void> {
+  if ((await getPlanStatus(context, companyId)) === 'none') {
+    throw new ProblemError(
+      commonProblems.subscriptionRequired,
+      `Company ${companyId} is on the free plan`,
+    );
+  }
+}
+
 /** A sync write guard. It counts under the scope's lock, so concurrent creates cannot pass a limit. */
 export async function checkPlanLimits(
   context: WriteContext,

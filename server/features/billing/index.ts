@@ -1,7 +1,7 @@
 export {
   checkPlanLimits,
-  getPlanStatus,
   isCompanyPaid,
+  requirePaidOrExpiredPlan,
   requireSubscription,
 } from './company-plan';
 export { createBillingJobHandlers } from './jobs';

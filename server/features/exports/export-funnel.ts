@@ -1,4 +1,3 @@
-import { commonProblems } from '@tender-finder/domain/api';
 import {
   type CardFields,
   COLUMN_LABELS,
@@ -7,12 +6,10 @@ import {
 } from '@tender-finder/domain/funnel';
 import type { Tender } from '@tender-finder/domain/tenders';
 import type { Context } from '../../platform/context';
-import { ProblemError } from '../../platform/http';
 import {
   type SpreadsheetColumn,
   writeSpreadsheet,
 } from '../../platform/spreadsheet';
-import { getPlanStatus } from '../billing';
 import { listMembers } from '../companies';
 import { listCompanyCards } from '../funnel';
 import { listTendersByControlNumber } from '../tenders';
@@ -47,13 +44,6 @@ export async function exportFunnel(
   context: Context,
   companyId: string,
 ): Promise<Buffer> {
-  // A former subscriber can always take the company's own data out.
-  if ((await getPlanStatus(context, companyId)) === 'none') {
-    throw new ProblemError(
-      commonProblems.subscriptionRequired,
-      'The company is on the free plan',
-    );
-  }
   const { db } = context;
   const cards = await listCompanyCards(db, companyId);
   const [tenders, members] = await Promise.all([

@@ -8,6 +8,7 @@ export {
   TENDER_COLUMNS,
   toStoredTender,
 } from './queries';
+export { requireTender } from './require-tender';
 export {
   deleteTenders,
   listEndedTenders,

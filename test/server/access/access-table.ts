@@ -31,9 +31,10 @@ export const ACCESS_TABLE: Record<
   'POST /v1/companies/:companyId/alert-hits/read': 'members',
   'POST /v1/companies/:companyId/alert-hits/read-all': 'members',
   'GET /v1/companies/:companyId/bids/:controlNumber/awards': 'paidMembers',
-  'GET /v1/companies/:companyId/bids/:controlNumber/documents': 'paidMembers',
+  'GET /v1/companies/:companyId/bids/:controlNumber/documents':
+    'paidOrExpiredMembers',
   'POST /v1/companies/:companyId/bids/:controlNumber/spreadsheet':
-    'paidMembers',
+    'paidOrExpiredMembers',
   'GET /v1/companies/:companyId/buyers/:buyerCnpj/suppliers': 'paidMembers',
   'GET /v1/companies/:companyId/competitors': 'paidMembers',
   'POST /v1/companies/:companyId/deletion': 'admins',

@@ -1,4 +1,5 @@
 import { listItemAwardsEndpoint } from '@tender-finder/domain/bids';
+import { getTenderEndpoint } from '@tender-finder/domain/tenders';
 import { describe, expect, test } from 'vitest';
 import { buildResultRecord, RIVAL } from '../../support/builders/bids';
 import { buildCompanyProfile } from '../../support/builders/companies';
@@ -99,6 +100,44 @@ test("the awards name each item's winner and price", async () => {
     { itemNumber: 1, unitValue: '1.45', supplier: COMPANY },
     { itemNumber: 2, unitValue: '1.4', supplier: RIVAL },
   ]);
+});
+
+describe("a tender's item", () => {
+  async function getAwardedItem(
+    winner: { id: string; name: string },
+    { isSubscribed = true } = {},
+  ) {
+    const { user, tender, changeSource } = await trackTender({ isSubscribed });
+    await changeSource(buildPublication(buildResultRecord(1, winner, 1.4)));
+    const { body } = await server.call(getTenderEndpoint, {
+      user,
+      params: { controlNumber: tender.controlNumber },
+    });
+    return body.items[0];
+  }
+
+  test('names its winner to a subscriber', async () => {
+    expect(await getAwardedItem(RIVAL)).toMatchObject({
+      winnerCnpj: RIVAL.id,
+      winnerName: RIVAL.name,
+      awardedUnitValue: '1.4',
+    });
+  });
+
+  test('has no CNPJ when a person won it', async () => {
+    expect(
+      await getAwardedItem({ id: '52998224725', name: 'Produtor Rural' }),
+    ).toMatchObject({ winnerCnpj: null, awardedUnitValue: '1.4' });
+  });
+
+  test('hides its winner from a free account', async () => {
+    expect(await getAwardedItem(RIVAL, { isSubscribed: false })).toMatchObject({
+      hasResult: true,
+      winnerCnpj: null,
+      winnerName: null,
+      awardedUnitValue: null,
+    });
+  });
 });
 
 describe('the team', () => {
