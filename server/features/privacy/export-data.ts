@@ -7,6 +7,7 @@ import type { FileStore } from '../../platform/files';
 import { ProblemError } from '../../platform/http';
 import { buildTextEntry, type ZipEntry } from '../../platform/zip-stream';
 import { getUser } from '../accounts';
+import { listStoredHits } from '../alerts';
 import { findSubscription } from '../billing';
 import { listCompanies, requireMembership } from '../companies';
 import { type EntityHandler, listEntityRows } from '../sync';
@@ -32,6 +33,7 @@ function buildReadme(handlers: EntityHandler[]): string {
     'empresas: uma pasta por empresa, com os arquivos do cofre em "arquivos".',
     'Os horários estão em UTC.',
     '',
+    'alertHit.json: Licitações encontradas pelos alertas',
     ...handlers.map(({ entity }) => `${entity.name}.json: ${entity.label}`),
   ].join('\r\n');
 }
@@ -108,11 +110,12 @@ export async function* generateExportEntries(
     await listCompanies(db, userId)
   ).entries()) {
     // A long download must not outlast the user's removal from a company.
-    await requireMembership(db, userId, id);
-    yield* generateScopeEntries(
-      context,
-      { kind: 'company', id },
-      `empresas/${buildNumberedName(index, legalName)}`,
+    const scope = await requireMembership(db, userId, id);
+    const directory = `empresas/${buildNumberedName(index, legalName)}`;
+    yield buildJsonEntry(
+      `${directory}/alertHit.json`,
+      await listStoredHits(db, scope),
     );
+    yield* generateScopeEntries(context, { kind: 'company', id }, directory);
   }
 }

@@ -4,7 +4,9 @@ import {
   markAlertHitReadEndpoint,
   markAllAlertHitsReadEndpoint,
 } from '@tender-finder/domain/alerts';
+import { exportDataEndpoint } from '@tender-finder/domain/privacy';
 import { DAY_MS } from '@tender-finder/domain/time';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { pruneAlertHits } from '../../../server/features/alerts/retention';
 import {
@@ -199,4 +201,24 @@ test('a tender whose hits were pruned does not hit again when it changes', async
   expect(
     await listHitObjects({ user: await signInUser(server, user), company }),
   ).toEqual([]);
+});
+
+test("the data export has the company's hits with the user's read marks", async () => {
+  await createAlertAccount();
+  const { user, company, params, alertProfileId } = await createAlertAccount();
+  const [record] = await runBatch([CHAIRS]);
+  const controlNumber = record.numeroControlePNCP;
+  await server.call(markAlertHitReadEndpoint, {
+    user,
+    params,
+    body: { controlNumber },
+  });
+
+  const { bytes } = await server.call(exportDataEndpoint, { user });
+
+  const file =
+    unzipSync(bytes)[`empresas/1 - ${company.legalName}/alertHit.json`];
+  expect(JSON.parse(strFromU8(file))).toMatchObject([
+    { alertProfileId, controlNumber, read: true },
+  ]);
 });
