@@ -1,15 +1,31 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { Clock } from '@tender-finder/domain/time';
 import type { Database } from '../../platform/database';
 import { enqueueJob } from '../../platform/jobs';
-import { getFirstStartInstant, type IngestListener } from '../ingest';
+import {
+  getFirstStartInstant,
+  type IngestListener,
+  type TenderChange,
+} from '../ingest';
 import type { StoredTender } from '../tenders';
 import { matchAlertsJob } from './jobs';
 import { MAX_TENDER_AGE_MS } from './retention';
 
-function listMatchedFields(tender: StoredTender): unknown[] {
-  const { object, estimatedValue, status, proposalCloseAt } = tender;
-  return [object, estimatedValue, status, proposalCloseAt];
+const MATCHED_FIELDS = [
+  'object',
+  'uf',
+  'ibgeCityCode',
+  'modalityCode',
+  'estimatedValue',
+  'status',
+  'proposalCloseAt',
+] as const;
+
+/** A correction can open a tender, or bring it within a profile's criteria. */
+function canCauseHit({ before, after, items }: TenderChange): boolean {
+  return (
+    items.updated.length > 0 ||
+    MATCHED_FIELDS.some((field) => before[field] !== after[field])
+  );
 }
 
 export function createAlertIngestListener(clock: Clock): IngestListener {
@@ -32,19 +48,10 @@ export function createAlertIngestListener(clock: Clock): IngestListener {
 
   return {
     onTendersStored: queueRecentTenders,
-    // A correction can open a tender, or bring it within a profile's criteria.
     onTendersChanged: (tx, changes) =>
       queueRecentTenders(
         tx,
-        changes
-          .filter(
-            ({ before, after }) =>
-              !isDeepStrictEqual(
-                listMatchedFields(before),
-                listMatchedFields(after),
-              ),
-          )
-          .map(({ after }) => after),
+        changes.filter(canCauseHit).map(({ after }) => after),
       ),
     async onRunEnded(tx, { id: batchId }) {
       const { numUpdatedRows } = await tx

@@ -6,6 +6,7 @@ import {
   type JobHandler,
 } from '../../platform/jobs';
 import { matchBatch } from './matching/match-batch';
+import { notifyProfiles, notifyProfilesJob } from './notify-profiles';
 import { pruneAlertHits } from './retention';
 
 export const matchAlertsJob = defineJob({
@@ -23,6 +24,9 @@ export function createAlertJobHandlers(context: Context): JobHandler[] {
   return [
     createJobHandler(matchAlertsJob, ({ batchId }) =>
       matchBatch(context, batchId),
+    ),
+    createJobHandler(notifyProfilesJob, (page) =>
+      notifyProfiles(context, page),
     ),
     createJobHandler(pruneAlertHitsJob, () => pruneAlertHits(context)),
   ];

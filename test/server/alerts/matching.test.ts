@@ -4,10 +4,12 @@ import {
   previewAlertEndpoint,
 } from '@tender-finder/domain/alerts';
 import { getTenderEndpoint } from '@tender-finder/domain/tenders';
+import { MINUTE_MS } from '@tender-finder/domain/time';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { matchBatch } from '../../../server/features/alerts/matching/match-batch';
+import { notifyProfiles } from '../../../server/features/alerts/notify-profiles';
 import { storeCatalogEntries } from '../../../server/features/catalog';
 import { buildAlertProfileFields } from '../../support/builders/alerts';
 import { createSubscription } from '../../support/server/billing';
@@ -117,6 +119,34 @@ describe('a batch', () => {
     const [record] = await runBatch([{ ...CHAIRS, situacaoCompraId: 4 }]);
 
     await runBatch([{ ...record, situacaoCompraId: 1 }]);
+
+    expect(account.listPushes()).toHaveLength(1);
+  });
+
+  test('takes a tender whose place was corrected', async () => {
+    const account = await createAlertAccount({ ufs: ['MG'] });
+    const [record] = await runBatch([CHAIRS]);
+
+    await runBatch([{ ...record, ...IN_BELO_HORIZONTE }]);
+
+    expect(account.listPushes()).toHaveLength(1);
+  });
+
+  test('takes a tender whose item was corrected', async () => {
+    const account = await createAlertAccount({ keywords: ['geladeira'] });
+    const controlNumber = server.pncp.publishTender({
+      items: [{ descricao: 'Conforme edital' }],
+    });
+    await server.runIngest();
+    await server.runIngest();
+    server.clock.advance(MINUTE_MS);
+
+    server.pncp.changeTender(controlNumber, {
+      type: 'put_item',
+      item: { numeroItem: 1, descricao: 'Geladeira duplex' },
+    });
+    await server.runIngest();
+    await server.runIngest();
 
     expect(account.listPushes()).toHaveLength(1);
   });
@@ -299,7 +329,7 @@ describe('recovery', () => {
     });
   }
 
-  test.each(['alert_queue', 'push', 'alert_hit_group', 'alert_tender'])(
+  test.each(['alert_queue', 'alert_hit_group', 'alert_tender'])(
     'a batch killed while writing %s loses no hit and repeats none',
     async (tableName) => {
       const account = await createAlertAccount();
@@ -314,6 +344,24 @@ describe('recovery', () => {
       ]);
     },
   );
+
+  test('a repeated notification job sends one push', async () => {
+    const account = await createAlertAccount();
+    const { batchId } = await queueBatch([CHAIRS]);
+    await server.runJobs();
+    const profiles = await server.db
+      .selectFrom('alertProfile')
+      .select('number')
+      .execute();
+
+    await notifyProfiles(server.dependencies, {
+      batchId,
+      profileNumbers: profiles.map(({ number }) => number),
+    });
+    await server.runJobs();
+
+    expect(account.listPushes()).toHaveLength(1);
+  });
 
   test('two workers and a later retry of one batch send one push', async () => {
     const account = await createAlertAccount();

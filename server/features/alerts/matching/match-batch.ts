@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '../../../platform/context';
-import { notifyCompanies } from '../../notifications';
+import { enqueueJob } from '../../../platform/jobs';
+import { notifyProfilesJob } from '../notify-profiles';
 import { type ActiveProfile, readActiveProfilePages } from './active-profiles';
-import { createNoticeBuilder } from './alert-notices';
 import { type BatchTender, dequeueBatchTenders } from './batch-tenders';
 import { type HitGroup, matchProfile } from './match-profile';
 import {
@@ -35,16 +35,17 @@ async function matchTenders(
   tenders: BatchTender[],
 ): Promise<void> {
   const cache = createProductMatchCache(context.db, tenders);
-  const buildNotice = createNoticeBuilder(batchId, tenders);
   const profileNumbersByTender = new Map<number, number[]>(
     tenders.map(({ id }) => [id, []]),
   );
 
   async function storeGroups(groups: HitGroup[]): Promise<void> {
     if (groups.length === 0) return;
-    // This order locks a company before its profiles, as deleting the company does.
-    await notifyCompanies(context, groups.map(buildNotice));
     await insertHitGroups(context, batchId, groups);
+    await enqueueJob(context.db, notifyProfilesJob, {
+      batchId,
+      profileNumbers: groups.map(({ profile }) => profile.number),
+    });
     for (const group of groups) {
       for (const { id } of group.tenders)
         profileNumbersByTender.get(id)?.push(group.profile.number);
@@ -66,8 +67,8 @@ async function matchTenders(
 }
 
 /**
- * Dequeues a batch, stores its hits and queues its pushes in one transaction:
- * a run that is killed changes nothing, and a repeated run finds no tenders.
+ * Dequeues a batch, stores its hits and queues their notification jobs in one
+ * transaction: a killed run changes nothing, and a repeat finds no tenders.
  */
 export function matchBatch(context: Context, batchId: number): Promise<void> {
   return context.db.transaction().execute(async (db) => {
