@@ -10,6 +10,22 @@ import { findAccountByEmail } from './queries';
 import { accountRateLimits } from './rate-limits';
 import { createSession, type IssuedSession } from './sessions';
 
+/** Returns undefined if a reset or an account deletion has replaced `passwordHash` since it was read. */
+function createSessionIfHashIsCurrent(
+  context: Context,
+  { id, passwordHash }: { id: string; passwordHash: string },
+): Promise<IssuedSession | undefined> {
+  return context.db.transaction().execute(async (db) => {
+    const account = await db
+      .selectFrom('userAccount')
+      .select('id')
+      .where((eb) => eb.and({ id, passwordHash }))
+      .forShare()
+      .executeTakeFirst();
+    return account && createSession({ ...context, db }, id);
+  });
+}
+
 export async function signIn(
   context: Context,
   { email, password }: SignInInput,
@@ -22,7 +38,11 @@ export async function signIn(
 
   const account = await findAccountByEmail(context.db, email);
   const isPasswordValid = await verifyPassword(account?.passwordHash, password);
-  if (!account || !isPasswordValid) {
+  const session =
+    account &&
+    isPasswordValid &&
+    (await createSessionIfHashIsCurrent(context, account));
+  if (!session) {
     throw new ProblemError(
       accountProblems.invalidCredentials,
       'email and password match no account',
@@ -31,5 +51,5 @@ export async function signIn(
 
   await refundRateLimit(context, failedSignInsByIp, ipAddress);
   await refundRateLimit(context, failedSignInsByEmail, email);
-  return createSession(context, account.id);
+  return session;
 }

@@ -9,7 +9,8 @@ import {
 } from '@tender-finder/domain/accounts';
 import { listCompaniesEndpoint } from '@tender-finder/domain/companies';
 import { MINUTE_MS } from '@tender-finder/domain/time';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { startSharedTestServer } from '../../support/server/test-server';
 
 const PASSWORD = 'uma frase de acesso válida';
@@ -213,4 +214,29 @@ describe('a password reset', () => {
 
     expect((await requestReset()).status).toBe(429);
   });
+});
+
+test('a sign-in that races with a password change gets no session', async () => {
+  await signUp();
+  const change = await server.db.startTransaction().execute();
+  await change
+    .updateTable('userAccount')
+    .set({ passwordHash: '' })
+    .where('email', '=', email)
+    .execute();
+
+  const response = signIn();
+  await vi.waitUntil(
+    async () => {
+      const { rows } = await sql`
+      SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`.execute(
+        change,
+      );
+      return rows.length > 0;
+    },
+    { timeout: 20_000 },
+  );
+  await change.commit().execute();
+
+  expect((await response).body).toMatchObject({ code: 'invalid_credentials' });
 });
