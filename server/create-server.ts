@@ -33,7 +33,8 @@ export function createAccessChecks(
     authenticate: (accessToken) => authenticate(dependencies, accessToken),
     requireMembership: (userId, companyId) =>
       requireMembership(dependencies.db, userId, companyId),
-    requireSubscription: (scope) => requireSubscription(dependencies, scope),
+    requireSubscription: (scope, endpoint) =>
+      requireSubscription(dependencies, scope, endpoint),
   };
 }
 

@@ -16,6 +16,8 @@ export interface Endpoint {
   readonly access: AccessLevel;
   /** The company must have a paid plan. */
   readonly requiresSubscription?: true;
+  /** With `requiresSubscription`: a former subscriber can still export the company's own data. */
+  readonly allowsExpiredPlan?: true;
   readonly params?: z.ZodObject;
   readonly query?: z.ZodType;
   readonly body?: z.ZodType;

@@ -6,6 +6,7 @@ import { itemAwardSchema } from './item-results';
 
 const BID_ENDPOINT = {
   access: 'member',
+  requiresSubscription: true,
   params: companyParamsSchema.extend({ controlNumber: controlNumberSchema }),
   problems: [tenderNotFoundProblem],
 } as const;
@@ -17,6 +18,7 @@ export const exportBidEndpoint = defineEndpoint({
   path: '/v1/companies/:companyId/bids/:controlNumber/spreadsheet',
   summary: 'Price the given bid sheet and return it as XLSX; stores nothing',
   body: bidSchema.extend({ includesCosts: z.boolean().default(false) }),
+  allowsExpiredPlan: true,
   download: true,
 });
 
@@ -25,6 +27,7 @@ export const downloadDocumentPackEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/companies/:companyId/bids/:controlNumber/documents',
   summary: "Download the documents of a tender's checklist as a ZIP",
+  allowsExpiredPlan: true,
   download: true,
 });
 
@@ -33,6 +36,5 @@ export const listItemAwardsEndpoint = defineEndpoint({
   method: 'GET',
   path: '/v1/companies/:companyId/bids/:controlNumber/awards',
   summary: "List who won a tender's items, and at what price",
-  requiresSubscription: true,
   response: z.object({ items: z.array(itemAwardSchema) }),
 });

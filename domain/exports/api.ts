@@ -28,6 +28,8 @@ export const exportFunnelEndpoint = defineEndpoint({
   summary:
     'Download the funnel as XLSX, with a subscription that may have expired',
   access: 'member',
+  requiresSubscription: true,
+  allowsExpiredPlan: true,
   params: companyParamsSchema,
   download: true,
 });

@@ -10,7 +10,6 @@ import { HOUR_MS } from '@tender-finder/domain/time';
 import { defineRoute, type Route } from '../../platform/http';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { createZipStream } from '../../platform/zip-stream';
-import { requirePaidOrExpiredPlan } from '../billing';
 import { listTenderAwards } from '../market';
 import { listTenderItems, requireTender } from '../tenders';
 import { writeBidSpreadsheet } from './bid-spreadsheet';
@@ -31,7 +30,6 @@ export function createBidRoutes(context: PackContext): Route[] {
 
   return [
     defineRoute(exportBidEndpoint, async ({ scope, params, body }) => {
-      await requirePaidOrExpiredPlan(context, scope);
       await consumeRateLimit(context, BID_FILES_BY_USER, scope.userId);
       const tender = await requireTender(db, params.controlNumber);
       const lines = priceBid(body, await listTenderItems(db, tender.id));
@@ -42,7 +40,6 @@ export function createBidRoutes(context: PackContext): Route[] {
     }),
     defineRoute(downloadDocumentPackEndpoint, async ({ scope, params }) => {
       const { companyId } = scope;
-      await requirePaidOrExpiredPlan(context, scope);
       await consumeRateLimit(context, BID_FILES_BY_USER, scope.userId);
       const tender = await requireTender(db, params.controlNumber);
       const pack = await loadDocumentPack(context, companyId, tender);

@@ -1,4 +1,4 @@
-import { commonProblems } from '@tender-finder/domain/api';
+import { commonProblems, type Endpoint } from '@tender-finder/domain/api';
 import {
   billingProblems,
   findPlanRefusal,
@@ -98,24 +98,15 @@ export async function isCompanyPaid(
 export async function requireSubscription(
   context: Context,
   { companyId }: CompanyScope,
+  { allowsExpiredPlan }: Pick<Endpoint, 'allowsExpiredPlan'> = {},
 ): Promise<void> {
-  if (!(await isCompanyPaid(context, companyId))) {
+  const isAllowed = allowsExpiredPlan
+    ? (await getPlanStatus(context, companyId)) !== 'none'
+    : await isCompanyPaid(context, companyId);
+  if (!isAllowed) {
     throw new ProblemError(
       commonProblems.subscriptionRequired,
       `Company ${companyId} has no subscribed admin`,
-    );
-  }
-}
-
-/** Guards an export of the company's own data, which a former subscriber keeps. */
-export async function requirePaidOrExpiredPlan(
-  context: Context,
-  { companyId }: CompanyScope,
-): Promise<void> {
-  if ((await getPlanStatus(context, companyId)) === 'none') {
-    throw new ProblemError(
-      commonProblems.subscriptionRequired,
-      `Company ${companyId} is on the free plan`,
     );
   }
 }

@@ -1,7 +1,6 @@
 export {
   checkPlanLimits,
   isCompanyPaid,
-  requirePaidOrExpiredPlan,
   requireSubscription,
 } from './company-plan';
 export { createBillingJobHandlers } from './jobs';

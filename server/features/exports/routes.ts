@@ -7,7 +7,6 @@ import { HOUR_MS } from '@tender-finder/domain/time';
 import type { Context } from '../../platform/context';
 import { defineRoute, type Route } from '../../platform/http';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
-import { requirePaidOrExpiredPlan } from '../billing';
 import { exportFunnel } from './export-funnel';
 import { exportSearch } from './export-search';
 
@@ -28,7 +27,6 @@ export function createExportRoutes(context: Context): Route[] {
       };
     }),
     defineRoute(exportFunnelEndpoint, async ({ caller, scope }) => {
-      await requirePaidOrExpiredPlan(context, scope);
       await consumeRateLimit(context, SPREADSHEETS_BY_USER, caller.userId);
       return {
         content: await exportFunnel(context, scope.companyId),

@@ -29,7 +29,10 @@ export interface AccessChecks {
     userId: string,
     companyId: string,
   ) => Promise<CompanyScope>;
-  requireSubscription: (scope: CompanyScope) => Promise<void>;
+  requireSubscription: (
+    scope: CompanyScope,
+    endpoint: Endpoint,
+  ) => Promise<void>;
 }
 
 export interface GrantedAccess {
@@ -77,6 +80,7 @@ export async function checkAccess(
       `Role is ${scope.role}, expected admin`,
     );
   }
-  if (endpoint.requiresSubscription) await checks.requireSubscription(scope);
+  if (endpoint.requiresSubscription)
+    await checks.requireSubscription(scope, endpoint);
   return { caller, scope };
 }

@@ -11,11 +11,13 @@ const HANDLER_TIMEOUT_MS = 30 * SECOND_MS;
 function describeEndpoint({
   access,
   requiresSubscription,
+  allowsExpiredPlan,
   upload,
   problems = [],
 }: Endpoint): string {
   return [
     `Access: ${access}${requiresSubscription ? ', with a subscription' : ''}.`,
+    ...(allowsExpiredPlan ? ['The subscription may have expired.'] : []),
     ...(upload ? [`Body: the file's bytes, at most ${upload.maxBytes}.`] : []),
     ...problems.map(({ status, code }) => `Problem: ${status} \`${code}\`.`),
   ].join(' ');
