@@ -9,7 +9,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import {
   createDiskFileStore,
   createS3FileStore,
-  s3ConfigSchema,
+  s3SettingsSchema,
 } from '../../../server/platform/files';
 
 /** The three S3 calls that the store makes. It checks the key id, but no signature. */
@@ -99,7 +99,7 @@ it('does not mistake refused S3 credentials for an absent file', async () => {
 });
 
 it('requires an endpoint and credentials with any S3 setting', () => {
-  const { error } = s3ConfigSchema.safeParse({ S3_BUCKET: 'vault' });
+  const { error } = s3SettingsSchema.safeParse({ S3_BUCKET: 'vault' });
 
   expect(error?.issues.flatMap(({ path }) => path)).toEqual([
     'S3_ENDPOINT',
