@@ -23,7 +23,7 @@ const POLL_INTERVAL_MS = 50;
 
 /** Ingest, and the jobs that turn what it stores into pushes and mail. */
 const AWAITED_JOB_PATTERN =
-  '^(ingest|match_alerts|announce_|queue_digests|send_)';
+  '^(ingest|match_alerts|notify_|announce_|queue_digests|send_)';
 
 /** A job that has failed and waits for its retry does not count. */
 async function hasActiveJobs(db: Database): Promise<boolean> {
