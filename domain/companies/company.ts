@@ -15,11 +15,11 @@ export const companySizeSchema = z.enum(
 );
 export type CompanySize = z.infer<typeof companySizeSchema>;
 
-export const keywordsSchema = z
+const keywordsSchema = z
   .array(createTextSchema(80).min(1))
   .max(50, 'Use no máximo 50 palavras-chave');
 
-export const catalogCodesSchema = z
+const catalogCodesSchema = z
   .array(z.string().regex(/^\d{1,9}$/, 'Código inválido'))
   .max(50, 'Use no máximo 50 códigos');
 

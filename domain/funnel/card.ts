@@ -7,7 +7,7 @@ import { cardTenderSchema } from './card-tender';
 import { funnelColumnSchema, getColumnResult } from './columns';
 import { rankSchema } from './rank';
 
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_NOTES_LENGTH = 10_000;
 
 const placementSchema = z.object({
   column: funnelColumnSchema,

@@ -16,7 +16,7 @@ export const mutationSchema = z.object({
 });
 export type Mutation = z.infer<typeof mutationSchema>;
 
-export const refusalSchema = z.enum([
+const refusalSchema = z.enum([
   'invalid',
   'forbidden',
   /** The row was deleted. */

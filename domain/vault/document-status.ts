@@ -1,7 +1,7 @@
 import { type CalendarDate, countDaysBetween } from '../time';
 import type { DocumentFields } from './document';
 
-export const EXPIRY_WARNING_DAYS = 30;
+const EXPIRY_WARNING_DAYS = 30;
 
 export type DocumentStatus = 'valid' | 'expiring' | 'expired';
 

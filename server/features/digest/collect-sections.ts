@@ -9,6 +9,7 @@ import {
 } from '@tender-finder/domain/change-watch';
 import {
   buildDeadlinePath,
+  buildTenderPath,
   getNoticeKind,
 } from '@tender-finder/domain/notifications';
 import type { UserSettings } from '@tender-finder/domain/settings';
@@ -84,7 +85,7 @@ async function collectHits(
         : []),
       `Alerta: ${reasons.map(({ profileName }) => profileName).join('; ')}`,
     ],
-    path: `/licitacao/${encodeURIComponent(tender.controlNumber)}`,
+    path: buildTenderPath(tender.controlNumber),
   }));
   return { kind: 'hits', totalCount: unreadCount, entries };
 }

@@ -3,7 +3,7 @@ export type { IngestContext } from './context';
 export { requestTenderDetails } from './detail-queue';
 export { enqueueIngestRun } from './job-definitions';
 export { createIngestJobHandlers } from './jobs';
-export type { IngestListener, IngestRun, TenderChange } from './listeners';
+export type { IngestListener, TenderChange } from './listeners';
 export { parseTenderAttachment, parseTenderItem } from './parse-details';
 export { isValueAbsurd, parseTenderHeader } from './parse-header';
 export { createPncpClient, type PncpClient } from './pncp';

@@ -1,6 +1,5 @@
 export {
   findTender,
-  listTenderAttachments,
   listTenderItems,
   listTenders,
   listTendersByControlNumber,
