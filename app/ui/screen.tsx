@@ -5,12 +5,14 @@ import { KeyboardSafeView } from './keyboard-safe-view';
 import { Column } from './layout';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { CONTENT_MAX_WIDTH, createStyles, PAGE_PADDING, RADIUS } from './theme';
+import { useToastOffset } from './toast';
 
 /** Drawn below every screen's header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
 // The tab bar covers the bottom inset.
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
+const FLOATING_ROW_HEIGHT = 64;
 
 export interface ScreenLayoutProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -22,6 +24,12 @@ export interface ScreenLayoutProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** A button floating at the bottom right. */
   floatingAction?: ReactNode;
+}
+
+function FloatingAction({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  useToastOffset(FLOATING_ROW_HEIGHT);
+  return <View style={styles.floatingAction}>{children}</View>;
 }
 
 export function Screen({
@@ -63,7 +71,7 @@ export function Screen({
         )}
         {floatingAction ? (
           <View style={[centered, styles.floatingRow]}>
-            <View style={styles.floatingAction}>{floatingAction}</View>
+            <FloatingAction>{floatingAction}</FloatingAction>
           </View>
         ) : null}
         {footer ? (
@@ -87,8 +95,8 @@ const useStyles = createStyles((colors) => ({
   content: { padding: PAGE_PADDING, paddingTop: 4, gap: 16 },
   aboveFloatingAction: { paddingBottom: FLOATING_ACTION_CLEARANCE },
   floatingRow: {
-    marginTop: -64,
-    height: 64,
+    marginTop: -FLOATING_ROW_HEIGHT,
+    height: FLOATING_ROW_HEIGHT,
     paddingHorizontal: PAGE_PADDING,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

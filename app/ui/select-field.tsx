@@ -1,4 +1,6 @@
+import { containsAllWords } from '@tender-finder/domain/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from './card';
@@ -8,7 +10,11 @@ import { CheckRow } from './list-row';
 import type { Option } from './segmented-control';
 import { Sheet } from './sheet';
 import { Text } from './text';
+import { TextField } from './text-field';
 import { Touchable } from './touchable';
+
+/** A longer list gets a filter. */
+const MAX_VISIBLE_OPTIONS = 30;
 
 interface PickerFieldProps extends FieldProps {
   valueText: string | undefined;
@@ -50,6 +56,13 @@ interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+function describeMatchCount(matchCount: number): string | undefined {
+  if (matchCount === 0) return 'Nada encontrado. Tente outra palavra.';
+  return matchCount > MAX_VISIBLE_OPTIONS
+    ? `Só as ${MAX_VISIBLE_OPTIONS} primeiras opções aparecem. Digite para achar as outras.`
+    : undefined;
+}
+
 /** A single choice in a sheet, which closes once an option is chosen. */
 export function OptionSheet<Value extends string | number>({
   title,
@@ -58,14 +71,29 @@ export function OptionSheet<Value extends string | number>({
   onChange,
   onClose,
 }: ChoiceProps<Value> & { title: string; onClose: () => void }): ReactElement {
+  const [query, setQuery] = useState('');
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    containsAllWords(`${label} ${description}`, query),
+  );
   const selectOption = (option: Option<Value>): void => {
     onClose();
     onChange(option.value);
   };
   return (
     <Sheet title={title} onClose={onClose}>
+      {options.length > MAX_VISIBLE_OPTIONS && (
+        <TextField
+          label="Filtrar opções"
+          isLabelHidden
+          placeholder="Filtrar"
+          hint={describeMatchCount(matchingOptions.length)}
+          leading={<Icon source={Search} />}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
       <ListCard>
-        {options.map((option) => (
+        {matchingOptions.slice(0, MAX_VISIBLE_OPTIONS).map((option) => (
           <CheckRow
             key={option.value}
             role="radio"

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   type ReactElement,
   type ReactNode,
@@ -19,6 +20,20 @@ const [ToastContext, useToast] =
   createRequiredContext<ShowToast>('ToastContext');
 export { useToast };
 
+const [ToastOffsetContext, useSetToastOffset] =
+  createRequiredContext<(update: (offset: number) => number) => void>('ToastOffsetContext');
+
+/** Raises toasts by `height` while the calling screen is focused. */
+export function useToastOffset(height: number): void {
+  const setOffset = useSetToastOffset();
+  useFocusEffect(
+    useCallback(() => {
+      setOffset((offset) => offset + height);
+      return () => setOffset((offset) => offset - height);
+    }, [height, setOffset]),
+  );
+}
+
 export function ToastProvider({
   children,
 }: {
@@ -29,6 +44,7 @@ export function ToastProvider({
     message: string;
     action?: Action;
   }>();
+  const [offset, setOffset] = useState(0);
   const showToast = useCallback<ShowToast>((message, action) => {
     setToast((previous) => ({
       key: (previous?.key ?? 0) + 1,
@@ -39,7 +55,7 @@ export function ToastProvider({
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <ToastOffsetContext value={setOffset}>{children}</ToastOffsetContext>
       {toast && (
         <Snackbar
           key={toast.key}
@@ -47,7 +63,7 @@ export function ToastProvider({
           duration={TOAST_DURATION_MS}
           action={toast.action}
           onDismiss={() => setToast(undefined)}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { marginBottom: offset }]}
           style={styles.toast}
         >
           {toast.message}

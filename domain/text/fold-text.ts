@@ -4,3 +4,12 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 export function foldText(text: string): string {
   return text.normalize('NFKD').replace(COMBINING_MARKS, '').toLowerCase();
 }
+
+/** Whether `text` contains every word of `query`, ignoring case and accents. */
+export function containsAllWords(text: string, query: string): boolean {
+  if (query === '') return true;
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}
