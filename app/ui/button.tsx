@@ -105,6 +105,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     paddingHorizontal: 20,
     paddingVertical: 8,
     borderRadius: RADIUS.control,

@@ -10,7 +10,7 @@ interface FieldRowProps {
 /** Fields of equal width side by side. They wrap on narrow screens and with large text. */
 export function FieldRow({
   children,
-  minFieldWidth = 150,
+  minFieldWidth = 140,
 }: FieldRowProps): ReactElement {
   const flexBasis = minFieldWidth * useWindowDimensions().fontScale;
   return (

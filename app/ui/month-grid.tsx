@@ -46,7 +46,9 @@ function DayCell({
   return (
     <Touchable
       aria-label={mark ? `${dateText}, ${mark.description}` : dateText}
-      aria-selected={isSelected}
+      // ARIA has no selected state for a button, and React Native has no pressed state.
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={[
         styles.cell,

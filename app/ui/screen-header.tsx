@@ -27,7 +27,7 @@ export function ScreenHeader({
   if (overline) {
     return (
       <Row gap={0} align="flex-end" style={styles.tabHeader}>
-        <Column gap={0} align="flex-start" grow>
+        <Column gap={0} align="flex-start" grow style={styles.tabTitle}>
           {overline}
           <Text variant="display" role="heading">
             {title}
@@ -60,6 +60,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   tabHeader: { paddingLeft: PAGE_PADDING, paddingRight: 6, paddingBottom: 8 },
-  stackHeader: { minHeight: 56, paddingHorizontal: 4 },
+  tabTitle: { minWidth: '45%' },
+  stackHeader: { minHeight: 56, padding: 4 },
   stackTitle: { flex: 1 },
 });

@@ -56,6 +56,8 @@ export function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
+            // Lets a keyboard scroll a screen that holds only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[

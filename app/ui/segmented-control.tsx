@@ -51,11 +51,13 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.control,
     backgroundColor: colors.inset,
   },
+  // Sized by its label, so that large text wraps the track instead of being clipped.
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: 4,
     borderRadius: RADIUS.control,

@@ -50,7 +50,7 @@ export function Sheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.dismissArea]}
         />
         <View
           style={[
@@ -88,6 +88,8 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'flex-end',
     backgroundColor: colors.backdrop,
   },
+  // The web modal focuses it first, which would outline the whole window.
+  dismissArea: { outlineWidth: 0, outlineStyle: 'solid' },
   centered: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,

@@ -21,7 +21,9 @@ const [ToastContext, useToast] =
 export { useToast };
 
 const [ToastOffsetContext, useSetToastOffset] =
-  createRequiredContext<(update: (offset: number) => number) => void>('ToastOffsetContext');
+  createRequiredContext<(update: (offset: number) => number) => void>(
+    'ToastOffsetContext',
+  );
 
 /** Raises toasts by `height` while the calling screen is focused. */
 export function useToastOffset(height: number): void {

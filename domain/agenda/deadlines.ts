@@ -68,7 +68,13 @@ function listCardDeadlines(card: SourceCard, now: Date): Deadline[] {
   if (!challenge) return [closing];
   return [
     closing,
-    createDeadline({ ...source, ...challenge, kind: 'challenge', dueAt: null }),
+    createDeadline({
+      ...source,
+      kind: 'challenge',
+      description: `${tender.buyerName} · ${challenge.description}`,
+      date: challenge.date,
+      dueAt: null,
+    }),
   ];
 }
 

@@ -111,7 +111,7 @@ export function ReminderForm({
         placeholder="Ex.: enviar as amostras"
         autoFocus={!reminder}
       />
-      <FieldRow minFieldWidth={170}>
+      <FieldRow minFieldWidth={156}>
         <FormDateField control={control} name="date" label="Data" />
 
         <FormTextField

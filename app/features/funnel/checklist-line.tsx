@@ -11,5 +11,5 @@ export const ChecklistLine = observer(function ChecklistLine({
   now: Date;
 }) {
   const checklist = useChecklist(now, { ...tender, controlNumber });
-  return <CardLine {...describeChecklist(checklist)} />;
+  return <CardLine {...describeChecklist(checklist)} maxLineCount={2} />;
 });

@@ -59,6 +59,7 @@ export function listDeadlineRows(
       link: buildCompanyLink(buildDeadlinePath(deadline), company.id),
       companyName: company.legalName,
       title: deadline.title,
+      description: deadline.description,
       status: describeDeadlineStatus(deadline, now),
       tone: getDeadlineTone(deadline, now),
       isExpiry: deadline.kind === 'expiry',
@@ -78,6 +79,7 @@ export function listHitRows(
       link: buildCompanyLink('/alertas', id),
       companyName: legalName,
       title: summarizeObject(newestHit.tender.object),
+      description: newestHit.tender.buyerName,
       status: formatCount(
         summary.unreadCount,
         'licitação nova',

@@ -21,6 +21,7 @@ export interface OverviewRow {
   link: string;
   companyName: string;
   title: string;
+  description: string;
   status: string;
   tone: Tone;
 }
@@ -48,12 +49,17 @@ export function OverviewSection({
             onPress={() => linkTo(row.link)}
             style={styles.row}
           >
-            <Text variant="caption" color="muted">
+            <Text variant="label" color="primary" numberOfLines={1}>
               {row.companyName}
             </Text>
             <Text variant="strong" numberOfLines={2}>
               {row.title}
             </Text>
+            {row.description ? (
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {row.description}
+              </Text>
+            ) : null}
             <Row>
               <Tag label={row.status} tone={row.tone} />
             </Row>

@@ -74,7 +74,7 @@ function SearchResults(props: SearchStateProps): ReactElement {
         </View>
       )}
       <Row gap={0} align="stretch" grow>
-        <View style={styles.list}>
+        <View style={[styles.list, hasPane && styles.listBesidePane]}>
           <ResultList
             state={props.state}
             search={search}
@@ -126,7 +126,7 @@ export function FindScreen({
       title="Buscar"
       overline={<CompanySwitcher />}
       actions={
-        <Row gap={0}>
+        <Row gap={0} style={{ flexShrink: 1 }}>
           <SampleDataTag />
           <AlertBell />
         </Row>
@@ -156,7 +156,8 @@ const useStyles = createStyles((colors) => ({
   },
   header: { paddingBottom: 12 },
   wideHeader: { paddingTop: 12 },
-  list: { flex: 2, minWidth: 390 },
+  list: { flex: 2 },
+  listBesidePane: { minWidth: 390 },
   pane: {
     flex: 3,
     justifyContent: 'center',

@@ -4,7 +4,6 @@ import {
   searchTendersEndpoint,
 } from '@tender-finder/domain/search';
 import { formatUpdateTime, isTenderOpen } from '@tender-finder/domain/tenders';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useApiQuery } from '../../platform/api/use-api';
@@ -41,8 +40,8 @@ function FirstLoadNotice(): ReactElement {
 export function SampleDataTag(): ReactElement | null {
   if (useSourceStatus()?.isOfficial !== false) return null;
   return (
-    <Row style={{ paddingRight: 4 }}>
-      <Tag tone="warning" icon={FlaskConical} label="Dados de exemplo" />
+    <Row style={{ flexShrink: 1 }}>
+      <Tag tone="warning" label="Dados de exemplo" />
     </Row>
   );
 }

@@ -7,7 +7,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../platform/navigation';
 import {
   Column,
@@ -15,6 +15,7 @@ import {
   Icon,
   InlineButton,
   RADIUS,
+  Row,
   Tag,
   Text,
   Touchable,
@@ -23,6 +24,9 @@ import {
 import { useCompany } from '../companies';
 import { describeStatus } from './describe-document';
 import { getSummaryStatus, type VaultEntry } from './vault-summary';
+
+/** With less room for the title, the tag wraps below it. */
+const MIN_TITLE_WIDTH = 110;
 
 interface DocumentRowProps {
   entry: VaultEntry;
@@ -42,6 +46,7 @@ export function DocumentRow({
   const navigation = useAppNavigation();
   const openUrl = useOpenUrl();
   const { company } = useCompany();
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const { document, status } = entry;
   const [issuerLink] =
     getSummaryStatus(entry) === 'valid'
@@ -63,19 +68,19 @@ export function DocumentRow({
             color="text"
           />
         </View>
-        <Column gap={0} grow>
-          <Text variant="strong" numberOfLines={2}>
-            {document.title}
-          </Text>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {document.isPending
-              ? 'Aguardando envio'
-              : document.issuer || DOCUMENT_TYPE_NAMES[document.type]}
-          </Text>
-        </Column>
-        <View style={styles.tag}>
+        <Row grow wrap>
+          <Column gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+            <Text variant="strong" numberOfLines={2}>
+              {document.title}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {document.isPending
+                ? 'Aguardando envio'
+                : document.issuer || DOCUMENT_TYPE_NAMES[document.type]}
+            </Text>
+          </Column>
           <Tag {...describeStatus(document, status, today)} />
-        </View>
+        </Row>
       </Touchable>
       {issuerLink && (
         <View style={styles.link}>
@@ -109,6 +114,5 @@ const useStyles = createStyles((colors) => ({
   },
   content: { padding: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
   icon: { padding: 9, borderRadius: 10, backgroundColor: colors.inset },
-  tag: { maxWidth: '45%' },
   link: { marginTop: -12, paddingLeft: 58, paddingBottom: 8 },
 }));

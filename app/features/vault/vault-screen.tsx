@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { foldText } from '@tender-finder/domain/text';
+import { containsAllWords } from '@tender-finder/domain/text';
 import {
   compareByExpiry,
   DOCUMENT_TYPE_NAMES,
@@ -38,11 +38,10 @@ function matchesQuery(
   { title, issuer, type }: DocumentFields,
   query: string,
 ): boolean {
-  if (query === '') return true;
-  const text = foldText(`${title} ${issuer} ${DOCUMENT_TYPE_NAMES[type]}`);
-  return foldText(query)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  return containsAllWords(
+    `${title} ${issuer} ${DOCUMENT_TYPE_NAMES[type]}`,
+    query,
+  );
 }
 
 const DocumentList = observer(function DocumentList() {

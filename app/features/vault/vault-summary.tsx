@@ -77,6 +77,8 @@ export function VaultSummary({
             <Text
               variant={isSelected ? 'label' : 'caption'}
               color={isSelected ? 'primary' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {hasRestriction ? 'a resolver' : statusName}
             </Text>

@@ -50,7 +50,8 @@ const BidSheet = observer(function BidSheet({ store }: { store: BidStore }) {
       actions={
         <Button
           variant="text"
-          label="Escolher itens"
+          label="Itens"
+          accessibilityLabel="Escolher itens"
           onPress={() =>
             leaveFields(() =>
               navigation.navigate('BidItems', { controlNumber }),

@@ -27,8 +27,8 @@ export const SheetFooter = observer(function SheetFooter({
   const itemCountText = formatCount(lines.length, 'item', 'itens');
 
   return (
-    <Row gap={12}>
-      <Column gap={0} grow accessible>
+    <Row gap={12} wrap>
+      <Column gap={0} accessible style={{ flexGrow: 1, flexBasis: 150 }}>
         <Text variant="caption" color="muted">
           {offeredCount === lines.length
             ? `Total de ${itemCountText}`

@@ -20,6 +20,8 @@ import {
 } from '../ranking-filters';
 import { CompetitorRanking } from './competitor-ranking';
 
+const TITLE = 'Concorrentes';
+
 function buildQuery({
   q,
   controlNumber,
@@ -94,8 +96,8 @@ export function CompetitorsScreen({
 }: ScreenProps<'Competitors'>): ReactElement {
   const query = buildQuery(params);
   return (
-    <Screen title="Concorrentes">
-      <PaidGate feature="competitors">
+    <PaidGate feature="competitors" screenTitle={TITLE}>
+      <Screen title={TITLE}>
         {query?.controlNumber ? (
           <TenderHeading query={query} />
         ) : (
@@ -116,7 +118,7 @@ export function CompetitorsScreen({
             message="Digite um produto, um serviço ou um código CATMAT para ver quem vence, onde e por quanto."
           />
         )}
-      </PaidGate>
-    </Screen>
+      </Screen>
+    </PaidGate>
   );
 }

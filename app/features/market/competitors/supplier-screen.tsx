@@ -31,6 +31,8 @@ import { parseUf } from '../state-chip';
 import { TotalsCard } from '../totals-card';
 import { formatDiscount, formatWinCount } from './format-wins';
 
+const TITLE = 'Fornecedor';
+
 type Breakdown = 'products' | 'buyers' | 'states';
 type Section = Breakdown | 'awards';
 
@@ -137,10 +139,10 @@ export function SupplierScreen({
   route,
 }: ScreenProps<'Supplier'>): ReactElement {
   return (
-    <Screen title="Fornecedor">
-      <PaidGate feature="competitors">
+    <PaidGate feature="competitors" screenTitle={TITLE}>
+      <Screen title={TITLE}>
         <SupplierPage supplierId={route.params.supplierId} />
-      </PaidGate>
-    </Screen>
+      </Screen>
+    </PaidGate>
   );
 }

@@ -13,6 +13,8 @@ import { toEstimateMarker } from './price-range-bar';
 import { usePriceEvidence } from './use-price-evidence';
 import { toPricedItem } from './use-reference-prices';
 
+const TITLE = 'Preço de referência';
+
 const LOOKUP_QUERY_LENGTH = 80;
 
 function describeItem({ number, unit, estUnitValue }: TenderItem): string {
@@ -72,8 +74,8 @@ export function ItemPricesScreen(
   const { controlNumber, itemNumber } = props.route.params;
   const tenderQuery = useTender(controlNumber);
   return (
-    <Screen title="Preço de referência">
-      <PaidGate feature="referencePrices">
+    <PaidGate feature="referencePrices" screenTitle={TITLE}>
+      <Screen title={TITLE}>
         <QueryContent query={tenderQuery}>
           {({ items }) => {
             const item = items.find(
@@ -86,7 +88,7 @@ export function ItemPricesScreen(
             );
           }}
         </QueryContent>
-      </PaidGate>
-    </Screen>
+      </Screen>
+    </PaidGate>
   );
 }

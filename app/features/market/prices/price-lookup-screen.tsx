@@ -11,6 +11,8 @@ import { SimilarPurchases } from './similar-purchases';
 import { UnitChips } from './unit-chips';
 import { buildLookupItem, usePriceEvidence } from './use-price-evidence';
 
+const TITLE = 'Consultar preços';
+
 function LookupResult({
   navigation,
   route: { params = {} },
@@ -60,8 +62,8 @@ export function PriceLookupScreen(
 ): ReactElement {
   const query = props.route.params?.q ?? '';
   return (
-    <Screen title="Consultar preços">
-      <PaidGate feature="referencePrices">
+    <PaidGate feature="referencePrices" screenTitle={TITLE}>
+      <Screen title={TITLE}>
         <ProductSearch
           query={query}
           onSearch={(q) => props.navigation.setParams({ q, unit: undefined })}
@@ -75,7 +77,7 @@ export function PriceLookupScreen(
             message="Digite o produto com a medida, como “detergente neutro 500 ml”, ou um código CATMAT."
           />
         )}
-      </PaidGate>
-    </Screen>
+      </Screen>
+    </PaidGate>
   );
 }

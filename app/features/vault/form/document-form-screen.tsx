@@ -19,6 +19,7 @@ import {
   Screen,
   useDiscardGuard,
   useSchemaForm,
+  useToast,
 } from '../../../ui';
 import { useCompany } from '../../companies';
 import { useSync } from '../../sync';
@@ -57,6 +58,7 @@ function DocumentEditor({
   const { generateId } = usePlatform();
   const { company, replica } = useCompany();
   const sync = useSync();
+  const showToast = useToast();
   const form = useSchemaForm({
     schema: createDocumentFormSchema(toBrasiliaDate(useNow())),
     defaultValues: initialInput,
@@ -76,17 +78,20 @@ function DocumentEditor({
       }),
   });
 
-  function queueEditAndClose(fields: DocumentFields): void {
+  function queueEdit(fields: DocumentFields): string {
     const options = { derivedFields: file?.details };
-    if (original) {
-      const changedFields = pickChangedFields(fields, original);
-      replica.updateRow(documentEntity, original.id, changedFields, options);
-    } else {
-      replica.createRow(documentEntity, fields, options);
-    }
+    if (!original) return replica.createRow(documentEntity, fields, options);
+    const changedFields = pickChangedFields(fields, original);
+    replica.updateRow(documentEntity, original.id, changedFields, options);
+    return original.id;
+  }
+
+  function queueEditAndClose(fields: DocumentFields): void {
+    const rowId = queueEdit(fields);
     // In the same tick: a refused write opens the paywall right afterwards.
     allowLeaving();
     navigation.goBack();
+    if (!replica.isParked(rowId)) showToast('Documento salvo');
   }
 
   async function saveDocument(fields: DocumentFields): Promise<void> {
