@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listLookupKeys } from '../../../server/features/market/prices/lookup-keys';
-import { buildProductProfile } from '../../../server/features/market/prices/product-profile';
+import { buildMatchProfile } from '../../../server/features/market/prices/product-profile';
 import { scoreMatch } from '../../../server/features/market/prices/score-match';
 
 /** `text` is `description | unit | catalogue code`. */
 function parseProfile(text: string) {
   const [description, unit = '', catalogCode = null] = text.split(' | ');
-  return buildProductProfile({ description, unit, catalogCode });
+  return buildMatchProfile({ description, unit, catalogCode });
 }
 
 function isMatch(itemText: string, productText: string) {
@@ -67,8 +67,39 @@ test.each([
     'Luva de procedimento P | Caixa 100,00 UN',
     'LUVA DE PROCEDIMENTO TAM: P C/100UND | UND',
   ],
-  ['litres as millilitres', 'Álcool 1 L | Frasco', 'Álcool | Frasco 1000 ML'],
-  ['kilograms as grams', 'Café 0,5 kg | Pacote', 'Café 500 g | PCT'],
+  ['a content in the unit', 'Álcool 1 L | Frasco', 'Álcool | Frasco 1000 ML'],
+  ['a misspelt vowel', 'RESPERIDONA 3 MG | CP', 'Risperidona 3 mg | CP'],
+  ['a misspelt ending', 'Diazepan 10 mg | CP', 'Diazepam 10 mg | CP'],
+  [
+    'two doses with one unit',
+    'Losartana hidroclorotiazida 50+12,5MG | CP',
+    'Losartana 50 mg + hidroclorotiazida 12,5 mg | CP',
+  ],
+  [
+    'two doses with one volume',
+    'Amoxicilina clavulanato 250 mg + 62,5 mg/5 ml | FR',
+    'Amoxicilina 50 mg/ml + clavulanato 12,5 mg/ml | FR',
+  ],
+  [
+    'a strength as a percentage',
+    'Lidocaína 2% 20 ml | FA',
+    'Lidocaína 20 mg/ml 20 ml | FA',
+  ],
+  [
+    'dotted international units',
+    'Insulina glargina 100U.I./ML | Refil',
+    'Insulina glargina 100 UI/ml | Tubete',
+  ],
+  [
+    'a stock code',
+    'Código ABC: 6573 Especificação: Eletrodo adulto | UN',
+    'Eletrodo adulto | UN',
+  ],
+  [
+    'numbered attributes',
+    'Atadura, tipo 1: crepom, 20 cm | RL',
+    'Atadura crepom 20 cm, 13 fios | RL',
+  ],
   ['a spelled-out unit', 'Areia média | Metro Cúbico', 'Areia média | M³'],
   [
     'a more specific product',
@@ -127,6 +158,26 @@ test.each([
     'a price per millilitre',
     'Desloratadina | Mililitro',
     'Desloratadina | Frasco 100,00 ML',
+  ],
+  [
+    'a bare dose for a solution',
+    'Fluoxetina 20 mg/ml | FR',
+    'Fluoxetina 20 mg',
+  ],
+  [
+    'a solution for an abbreviated tablet',
+    'Risperidona, 1 Mg Com Rev. | FR',
+    'Risperidona 1 mg/ml | FR',
+  ],
+  [
+    'a pack written with a slash',
+    'Atadura crepom 15 cm | UN',
+    'Atadura crepom 15 cm PCT/12',
+  ],
+  [
+    'short words that sound alike',
+    'Cloreto de sódio | kg',
+    'Clorito de sódio | kg',
   ],
   ['litres for millilitres', 'Álcool 5 L | UN', 'Álcool 5 ml | UN'],
   ['kilograms for grams', 'Açúcar 5 kg | UN', 'Açúcar 5 g | UN'],

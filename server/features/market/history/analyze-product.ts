@@ -4,7 +4,7 @@ import { truncateText } from '@tender-finder/domain/text';
 import { analyzeTender } from '../../search';
 import { listLookupKeys } from '../prices/lookup-keys';
 import {
-  buildProductProfile,
+  buildMatchProfile,
   type ProductProfile,
 } from '../prices/product-profile';
 import { readProductName } from '../product-name';
@@ -39,7 +39,7 @@ export function analyzeProduct(product: Product): ProductAnalysis {
   const { units } = analyzeTender({ object: '', items });
   const terms = buildProductVector(units.map(({ text }) => text));
   const name = buildProductName(product.description);
-  const profile = buildProductProfile(product);
+  const profile = buildMatchProfile(product);
   const lookupKeys = listLookupKeys(profile);
   const analysisHash = hashValues(name, terms, profile, lookupKeys);
   return { columns: { name, terms, analysisHash }, profile, lookupKeys };

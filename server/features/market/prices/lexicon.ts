@@ -22,7 +22,9 @@ export const LABEL_TERMS = parseTerms(`
   descrição especificação característica adicional cod código catmat item lote
   br id und un unid contendo cada tamanho tam cota principal reservada ampla
   concorrência medicamento capacidade cor medindo associado número
-  aproximadamente mínimo ml`);
+  aproximadamente mínimo ml mg produto confeccionado fabricado conforme descritivo
+  termo referência edital anexo deve deverá apresentar conter constar seguinte
+  frase venda proibida comércio registro anvisa validade demanda judicial atender`);
 
 /** Buyers name a medicine with or without its salt. */
 export const SALT_TERMS = parseTerms(`
@@ -44,7 +46,7 @@ export const PRESENTATION_TERMS = parseTerms(`
 const DOSAGE_FORM_SPELLINGS = {
   tablet: 'comprimido comp compr cp cpr cápsula caps drágea drg',
   injection:
-    'ampola amp injetável inj liofilizado liófilo endovenosa intravenosa',
+    'ampola amp injetável inj liofilizado liófilo liof endovenosa intravenosa',
   liquid: 'xarope suspensão susp gotas elixir',
   cream: 'creme pomada bisnaga',
 };
@@ -53,31 +55,32 @@ export const DOSAGE_FORMS = parseTermGroups(DOSAGE_FORM_SPELLINGS);
 
 /** What a pack is counted in: caixa com 30 comprimidos. */
 export const COUNTED_TERMS = parseTerms(`
-  u un und unds unid unids uni unidade comprimido comp cp cpr cápsula caps
+  u un und unds unid unids uni unidade comprimido comp cp cpr cápsula caps cap cps
   ampola folha fl fls peça envelope tira par sachê tubete teste frasco rolo`);
 
 /** `LT` (lata or litro) and `PC` (peça or pacote) are ambiguous, so absent. */
 export const UNIT_CLASSES = parseTermGroups({
-  piece: 'unidade und un unid uni unida unitário peça',
+  piece: 'unidade und un unid uni unida unidad unitário peça',
   tablet: 'comprimido comprimi comp compr cp cpr cápsula cap cps drágea drg',
   ampoule: 'ampola ampol amp am ap fa',
   bottle: 'frasco frasc fr frs fra frc fco fs vidro vd bolsa',
   tube: 'bisnaga bis bng tubo tub tb',
-  box: 'caixa cx',
+  box: 'caixa cx cxa cai',
   packet: 'pacote pct pcte pac embalagem emb resma',
   bale: 'fardo fd frd',
-  syringe: 'seringa',
+  syringe: 'seringa preenc',
+  cartridge: 'tubete carpule refil',
   jar: 'lata lta pote',
-  drum: 'galão gal gl bombona',
+  drum: 'galão gal gl bombona bombo',
   sachet: 'sachê envelope env',
   roll: 'rolo rol rl',
-  pair: 'par',
+  pair: 'par pr',
   kit: 'kit kt jogo conjunto conj cj',
   kilogram: 'quilograma kilograma quilo kilo kg',
   gram: 'grama g gr',
-  litre: 'litro l',
+  litre: 'litro lit l',
   millilitre: 'mililitro ml',
-  metre: 'metro m mt',
+  metre: 'metro m mt mts',
 });
 
 export function isPackClass(unitClass: string | undefined): boolean {

@@ -52,12 +52,22 @@ export function readMeasures(text: string, token: Token): Measure[] {
     ]);
 }
 
+/** A strength of 1% is 10 mg in a millilitre or a gram. */
+function toPercent(unit: string, baseAmount: string): number {
+  if (unit === '%') return Number(baseAmount);
+  return unit === 'mg/ml' || unit === 'mg/g' ? Number(`${baseAmount}e-1`) : NaN;
+}
+
 /** Buyers drop a unit or a denominator: `500`, `500 mg` and `500 mg/ml` agree. */
 export function isSameMeasure(
   [leftUnit, leftAmount, leftWritten]: Measure,
   [rightUnit, rightAmount, rightWritten]: Measure,
 ): boolean {
   if (leftUnit === rightUnit) return leftAmount === rightAmount;
+  if (leftUnit === '%' || rightUnit === '%') {
+    if (toPercent(leftUnit, leftAmount) === toPercent(rightUnit, rightAmount))
+      return true;
+  }
   return (
     leftWritten === rightWritten &&
     (leftUnit === '' ||

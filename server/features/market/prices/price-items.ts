@@ -5,7 +5,7 @@ import { getCoverage } from '../history/period';
 import { estimateWinningPrice } from './expected-price';
 import { findCandidates } from './find-candidates';
 import { listPurchaseUnits } from './list-units';
-import { buildProductProfile, type ProductProfile } from './product-profile';
+import { buildMatchProfile, type ProductProfile } from './product-profile';
 import { selectVotes, toUnitPrice, type Vote } from './select-votes';
 import { type PriceSummary, summarizeVotes } from './summarize-votes';
 
@@ -17,7 +17,7 @@ interface ItemPricing {
 }
 
 export function buildItemProfile(item: PricedItem): ProductProfile {
-  return buildProductProfile({
+  return buildMatchProfile({
     description: cleanSourceText(item.description),
     unit: item.unit ?? '',
     catalogCode: item.catalogCode ?? null,
@@ -76,7 +76,7 @@ async function priceChunk(
       ? 0
       : Number(estUnitValue);
     const votes = selectVotes(candidatesByItem[index] ?? [], profile, quantity);
-    const summary = summarizeVotes(votes, profile);
+    const summary = summarizeVotes(votes, profile, quantity);
     const price = {
       ...formatSummary(summary),
       unit: item.unit ?? '',

@@ -1,6 +1,7 @@
 import type { Product } from '../history/award-record';
 import { type DosageForm, isPackClass } from './lexicon';
 import { isSameMeasure, type Measure } from './measures';
+import { foldSpelling } from './normalize-spelling';
 import { type Description, readDescription } from './read-description';
 import { readSupplyUnit } from './read-packaging';
 
@@ -74,6 +75,12 @@ export function buildProductProfile(product: Product): ProductProfile {
     ...resolvePack(unit.unitClass, form, unit.packSize ?? description.packSize),
     catalogCode: normalizeCatalogCode(product.catalogCode ?? ''),
   };
+}
+
+/** Its `words` are folded, so they compare with each other but not with search terms. */
+export function buildMatchProfile(product: Product): ProductProfile {
+  const profile = buildProductProfile(product);
+  return { ...profile, words: profile.words.map(foldSpelling) };
 }
 
 export function hasSameCode(

@@ -15,6 +15,7 @@ import {
   SIZE_TERMS,
 } from './lexicon';
 import { isDose, type Measure, readMeasures } from './measures';
+import { expandShorthands } from './normalize-spelling';
 import { findPackSizeToken, toPackSize } from './read-packaging';
 
 export interface Description {
@@ -79,7 +80,15 @@ function startsWithCompound(text: string, tokens: Token[]): boolean {
   return role !== undefined && !(role & HEADS);
 }
 
-export function readDescription(text: string): Description {
+/** The `g` of `20 mg/g` and the `p` of `21% p/p` are not sizes. */
+function isSize(text: string, { term, start }: Token): boolean {
+  return (
+    SIZE_TERMS.has(term) && !/(mg|ui|%.*p) ?\/ ?$/i.test(text.slice(0, start))
+  );
+}
+
+export function readDescription(description: string): Description {
+  const text = expandShorthands(description);
   const tokens = readTokensFromSubject(text);
   const packSizeToken = findPackSizeToken(tokens);
   const words = new Set<string>();
@@ -97,7 +106,7 @@ export function readDescription(text: string): Description {
       if (offset === 1 && measures.some(isDose)) nameKind = 'single';
     } else if (kind === 'word') {
       if (offset < MAX_OFFSETS.form) form ??= DOSAGE_FORMS.get(term);
-      if (offset < MAX_OFFSETS.size && SIZE_TERMS.has(term))
+      if (offset < MAX_OFFSETS.size && isSize(text, token))
         measures.push(['size', term, term]);
       if (isProductWord(term, offset) && !isOptionalSalt(tokens, index))
         words.add(term);

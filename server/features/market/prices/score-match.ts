@@ -10,10 +10,12 @@ import { hasSameCode, type ProductProfile } from './product-profile';
 
 /** Deducted for a fact that only one of the two sides states. */
 const OMISSION_PENALTY = 0.1;
+/** A price with no unit may be that of a whole box. */
+const UNKNOWN_UNIT_PENALTY = 0.15;
 
 /** One sellable thing, which buyers also call a "unidade". */
 const SINGLE_UNIT_CLASSES = new Set(
-  'piece tablet ampoule syringe bottle tube jar drum sachet roll pair kit'.split(
+  'piece tablet ampoule syringe cartridge bottle tube jar drum sachet roll pair kit'.split(
     ' ',
   ),
 );
@@ -41,6 +43,20 @@ export const compareForms: Comparison = (item, product) => {
   if (hasTablet && (isLiquid(item) || isLiquid(product))) return undefined;
   return OMISSION_PENALTY;
 };
+
+/** A dose with no form, volume or container: "fluoxetina 20 mg". */
+function isBareDose(profile: ProductProfile): boolean {
+  const { form, measures, unitClass } = profile;
+  const hasContainer = unitClass !== '' && unitClass !== 'piece';
+  return !form && !hasContainer && measures.some(isDose) && !isLiquid(profile);
+}
+
+/** A bare dose is usually a tablet, so it says nothing of "fluoxetina 20 mg/ml". */
+const compareBareDoses: Comparison = (item, product) =>
+  (isLiquid(item) && isBareDose(product)) ||
+  (isLiquid(product) && isBareDose(item))
+    ? undefined
+    : 0;
 
 /** Two doses in one unit are two ingredients. */
 export function isCombination({ measures }: ProductProfile): boolean {
@@ -113,7 +129,13 @@ export const compareUnits: Comparison = (item, product) => {
   return hasComparableUnit(item, product) ? OMISSION_PENALTY : undefined;
 };
 
-const COMPARISONS = [compareWords, compareForms, compareUnits, compareMeasures];
+const COMPARISONS = [
+  compareWords,
+  compareForms,
+  compareUnits,
+  compareMeasures,
+  compareBareDoses,
+];
 
 /**
  * How closely `product` is what `item` asks for: 1 when nothing differs, and
@@ -124,7 +146,8 @@ export function scoreMatch(
   item: ProductProfile,
   product: ProductProfile,
 ): number | undefined {
-  let score = 1;
+  let score =
+    item.unitClass && !product.unitClass ? 1 - UNKNOWN_UNIT_PENALTY : 1;
   for (const compare of COMPARISONS) {
     const penalty = compare(item, product);
     if (penalty === undefined) return undefined;

@@ -1,25 +1,16 @@
-import { isDose } from './measures';
 import type { ProductProfile } from './product-profile';
 import { MIN_PURCHASE_COUNT, type Vote } from './select-votes';
+import { calculateSpreadLimit } from './spread-limit';
 import { calculateMean, calculateQuantile } from './statistics';
 
 /** A price three times the median counts no more than that. */
 const MAX_DEVIATION = Math.log(3);
-
-/**
- * The spread is the mean distance of the prices from their median, as a log
- * ratio. These limits were fitted to real awards: see docs/prices.md.
- */
-const SPREAD_LIMIT = {
-  base: 0.39,
-  min: 0.12,
-  perInversePurchaseCount: -0.6,
-  perMissingScore: -0.25,
-  unspecifiedItem: -0.25,
-  /** What is bought by the thousand is a commodity. */
-  perQuantityDigit: 0.045,
-};
-const MAX_QUANTITY_DIGITS = 4;
+/** Taken from both limits for each point that the mean match score is short of 1. */
+const MATCH_DEDUCTION = 0.25;
+/** Prices further apart than this are taken for those of different products. */
+const MAX_PRICE_RATIO = 2.5;
+/** The log ratio of quartiles that count as one price. */
+const NARROW_QUARTILE_SPREAD = 0.12;
 
 interface Quartiles {
   q1: number;
@@ -29,10 +20,16 @@ interface Quartiles {
 
 export type PriceSummary = Quartiles & { isFirm: boolean };
 
-/** A medicine needs its dose, and anything else a measure with a unit. */
-function isSpecified({ form, measures }: ProductProfile): boolean {
-  return measures.some((measure) =>
-    form ? isDose(measure) || measure[0] === '%' : measure[0] !== '',
+function areFarApart(left: number, right: number): boolean {
+  return Math.max(left / right, right / left) > MAX_PRICE_RATIO;
+}
+
+/** The median price of the purchases with the best score. `votes` are in order of score. */
+function calculateClosestPrice(votes: Vote[]): number {
+  const closestVotes = votes.filter(({ score }) => score === votes[0]?.score);
+  return calculateQuantile(
+    closestVotes.map(({ price }) => price),
+    0.5,
   );
 }
 
@@ -41,36 +38,32 @@ function isFirmPrice(
   { q1, median, q3 }: Quartiles,
   votes: Vote[],
   item: ProductProfile,
+  quantity: number,
 ): boolean {
-  const calculateVoteMean = (getValue: (vote: Vote) => number): number =>
-    calculateMean(votes.map(getValue));
-  const spread = calculateVoteMean(({ price }) =>
-    Math.min(MAX_DEVIATION, Math.abs(Math.log(price / median))),
+  if (areFarApart(q1, q3) || areFarApart(median, calculateClosestPrice(votes)))
+    return false;
+  const spread = calculateMean(
+    votes.map(({ price }) =>
+      Math.min(MAX_DEVIATION, Math.abs(Math.log(price / median))),
+    ),
   );
-  const quantityDigits = calculateVoteMean(({ quantity }) =>
-    Math.log10(1 + quantity),
-  );
-  const evidenceLimit =
-    SPREAD_LIMIT.base +
-    SPREAD_LIMIT.perInversePurchaseCount / votes.length +
-    SPREAD_LIMIT.perQuantityDigit *
-      Math.min(quantityDigits, MAX_QUANTITY_DIGITS) +
-    (isSpecified(item) ? 0 : SPREAD_LIMIT.unspecifiedItem);
-  const matchAdjustment =
-    SPREAD_LIMIT.perMissingScore *
-    calculateVoteMean(({ score }) => Math.max(0, 1 - score));
+  const spreadLimit = calculateSpreadLimit(votes, median, item, quantity);
+  const matchDeduction =
+    MATCH_DEDUCTION *
+    calculateMean(votes.map(({ score }) => Math.max(0, 1 - score)));
 
   // One stray purchase does not unsettle a middle half that all but agrees.
   return (
-    spread <= Math.max(SPREAD_LIMIT.min, evidenceLimit) + matchAdjustment ||
-    Math.log(q3 / q1) <= SPREAD_LIMIT.min + matchAdjustment
+    spread <= spreadLimit - matchDeduction ||
+    Math.log(q3 / q1) <= NARROW_QUARTILE_SPREAD - matchDeduction
   );
 }
 
-/** Undefined when too few purchases voted. */
+/** Undefined when too few purchases voted. `quantity` is 0 when unknown. */
 export function summarizeVotes(
   votes: Vote[],
   item: ProductProfile,
+  quantity: number,
 ): PriceSummary | undefined {
   if (votes.length < MIN_PURCHASE_COUNT) return undefined;
   const prices = votes.map(({ price }) => price);
@@ -79,5 +72,8 @@ export function summarizeVotes(
     median: calculateQuantile(prices, 0.5),
     q3: calculateQuantile(prices, 0.75),
   };
-  return { ...quartiles, isFirm: isFirmPrice(quartiles, votes, item) };
+  return {
+    ...quartiles,
+    isFirm: isFirmPrice(quartiles, votes, item, quantity),
+  };
 }
