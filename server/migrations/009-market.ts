@@ -69,24 +69,33 @@ CREATE TABLE award (
   price_file_id integer,
   awarded_on date NOT NULL,
   estimate_ratio real,
+  part_index smallint NOT NULL,
   is_in_pncp boolean NOT NULL,
   supplier_id text COLLATE "C" NOT NULL,
   uf text COLLATE "C" NOT NULL,
   quantity numeric NOT NULL,
   unit_value numeric NOT NULL,
   total_value numeric,
-  UNIQUE (purchase_id, item_number, supplier_id)
+  UNIQUE (purchase_id, item_number, supplier_id, part_index)
 ) WITH (
   -- Index-only scans need a current visibility map.
   autovacuum_vacuum_scale_factor = 0.02,
   autovacuum_vacuum_insert_scale_factor = 0.02
 );
 CREATE INDEX ON award (product_id, awarded_on DESC, purchase_id, id) INCLUDE (
-  price_file_id, estimate_ratio, is_in_pncp, supplier_id, uf, quantity,
-  unit_value, total_value
+  price_file_id, estimate_ratio, part_index, is_in_pncp, supplier_id, uf,
+  quantity, unit_value, total_value
 );
 CREATE INDEX ON award (supplier_id);
 CREATE INDEX ON award (price_file_id);
+
+-- An item that PNCP has left without a winner. A price file may still list one.
+CREATE TABLE cancelled_item (
+  purchase_id integer NOT NULL,
+  item_number bigint NOT NULL,
+  seen_on date NOT NULL,
+  PRIMARY KEY (purchase_id, item_number)
+);
 
 CREATE TABLE result_check (
   tender_id integer NOT NULL REFERENCES tender ON DELETE CASCADE,

@@ -11,7 +11,7 @@ import {
 import { getIngestState, type IngestListener } from '../ingest';
 import { backfillHeaderWindow } from './buyers/backfill-headers';
 import {
-  queueAllRankedTenders,
+  queueStaleTenders,
   queueTendersForRanking,
 } from './buyers/ranking-queue';
 import { refreshRanking } from './buyers/refresh-ranking';
@@ -107,9 +107,8 @@ export function createMarketJobHandlers(context: MarketContext): JobHandler[] {
       refreshRanking(context, signal),
     ),
     createResumableHandler(db, marketJobs.reanalysis, async (signal) => {
-      // The products are a large enough sample to tell that the analyser has changed.
-      if ((await reanalyzeProducts(db, signal)) > 0)
-        await queueAllRankedTenders(db);
+      await reanalyzeProducts(db, signal);
+      await queueStaleTenders(db, signal);
     }),
     createResumableHandler(db, marketJobs.prune, async () => {
       await pruneHistory(context, await listTrackedTenderIds(db));

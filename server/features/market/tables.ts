@@ -51,6 +51,8 @@ declare module '../../platform/database' {
       purchaseId: number;
       itemNumber: number;
       supplierId: string;
+      /** Only the part with index 0 counts as a win. */
+      partIndex: number;
       productId: number;
       /** Null unless a Compras.gov.br file lists the award. */
       priceFileId: number | null;
@@ -63,6 +65,11 @@ declare module '../../platform/database' {
       totalValue: Decimal | null;
       /** The unit value over the buyer's estimate. */
       estimateRatio: number | null;
+    };
+    cancelledItem: {
+      purchaseId: number;
+      itemNumber: number;
+      seenOn: CalendarDate;
     };
     resultCheck: {
       tenderId: number;

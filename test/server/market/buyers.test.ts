@@ -123,6 +123,23 @@ describe('the ranking', () => {
     ]);
   });
 
+  test('finds a tender again after its stored terms have gone stale', async () => {
+    const company = await createCompany(server, user, {
+      keywords: ['seringa'],
+    });
+    publishTender(HOSPITAL, { objetoCompra: 'Aquisição de seringas' });
+    await refreshRanking();
+    await server.db
+      .updateTable('rankedTender')
+      .set({ terms: 'sering' })
+      .execute();
+
+    await runJob(server, marketJobs.reanalysis);
+    await runJob(server, marketJobs.ranking);
+
+    expect((await rankBuyers({ companyId: company.id })).items).toHaveLength(1);
+  });
+
   test("refuses another company's products", async () => {
     const company = await createCompany(server, await createUser(server));
 

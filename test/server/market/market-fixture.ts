@@ -16,6 +16,7 @@ export async function resetMarket(server: TestServer) {
     DELETE FROM award;
     DELETE FROM awarded_product;
     DELETE FROM product_lookup;
+    DELETE FROM cancelled_item;
     DELETE FROM purchase;
     DELETE FROM supplier;
     DELETE FROM price_file;

@@ -2,6 +2,7 @@ import { searchCatalogEndpoint } from '@tender-finder/domain/catalog';
 import { getStatusEndpoint } from '@tender-finder/domain/tenders';
 import { DAY_MS } from '@tender-finder/domain/time';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import type { ResultRecord } from '../../../dev/source-records';
 import {
   buildPriceArchive,
   formatPriceCsv,
@@ -212,14 +213,19 @@ describe.each([
 });
 
 describe('a purchase in both sources', () => {
-  async function loadPncpResult(niFornecedor = ROW.ni_fornecedor) {
+  async function loadPncpResult(fields: Partial<ResultRecord> = {}) {
     const controlNumber = server.pncp.publishTender({
       header: {
         linkSistemaOrigem: `https://cnetmobile.estaleiro.serpro.gov.br/comprasnet-web/public/compras/acompanhamento-compra?compra=${PURCHASE_ID}`,
       },
       items: [{ descricao: 'Seringa', temResultado: true }],
       results: [
-        { numeroItem: 1, niFornecedor, valorUnitarioHomologado: 0.215 },
+        {
+          numeroItem: 1,
+          niFornecedor: ROW.ni_fornecedor,
+          valorUnitarioHomologado: 0.215,
+          ...fields,
+        },
       ],
     });
     await server.runIngest();
@@ -240,8 +246,18 @@ describe('a purchase in both sources', () => {
     ]);
   });
 
+  test('stays cancelled when a refreshed file still lists its award', async () => {
+    await importFile();
+    await loadPncpResult({ situacaoCompraItemResultadoId: 2 });
+    await runJob(server, marketJobs.prune);
+
+    await importArchive(buildArchive([{}, {}]));
+
+    expect(await listAwards()).toMatchObject([{ itemNumber: 2 }]);
+  });
+
   test("keeps PNCP's winner when the file names another", async () => {
-    await loadPncpResult('04927782000160');
+    await loadPncpResult({ niFornecedor: '04927782000160' });
 
     await importFile();
 

@@ -13,9 +13,13 @@ import { createCompany } from '../../support/server/companies';
 import { createCard } from '../../support/server/funnel';
 import { startIngestTestServer } from '../../support/server/ingest';
 import { createAwards } from '../../support/server/market';
-import { resetMarket, runJob } from './market-fixture';
+import { listCompetitors, resetMarket, runJob } from './market-fixture';
 
 const OTHER_CNPJ = '04927782000160';
+const HALF_RESULTS = [
+  { quantidadeHomologada: 50 },
+  { quantidadeHomologada: 50, valorUnitarioHomologado: 420 },
+];
 
 const server = await startIngestTestServer();
 afterAll(() => server.stop());
@@ -119,6 +123,41 @@ describe('a tracked tender', () => {
 
     expect(await listTenderAwards(server.db, controlNumber)).toHaveLength(2);
   });
+
+  test("keeps each part of an item's quantity that one supplier won", async () => {
+    const controlNumber = await trackTender();
+
+    await publishResults(controlNumber, HALF_RESULTS);
+
+    expect(await listTenderAwards(server.db, controlNumber)).toMatchObject([
+      { quantity: '50', unitValue: '400' },
+      { quantity: '50', unitValue: '420' },
+    ]);
+  });
+
+  test('counts the parts of one item as one win with their whole value', async () => {
+    await publishResults(await trackTender(), HALF_RESULTS);
+
+    const { items } = await listCompetitors(server, { q: 'cadeira' });
+
+    expect(items).toMatchObject([{ winCount: 1, totalValue: '41000.00' }]);
+  });
+
+  test.each([100, 90])(
+    'replaces a result for the whole quantity with a later one for %d',
+    async (quantidadeHomologada) => {
+      const controlNumber = await trackTender();
+
+      await publishResults(controlNumber, [
+        { quantidadeHomologada: 100 },
+        { quantidadeHomologada, valorUnitarioHomologado: 380 },
+      ]);
+
+      expect(await listTenderAwards(server.db, controlNumber)).toMatchObject([
+        { unitValue: '380' },
+      ]);
+    },
+  );
 
   test.each([
     { situacaoCompraItemResultadoId: 2 },

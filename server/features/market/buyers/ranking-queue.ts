@@ -2,6 +2,7 @@ import { toBrasiliaDate } from '@tender-finder/domain/time';
 import { sql } from 'kysely';
 import { buildInsertSql } from '../../../platform/bulk-insert';
 import type { Database } from '../../../platform/database';
+import type { AnalyzedTender } from '../../search';
 import { analyzeStoredTenders } from '../analyze-stored-tenders';
 import { buildTenderPurchase } from '../history/award-record';
 import { storePurchases } from '../history/store-purchases';
@@ -9,6 +10,10 @@ import { runHistoryTransaction } from '../history/transaction';
 import { buildTenderVector } from '../term-vector';
 
 const BATCH_SIZE = 200;
+
+function buildRankingTerms({ units }: AnalyzedTender): string {
+  return buildTenderVector(units.map(({ text }) => text));
+}
 
 /** Cheap enough for ingest's transaction: the analysis is left to a job. */
 export async function queueTendersForRanking(
@@ -23,10 +28,33 @@ export async function queueTendersForRanking(
   );
 }
 
-export async function queueAllRankedTenders(db: Database): Promise<void> {
-  await sql`
-    INSERT INTO ranking_queue SELECT tender_id FROM ranked_tender
-    ON CONFLICT DO NOTHING`.execute(db);
+/** Queues the ranked tenders that the analyser now reads differently. */
+export async function queueStaleTenders(
+  db: Database,
+  signal: AbortSignal,
+): Promise<void> {
+  let afterId: number | undefined = 0;
+  while (afterId !== undefined) {
+    signal.throwIfAborted();
+    const rows = await db
+      .selectFrom('rankedTender')
+      .select('tenderId')
+      .where('tenderId', '>', afterId)
+      .orderBy('tenderId')
+      .limit(BATCH_SIZE)
+      .execute();
+    const tenderIds: number[] = rows.map(({ tenderId }) => tenderId);
+    const entries = await analyzeStoredTenders(db, tenderIds);
+    await sql`
+      INSERT INTO ranking_queue
+      SELECT tender_id FROM unnest(
+        ${entries.map(({ tender }) => tender.id)}::integer[],
+        ${entries.map(({ analysis }) => buildRankingTerms(analysis))}::tsvector[]
+      ) AS analysis (tender_id, terms)
+      JOIN ranked_tender USING (tender_id) WHERE ranked_tender.terms <> analysis.terms
+      ON CONFLICT DO NOTHING`.execute(db);
+    afterId = tenderIds.at(-1);
+  }
 }
 
 /** Returns how many tenders it took from the queue. */
@@ -50,7 +78,7 @@ async function processBatch(tx: Database): Promise<number> {
     buyerCnpj: tender.buyerCnpj,
     uf: tender.uf,
     value: tender.isValueAbsurd ? null : tender.estimatedValue,
-    terms: buildTenderVector(analysis.units.map(({ text }) => text)),
+    terms: buildRankingTerms(analysis),
   }));
   await sql`
     ${buildInsertSql('rankedTender', rows)}

@@ -39,10 +39,10 @@ async function readCompetitorRows(
   const { rows } = await sql<CompetitorRow>`
     WITH win AS MATERIALIZED (
       SELECT award.id, supplier_id, awarded_on, uf, total_value, estimate_ratio,
-        is_in_pncp, price_file_id
+        part_index, is_in_pncp, price_file_id
       FROM ${scope} WHERE ${buildHistoryFilterSql(clock, uf)}
     ), winner AS MATERIALIZED (
-      SELECT supplier_id, count(*) AS win_count,
+      SELECT supplier_id, count(*) FILTER (WHERE part_index = 0) AS win_count,
         coalesce(sum(total_value), 0) AS total_value,
         min(awarded_on) AS first_day, max(awarded_on) AS last_day,
         bool_or(is_in_pncp) AS is_in_pncp, count(price_file_id) > 0 AS is_in_comprasgov

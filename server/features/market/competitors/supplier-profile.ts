@@ -23,10 +23,10 @@ function buildBreakdownSql(
   const groupColumns = sql.join(columns.map((column) => sql.ref(column)));
   return sql`(
     SELECT coalesce(json_agg(total), '[]') FROM (
-      SELECT ${groupColumns}, count(*) AS "winCount",
+      SELECT ${groupColumns}, count(*) FILTER (WHERE part_index = 0) AS "winCount",
         coalesce(sum(total_value), 0)::text AS "totalValue"
       FROM (${source}) AS source GROUP BY ${groupColumns}
-      ORDER BY count(*) DESC, ${groupColumns} LIMIT ${limit}
+      ORDER BY "winCount" DESC, ${groupColumns} LIMIT ${limit}
     ) AS total
   )`;
 }
@@ -35,17 +35,17 @@ async function readBreakdowns(
   { db, clock }: Context,
   scope: AwardScope,
 ): Promise<Breakdowns | undefined> {
-  const states = sql`SELECT uf, total_value FROM win WHERE uf <> ''`;
+  const states = sql`SELECT uf, part_index, total_value FROM win WHERE uf <> ''`;
   // A buyer's name may be spelled in several ways under one CNPJ.
   const buyers = sql`
-    SELECT buyer_cnpj AS cnpj, total_value,
+    SELECT buyer_cnpj AS cnpj, part_index, total_value,
       min(buyer_name) OVER (PARTITION BY coalesce(buyer_cnpj, buyer_name)) AS name
     FROM win JOIN purchase ON id = purchase_id`;
   const products = sql`
-    SELECT name, total_value FROM win JOIN awarded_product ON id = product_id`;
+    SELECT name, part_index, total_value FROM win JOIN awarded_product ON id = product_id`;
   const { rows } = await sql<Breakdowns>`
     WITH win AS MATERIALIZED (
-      SELECT purchase_id, product_id, uf, total_value
+      SELECT purchase_id, product_id, uf, part_index, total_value
       FROM ${scope} WHERE ${buildHistoryFilterSql(clock)}
     )
     SELECT ${buildBreakdownSql(['uf'], states, null)} AS states,

@@ -28,16 +28,25 @@ async function removeFileAwards(tx: Database, fileId: number): Promise<void> {
   await tx.deleteFrom('award').where('priceFileId', '=', fileId).execute();
 }
 
-/** The files lag PNCP, so where PNCP names an item's winners, only those stand. */
+/** The files lag PNCP, so its winners and its cancellations stand. */
 async function removeSupersededAwards(
   tx: Database,
   fileId: number,
 ): Promise<void> {
   await sql`
-    DELETE FROM award WHERE price_file_id = ${fileId} AND NOT is_in_pncp AND (
-      SELECT bool_or(is_in_pncp) FROM award AS other
-      WHERE (other.purchase_id, other.item_number) = (award.purchase_id, award.item_number)
-    )`.execute(tx);
+    DELETE FROM award WHERE id = ANY(ARRAY(
+      SELECT superseded.id
+      FROM (SELECT DISTINCT purchase_id AS id FROM award WHERE price_file_id = ${fileId}) AS purchase,
+      LATERAL (
+        SELECT item_number FROM award WHERE purchase_id = purchase.id AND is_in_pncp
+        UNION SELECT item_number FROM cancelled_item WHERE purchase_id = purchase.id
+      ) AS pncp_item,
+      LATERAL (
+        SELECT id FROM award
+        WHERE purchase_id = purchase.id AND item_number = pncp_item.item_number AND NOT is_in_pncp
+        OFFSET 0
+      ) AS superseded
+    ))`.execute(tx);
 }
 
 /** An unreadable row is undefined. */

@@ -100,6 +100,7 @@ function createRowReader(): (row: Row) => PriceRow | undefined {
         catalogCode: normalizeCatalogCode(row.codigo_item_catalogo) ?? null,
       },
       supplier: readSupplier(row.ni_fornecedor, row.nome_fornecedor),
+      partIndex: 0,
       quantity,
       unitValue,
       estUnitValue: null,

@@ -24,6 +24,8 @@ export interface AwardRecord {
   itemNumber: number;
   product: Product;
   supplier: Supplier;
+  /** Above 0 where one supplier won an item's quantity in several parts. */
+  partIndex: number;
   quantity: Decimal;
   unitValue: Decimal;
   estUnitValue: Decimal | null;

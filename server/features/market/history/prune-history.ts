@@ -26,9 +26,11 @@ export function pruneHistory(
     sql`
       DELETE FROM supplier
       WHERE NOT EXISTS (SELECT FROM award WHERE supplier_id = supplier.id)`,
+    sql`DELETE FROM cancelled_item WHERE seen_on < ${historyStart}`,
     sql`
       DELETE FROM purchase
       WHERE NOT EXISTS (SELECT FROM award WHERE purchase_id = purchase.id)
+        AND NOT EXISTS (SELECT FROM cancelled_item WHERE purchase_id = purchase.id)
         AND NOT EXISTS (SELECT FROM tender WHERE control_number = purchase.control_number)`,
     sql`DELETE FROM price_file WHERE month <= ${addMonths(historyStart, -1)}`,
   ];

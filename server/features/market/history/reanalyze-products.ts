@@ -22,12 +22,11 @@ async function rewriteProducts(
   }
 }
 
-/** Rewrites the products that the analyser now reads differently, and counts them. */
+/** Rewrites the products that the analyser now reads differently. */
 export async function reanalyzeProducts(
   db: Database,
   signal: AbortSignal,
-): Promise<number> {
-  let changedCount = 0;
+): Promise<void> {
   let afterId: number | undefined = 0;
   while (afterId !== undefined) {
     signal.throwIfAborted();
@@ -49,8 +48,6 @@ export async function reanalyzeProducts(
         rewriteProducts(tx, changedProducts),
       );
     }
-    changedCount += changedProducts.length;
     afterId = rows.at(-1)?.id;
   }
-  return changedCount;
 }

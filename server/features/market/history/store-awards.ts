@@ -1,10 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import Big from 'big.js';
 import { sql } from 'kysely';
 import { buildInsertSql } from '../../../platform/bulk-insert';
 import type { Database, Tables } from '../../../platform/database';
 import { isValueAbsurd } from '../../ingest';
 import type { AwardRecord } from './award-record';
-import { storeProducts } from './store-products';
+import { assignProductIds, insertProducts } from './store-products';
 import { storePurchases } from './store-purchases';
 
 /** Where awards were read: PNCP's item results, or one price file. */
@@ -25,7 +26,7 @@ const MERGE_PRICE_FILE_SQL = sql`
 function removeDuplicates(records: AwardRecord[]): AwardRecord[] {
   const recordsByKey = new Map(
     records.map((record) => [
-      `${record.purchase.key} ${record.itemNumber} ${record.supplier.id}`,
+      `${record.purchase.key} ${record.itemNumber} ${record.supplier.id} ${record.partIndex}`,
       record,
     ]),
   );
@@ -82,7 +83,7 @@ export async function storeAwards(
     tx,
     records.map(({ purchase }) => purchase),
   );
-  const productIds = await storeProducts(
+  const { productIds, newProducts } = await assignProductIds(
     tx,
     records.map(({ product, purchase }) => ({
       ...product,
@@ -97,6 +98,7 @@ export async function storeAwards(
     purchaseId: purchaseIds.get(record.purchase.key),
     itemNumber: record.itemNumber,
     supplierId: record.supplier.id,
+    partIndex: record.partIndex,
     productId: productIds[index],
     priceFileId: isInPncp ? null : origin.priceFileId,
     isInPncp,
@@ -106,10 +108,13 @@ export async function storeAwards(
     unitValue: record.unitValue,
     ...calculateValues(record),
   }));
-  await sql`
+  const insertAwardsSql = sql`
     ${buildInsertSql('award', rows)}
-    ON CONFLICT (purchase_id, item_number, supplier_id)
-    DO UPDATE SET ${isInPncp ? MERGE_PNCP_SQL : MERGE_PRICE_FILE_SQL}`.execute(
-    tx,
-  );
+    ON CONFLICT (purchase_id, item_number, supplier_id, part_index)
+    DO UPDATE SET ${isInPncp ? MERGE_PNCP_SQL : MERGE_PRICE_FILE_SQL}`;
+  // PostgreSQL inserts the awards while this process analyses the new products.
+  await Promise.all([
+    insertAwardsSql.execute(tx),
+    setImmediate().then(() => insertProducts(tx, newProducts)),
+  ]);
 }

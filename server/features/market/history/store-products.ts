@@ -15,10 +15,7 @@ type BoughtProduct = Product & {
 
 export type AnalyzedProduct = ProductAnalysis & { id: number };
 
-interface ProductKeys {
-  id: number;
-  contentHash: string;
-}
+type NewProduct = BoughtProduct & { id: number; contentHash: string };
 
 export async function insertLookups(
   tx: Database,
@@ -37,28 +34,32 @@ export async function insertLookups(
     JOIN awarded_product USING (id)`.execute(tx);
 }
 
-async function insertProducts(
+export async function insertProducts(
   tx: Database,
-  productsByHash: Map<string, BoughtProduct>,
-): Promise<ProductKeys[]> {
-  if (productsByHash.size === 0) return [];
-  const analysesByHash = new Map<string, ProductAnalysis>();
-  const newRows = [...productsByHash].map(([contentHash, product]) => {
-    const analysis = analyzeProduct(product);
-    analysesByHash.set(contentHash, analysis);
-    return { contentHash, ...product, ...analysis.columns };
-  });
-  const { rows } = await sql<ProductKeys>`
-    ${buildInsertSql('awardedProduct', newRows)}
-    RETURNING id, content_hash`.execute(tx);
-  await insertLookups(
-    tx,
-    rows.flatMap(({ id, contentHash }) => {
-      const analysis = analysesByHash.get(contentHash);
-      return analysis ? { ...analysis, id } : [];
-    }),
-  );
-  return rows;
+  products: NewProduct[],
+): Promise<void> {
+  if (products.length === 0) return;
+  const analyses = products.map((product) => ({
+    ...analyzeProduct(product),
+    id: product.id,
+  }));
+  const rows = products.map((product, index) => ({
+    ...product,
+    ...analyses[index]?.columns,
+  }));
+  await buildInsertSql('awardedProduct', rows).execute(tx);
+  await insertLookups(tx, analyses);
+}
+
+async function reserveProductIds(
+  tx: Database,
+  count: number,
+): Promise<number[]> {
+  const { rows } = await sql<{ ids: number[] }>`
+    SELECT ARRAY(
+      SELECT nextval('awarded_product_id_seq')::integer FROM generate_series(1, ${count})
+    ) AS ids`.execute(tx);
+  return rows[0]?.ids ?? [];
 }
 
 async function clearOnlyUf(tx: Database, productIds: number[]): Promise<void> {
@@ -71,11 +72,11 @@ async function clearOnlyUf(tx: Database, productIds: number[]): Promise<void> {
   );
 }
 
-/** Returns the id of each product, in order. Only new ones are analysed. */
-export async function storeProducts(
+/** `productIds` are in the order of `products`. The caller inserts `newProducts`. */
+export async function assignProductIds(
   tx: Database,
   products: BoughtProduct[],
-): Promise<(number | undefined)[]> {
+): Promise<{ productIds: (number | undefined)[]; newProducts: NewProduct[] }> {
   const productsByHash = new Map<string, BoughtProduct>();
   const hashes = products.map((product) => {
     const { description, unit, catalogCode, onlyUf } = product;
@@ -102,7 +103,15 @@ export async function storeProducts(
   );
 
   for (const { contentHash } of storedRows) productsByHash.delete(contentHash);
-  const rows = [...storedRows, ...(await insertProducts(tx, productsByHash))];
+  const newIds = await reserveProductIds(tx, productsByHash.size);
+  const newProducts = [...productsByHash].map(
+    ([contentHash, product], index) => ({
+      id: newIds[index] ?? 0,
+      contentHash,
+      ...product,
+    }),
+  );
+  const rows = [...storedRows, ...newProducts];
   const idsByHash = new Map(rows.map((row) => [row.contentHash, row.id]));
-  return hashes.map((hash) => idsByHash.get(hash));
+  return { productIds: hashes.map((hash) => idsByHash.get(hash)), newProducts };
 }

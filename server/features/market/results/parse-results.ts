@@ -1,5 +1,6 @@
 import type { TenderItem } from '@tender-finder/domain/tenders';
 import { type CalendarDate, toBrasiliaDate } from '@tender-finder/domain/time';
+import Big from 'big.js';
 import { z } from 'zod';
 import {
   sourceAmountSchema,
@@ -59,6 +60,7 @@ function toAwardRecord(
       result.niFornecedor,
       result.nomeRazaoSocialFornecedor,
     ),
+    partIndex: 0,
     quantity,
     unitValue,
     estUnitValue: item.estUnitValue,
@@ -67,18 +69,49 @@ function toAwardRecord(
 }
 
 /**
- * Reads PNCP's results of one item in their own order, leaving out the
- * cancelled, the zero and the unreadable ones.
+ * Buyers publish a renegotiated price as a new result without cancelling the
+ * old one. So a supplier's results add up only while they fit in the item's
+ * quantity, or, where that is unknown, while their quantities differ.
+ */
+function isFurtherPart(
+  award: AwardRecord,
+  laterParts: AwardRecord[],
+  itemQuantity: TenderItem['quantity'],
+): boolean {
+  if (!Number(itemQuantity))
+    return laterParts.every(({ quantity }) => quantity !== award.quantity);
+  return laterParts
+    .reduce((sum, { quantity }) => sum.plus(quantity), new Big(award.quantity))
+    .lte(Number(itemQuantity));
+}
+
+/**
+ * Reads PNCP's results of one item, the latest first, leaving out the
+ * cancelled, the replaced, the zero and the unreadable ones.
  */
 export function parseItemResults(
   records: unknown[],
   origin: ResultOrigin,
 ): AwardRecord[] {
-  return records
+  const awards = records
     .flatMap((record) => resultSchema.safeParse(record).data ?? [])
     .sort(
       (left, right) =>
         (left.sequencialResultado ?? 0) - (right.sequencialResultado ?? 0),
     )
     .flatMap((result) => toAwardRecord(result, origin) ?? []);
+
+  const currentAwards: AwardRecord[] = [];
+  for (const award of awards.toReversed()) {
+    const laterParts = currentAwards.filter(
+      ({ supplier }) => supplier.id === award.supplier.id,
+    );
+    const partIndex = laterParts.length;
+    if (
+      partIndex === 0 ||
+      isFurtherPart(award, laterParts, origin.item.quantity)
+    )
+      currentAwards.push({ ...award, partIndex });
+  }
+  return currentAwards;
 }
