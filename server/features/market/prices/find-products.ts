@@ -29,10 +29,12 @@ export async function findNearbyProducts(
         ))`;
   const { rows } = await sql<{
     key: string;
-    products: [id: number, profile: ProductProfile][] | null;
+    ids: number[] | null;
+    profiles: ProductProfile[] | null;
   }>`
-    SELECT item_key AS key, (
-      SELECT json_agg(json_build_array(product_id, profile)) FROM (
+    SELECT item_key AS key, ids, profiles
+    FROM unnest(${[...new Set(keysByItem.flat())]}::text[]) AS item_key, LATERAL (
+      SELECT json_agg(product_id) AS ids, json_agg(profile) AS profiles FROM (
         SELECT product_id, profile FROM (
           SELECT product_id, profile, first_purchase_id, only_uf,
             lag(first_purchase_id, ${sql.lit(MAX_PRODUCTS_PER_PURCHASE)}) OVER (
@@ -43,11 +45,13 @@ export async function findNearbyProducts(
         WHERE earlier_purchase_id IS DISTINCT FROM first_purchase_id ${stateFilter}
         LIMIT ${MAX_PRODUCTS_PER_KEY}
       ) AS newest
-    ) AS products
-    FROM unnest(${[...new Set(keysByItem.flat())]}::text[]) AS item_key`.execute(
-    db,
+    ) AS products`.execute(db);
+  const productsByKey = new Map(
+    rows.map(({ key, ids, profiles }) => [
+      key,
+      profiles?.map((profile, index) => [ids?.[index] ?? 0, profile] as const),
+    ]),
   );
-  const productsByKey = new Map(rows.map((row) => [row.key, row.products]));
   return keysByItem.map((keys) =>
     Array.from(
       new Map(keys.flatMap((key) => productsByKey.get(key) ?? [])),
