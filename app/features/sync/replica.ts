@@ -6,26 +6,20 @@ import {
   type Mutation,
   pickChangedFields,
   type Refusal,
-  replayMutation,
   type Row,
   type Scope,
   type SingletonEntity,
-  type UntypedRow,
 } from '@tender-finder/domain/sync';
-import {
-  action,
-  compareShallow,
-  computed,
-  type IComputedValue,
-  makeObservable,
-} from 'mobx';
+import { action, computed, makeObservable } from 'mobx';
 import type { Platform } from '../../platform/platform';
+import { EVICTABLE_KEY_SUFFIX } from '../../platform/storage/evicting-storage';
 import {
   getScopeKeyPrefix,
   getUserKeyPrefix,
   type Storage,
 } from '../../platform/storage/storage';
 import { ConfirmedRows } from './confirmed-rows';
+import { createEntityView, type EntityView } from './entity-view';
 import { Outbox, type OutboxEntry } from './outbox';
 
 const OUTBOX_KEY_SEGMENT = 'outbox/';
@@ -57,11 +51,6 @@ export interface WriteOptions<E extends Entity> extends Pick<
   derivedFields?: DerivedFields<E> & FieldValues;
 }
 
-interface EntityView {
-  rowsById: IComputedValue<Map<string, UntypedRow>>;
-  rows: IComputedValue<UntypedRow[]>;
-}
-
 /**
  * The device's copy of one scope: the outbox replayed over the confirmed rows.
  * Reads are observable. Writes show at once, and throw a `UserFacingError` when
@@ -80,7 +69,7 @@ export class Replica {
     this.keyPrefix = getScopeKeyPrefix(dependencies.userId, scope.id);
     this.confirmed = new ConfirmedRows(
       dependencies.storage,
-      `${this.keyPrefix}rows`,
+      `${this.keyPrefix}rows${EVICTABLE_KEY_SUFFIX}`,
     );
     this.outbox = new Outbox(
       dependencies.storage,
@@ -229,45 +218,10 @@ export class Replica {
   }
 
   private getView(entityName: string): EntityView {
-    let view = this.views.get(entityName);
-    if (!view) {
-      const rowsById = computed(() => this.replayOutbox(entityName), {
-        equals: haveSameRows,
-        keepAlive: true,
-      });
-      view = {
-        rowsById,
-        rows: computed(() => [...rowsById.get().values()], { keepAlive: true }),
-      };
-      this.views.set(entityName, view);
-    }
+    const view =
+      this.views.get(entityName) ??
+      createEntityView(this, entityName, this.dependencies.userId);
+    this.views.set(entityName, view);
     return view;
   }
-
-  private replayOutbox(entityName: string): Map<string, UntypedRow> {
-    const rows = new Map(this.confirmed.rowsByEntity.get(entityName));
-    for (const { mutation, derivedFields, sideEffects = [] } of this.outbox
-      .queued) {
-      const edits = sideEffects.filter(({ entity }) => entity === entityName);
-      if (mutation.entity === entityName)
-        edits.push({
-          ...mutation,
-          fields: { ...derivedFields, ...mutation.fields },
-        });
-      for (const edit of edits)
-        replayMutation(
-          rows,
-          { ...mutation, ...edit },
-          this.dependencies.userId,
-        );
-    }
-    return rows;
-  }
-}
-
-function haveSameRows(
-  left: Map<string, UntypedRow>,
-  right: Map<string, UntypedRow>,
-): boolean {
-  return compareShallow([...left.values()], [...right.values()]);
 }

@@ -1,10 +1,11 @@
 import { createMMKV } from 'react-native-mmkv';
+import { createEvictingStorage } from './evicting-storage';
 import { createMmkvStorage, type Storage } from './storage';
 
 /** On the web MMKV is localStorage: about 5 MB, shared by all tabs. */
 export function openStorage(id: string): Storage {
   return {
-    ...createMmkvStorage(createMMKV({ id })),
+    ...createEvictingStorage(createMmkvStorage(createMMKV({ id }))),
     subscribeToOtherTabs(prefix, listener) {
       const handleStorageEvent = ({ key }: StorageEvent): void => {
         // MMKV puts its own id in front of each key.
