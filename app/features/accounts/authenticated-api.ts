@@ -9,33 +9,38 @@ export function createAuthenticatedApi(
   session: SessionStore,
   userId: string,
 ): ApiClient {
-  async function getAccessToken(rejectedToken?: string): Promise<string> {
+  function assertSignedIn(): void {
+    if (session.user?.id === userId) return;
+    throw new ApiError(
+      commonProblems.unauthenticated,
+      `User ${userId} is no longer signed in`,
+    );
+  }
+
+  async function callWithToken<Result>(
+    sendRequest: (accessToken: string) => Promise<Result>,
+    rejectedToken?: string,
+  ): Promise<Result> {
     const accessToken = await session.getAccessToken(rejectedToken);
     // One user's queued edits must never be sent as another's.
-    if (session.user?.id !== userId) {
-      throw new ApiError(
-        commonProblems.unauthenticated,
-        `User ${userId} is no longer signed in`,
-      );
+    assertSignedIn();
+    try {
+      return await sendRequest(accessToken);
+    } catch (error) {
+      if (rejectedToken || !isProblem(error, commonProblems.unauthenticated))
+        throw error;
+      return callWithToken(sendRequest, accessToken);
     }
-    return accessToken;
   }
 
   return {
     async call(endpoint, input, options) {
-      const accessToken = await getAccessToken();
-      try {
-        return await publicApi.call(endpoint, input, {
-          ...options,
-          accessToken,
-        });
-      } catch (error) {
-        if (!isProblem(error, commonProblems.unauthenticated)) throw error;
-        return publicApi.call(endpoint, input, {
-          ...options,
-          accessToken: await getAccessToken(accessToken),
-        });
-      }
+      const result = await callWithToken((accessToken) =>
+        publicApi.call(endpoint, input, { ...options, accessToken }),
+      );
+      // Data that arrives after sign-out would be cached on the erased device.
+      if (result !== undefined) assertSignedIn();
+      return result;
     },
   };
 }

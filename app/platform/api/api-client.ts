@@ -1,16 +1,15 @@
 import {
   buildRequestPath,
-  commonProblems,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
-  problemSchema,
   type RequestInput,
 } from '@tender-finder/domain/api';
 import { SECOND_MS } from '@tender-finder/domain/time';
 import ky, { HTTPError, TimeoutError } from 'ky';
 import type { Connectivity } from '../network/connectivity';
-import { ApiError, NetworkError } from './errors';
+import { NetworkError } from './errors';
+import { readApiError, readResult } from './read-response';
 
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 const MIN_BODY_TIMEOUT_MS = 60 * SECOND_MS;
@@ -22,7 +21,7 @@ export function getTransferTimeoutMs(sizeBytes: number): number {
   return 30 * SECOND_MS + Math.ceil(sizeBytes / MIN_TRANSFER_BYTES_PER_MS);
 }
 
-export interface CallOptions {
+interface CallOptions {
   accessToken?: string;
   /** How long to wait for the reply to start. Raise it for files. */
   timeoutMs?: number;
@@ -46,47 +45,6 @@ export interface ApiClient {
   ): Promise<CallResult<E>>;
 }
 
-async function readApiError(
-  endpoint: Endpoint,
-  response: Response,
-): Promise<ApiError> {
-  const body = problemSchema.safeParse(
-    await response.json().catch(() => null),
-  ).data;
-  // A proxy or a captive portal answered, so the status says nothing about us.
-  if (!body)
-    return new ApiError(
-      commonProblems.unavailable,
-      `Status ${response.status} without a problem body`,
-    );
-
-  const knownProblems = [
-    ...(endpoint.problems ?? []),
-    endpoint.upload?.tooLargeProblem,
-    ...Object.values(commonProblems),
-  ];
-  const { message } =
-    knownProblems.find((problem) => problem?.code === body.code) ??
-    commonProblems.internalError;
-  return new ApiError(
-    { code: body.code, status: body.status, message },
-    body.detail,
-  );
-}
-
-async function readResult(
-  endpoint: Endpoint,
-  response: Response,
-  destination: CallOptions['destination'],
-): Promise<unknown> {
-  if (destination) {
-    await response.body?.pipeTo(destination);
-    return new Uint8Array();
-  }
-  if (endpoint.download) return new Uint8Array(await response.arrayBuffer());
-  return endpoint.response ? response.json() : undefined;
-}
-
 export function createApiClient(
   baseUrl: string,
   connectivity: Connectivity,
@@ -103,6 +61,8 @@ export function createApiClient(
         signal,
         upload,
       } = options;
+      // The caller may have aborted while its access token was being refreshed.
+      signal?.throwIfAborted();
       const requestInput = input as RequestInput;
 
       // ky's timeout ends with the headers, and a stalled body must fail too.
