@@ -49,6 +49,8 @@ export function createUserStores(
     onAccessLost(companyId, unsentCount) {
       const company = companies.companies.find(({ id }) => id === companyId);
       companies.forgetCompany(companyId);
+      // The copies made for viewing or sharing may hold the company's documents.
+      platform.fileSharer.eraseCopies?.();
       if (company)
         showMessage(describeLostAccess(company.legalName, unsentCount));
     },

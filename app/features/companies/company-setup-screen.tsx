@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../platform/navigation';
+import { useHardwareBack } from '../../platform/use-hardware-back';
 import {
   Button,
   Column,
@@ -41,6 +42,9 @@ export function CompanySetupScreen(): ReactElement {
   const { title, description, fieldNames, Fields } =
     PROFILE_SECTIONS[stepIndex] ?? PROFILE_SECTIONS[0];
   const isLastStep = stepIndex === PROFILE_SECTIONS.length - 1;
+  const goToPreviousStep =
+    stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useHardwareBack(goToPreviousStep);
 
   async function goToNextStep(): Promise<void> {
     if (await trigger(fieldNames, { shouldFocus: true }))
@@ -51,7 +55,7 @@ export function CompanySetupScreen(): ReactElement {
     <Screen
       title="Cadastro da empresa"
       maxWidth={560}
-      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      onBack={goToPreviousStep}
       footer={
         <>
           <Notice tone="danger" message={form.submitError} />

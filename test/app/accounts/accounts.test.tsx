@@ -7,8 +7,10 @@ import {
   signUpEndpoint,
 } from '@tender-finder/domain/accounts';
 import { commonProblems } from '@tender-finder/domain/api';
+import { listCitiesEndpoint } from '@tender-finder/domain/places';
 import { syncCompanyEndpoint } from '@tender-finder/domain/sync';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import {
   buildProblemResponse,
   mockEndpoint,
@@ -87,6 +89,28 @@ describe('company setup', () => {
     expect(await screen.findByText('CNPJ inválido')).toBeTruthy();
     expect(screen.getByText('Passo 1 de 4')).toBeTruthy();
   });
+
+  test("returns to the previous step on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    mockEndpoint(listCitiesEndpoint, () => ({
+      items: [{ ibgeCode: '3170206', name: 'Uberlândia', uf: 'MG' as const }],
+    }));
+    await renderApp('', { companies: [] });
+    await fillField('Razão social', 'Limpa Bem Ltda');
+    await fillField('CNPJ', '12.ABC.345/01DE-35');
+    await pressControl(/^Porte/);
+    await pressControl('Microempresa (ME)', 'radio');
+    await pressControl(/^Município/);
+    await fillField('Nome do município', 'uberlandia');
+    await pressControl('Uberlândia/MG');
+    await pressControl('Continuar');
+    await screen.findByText('Passo 2 de 4');
+
+    const [, handleBackPress] = addListener.mock.lastCall!;
+    await act(async () => void handleBackPress({} as never));
+
+    expect(screen.getByText('Passo 1 de 4')).toBeTruthy();
+  });
 });
 
 describe('an offline edit', () => {
@@ -152,6 +176,19 @@ describe('an offline edit', () => {
 
     await waitFor(() => expect(app.sync.mutations).toHaveLength(1));
   });
+});
+
+test('losing access to a company erases the copies of shared files', async () => {
+  const app = await renameCompanyOffline();
+  const eraseCopies = jest.fn();
+  app.dependencies.fileSharer.eraseCopies = eraseCopies;
+  mockEndpoint(syncCompanyEndpoint, () =>
+    buildProblemResponse(commonProblems.notAMember),
+  );
+
+  await app.setConnected(true);
+
+  await waitFor(() => expect(eraseCopies).toHaveBeenCalled());
 });
 
 test('a session revoked from another device erases the data on this one', async () => {
