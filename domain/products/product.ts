@@ -37,7 +37,7 @@ export const productEntity = defineEntity({
     brand: 'marca',
     code: 'código',
   },
-  typedFields: ['name'],
+  typedFields: ['name', 'unit', 'unitCost', 'brand', 'code'],
 });
 
 export type Product = Row<typeof productEntity>;

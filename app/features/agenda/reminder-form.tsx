@@ -3,8 +3,6 @@ import {
   reminderEntity,
   reminderInputSchema,
 } from '@tender-finder/domain/agenda';
-import { pickChangedFields } from '@tender-finder/domain/sync';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 import { useAppNavigation } from '../../platform/navigation';
@@ -13,17 +11,10 @@ import {
   FieldRow,
   FormDateField,
   FormTextField,
-  IconButton,
-  Notice,
-  Screen,
-  useActionRunner,
-  useConfirm,
-  useDiscardGuard,
   useFieldProps,
-  useSchemaForm,
-  useToast,
 } from '../../ui';
 import { useCompany } from '../companies';
+import { RowFormScreen, useRowForm } from '../sync';
 import { TrackedTenderField } from '../tenders';
 
 export type ReminderInput = z.input<typeof reminderInputSchema>;
@@ -39,71 +30,23 @@ export function ReminderForm({
 }: ReminderFormProps): ReactElement {
   const navigation = useAppNavigation();
   const { replica } = useCompany();
-  const confirm = useConfirm();
-  const runAction = useActionRunner();
-  const showToast = useToast();
-  const form = useSchemaForm({
+  const form = useRowForm({
+    replica,
+    entity: reminderEntity,
+    initialRow: reminder,
     schema: reminderInputSchema,
     defaultValues,
-    onSubmit(fields) {
-      const rowId = saveReminder(fields);
-      closeForm();
-      if (!replica.isParked(rowId)) showToast('Lembrete salvo');
-    },
+    buildNewRow: (fields) => ({ ...fields, done: false }),
+    rowNoun: 'lembrete',
+    describeDeletion: ({ title }) =>
+      `“${title}” sai da agenda de toda a equipe.`,
   });
   const { control } = form;
   const tenderField = useFieldProps(control, 'linkedControlNumber');
   const controlNumber = tenderField.value;
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  function saveReminder(fields: z.output<typeof reminderInputSchema>): string {
-    if (!reminder)
-      return replica.createRow(reminderEntity, { ...fields, done: false });
-    replica.updateRow(
-      reminderEntity,
-      reminder.id,
-      pickChangedFields(fields, { ...reminder }),
-    );
-    return reminder.id;
-  }
-
-  async function deleteReminder({ id, title }: Reminder): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Excluir lembrete?',
-      message: `“${title}” sai da agenda de toda a equipe.`,
-      confirmLabel: 'Excluir',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    replica.deleteRow(reminderEntity, id);
-    closeForm();
-  }
 
   return (
-    <Screen
-      title={reminder ? 'Editar lembrete' : 'Novo lembrete'}
-      actions={
-        reminder && (
-          <IconButton
-            icon={Trash}
-            color="danger"
-            label="Excluir lembrete"
-            onPress={() => runAction(() => deleteReminder(reminder))}
-          />
-        )
-      }
-      footer={
-        <>
-          <Notice tone="danger" message={form.submitError} />
-          <Button label="Salvar" onPress={form.submit} />
-        </>
-      }
-    >
+    <RowFormScreen form={form}>
       <FormTextField
         control={control}
         name="title"
@@ -129,6 +72,6 @@ export function ReminderForm({
           onPress={() => navigation.navigate('TenderDetail', { controlNumber })}
         />
       ) : null}
-    </Screen>
+    </RowFormScreen>
   );
 }

@@ -8,7 +8,6 @@ import {
 } from '@tender-finder/domain/time';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import {
   navigateToTab,
   type ScreenParams,
@@ -17,6 +16,7 @@ import {
 import { useNow } from '../../platform/use-now';
 import { EmptyState, Screen } from '../../ui';
 import { useCompany } from '../companies';
+import { useInitialRow } from '../sync';
 import { ReminderForm, type ReminderInput } from './reminder-form';
 
 const DEFAULT_TIME = '09:00';
@@ -54,12 +54,7 @@ export const ReminderScreen = observer(function ReminderScreen({
   const { replica } = useCompany();
   const now = useNow();
   const reminderId = params?.reminderId;
-  const currentRow = reminderId
-    ? replica.findRow(reminderEntity, reminderId)
-    : undefined;
-  // The form keeps the row as it was first seen, so that a teammate's edit or delete drops no typed text.
-  const [reminder, setReminder] = useState(currentRow);
-  if (currentRow && currentRow.id !== reminder?.id) setReminder(currentRow);
+  const reminder = useInitialRow(replica, reminderEntity, reminderId);
 
   if (reminderId && !reminder) {
     return (

@@ -22,7 +22,7 @@ import {
   StatesField,
 } from '../criteria';
 
-export type ProfileFormOutput = Omit<AlertProfileFields, 'active'>;
+type ProfileFormOutput = Omit<AlertProfileFields, 'active'>;
 
 export function ProfileFields({
   control,

@@ -6,24 +6,12 @@ import {
   suggestProfileName,
 } from '@tender-finder/domain/alerts';
 import { formatDecimalInput } from '@tender-finder/domain/numbers';
-import { pickChangedFields } from '@tender-finder/domain/sync';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useAppNavigation } from '../../platform/navigation';
-import {
-  Button,
-  IconButton,
-  Notice,
-  Screen,
-  useActionRunner,
-  useConfirm,
-  useDiscardGuard,
-  useSchemaForm,
-  useToast,
-} from '../../ui';
+import { Notice } from '../../ui';
 import { useCompany } from '../companies';
-import { ProfileFields, type ProfileFormOutput } from './profile-fields';
+import { RowFormScreen, useRowForm } from '../sync';
+import { ProfileFields } from './profile-fields';
 import { PreviewCount, PreviewTenders, usePreview } from './profile-preview';
 
 interface ProfileFormProps {
@@ -36,11 +24,10 @@ export function ProfileForm({
   initialCriteria,
 }: ProfileFormProps): ReactElement {
   const { replica } = useCompany();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const confirm = useConfirm();
-  const runAction = useActionRunner();
-  const form = useSchemaForm({
+  const form = useRowForm({
+    replica,
+    entity: alertProfileEntity,
+    initialRow: profile,
     schema: alertProfileInputSchema,
     defaultValues: {
       ...initialCriteria,
@@ -52,76 +39,32 @@ export function ProfileForm({
       valueMin: formatDecimalInput(initialCriteria.valueMin),
       valueMax: formatDecimalInput(initialCriteria.valueMax),
     },
-    onSubmit(fields) {
-      const rowId = saveProfile(fields);
-      closeForm();
-      if (!replica.isParked(rowId)) showToast('Alerta salvo');
-    },
+    buildNewRow: (fields) => ({ ...fields, active: true }),
+    rowNoun: 'alerta',
+    describeDeletion: ({ name }) =>
+      `“${name}” e as licitações que ele encontrou saem dos alertas de toda a equipe.`,
   });
   const preview = usePreview(useWatch({ control: form.control }));
   const hasFieldErrors = Object.keys(form.formState.errors).some(
     (name) => name !== 'root',
   );
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  function saveProfile(fields: ProfileFormOutput): string {
-    if (!profile)
-      return replica.createRow(alertProfileEntity, { ...fields, active: true });
-    replica.updateRow(
-      alertProfileEntity,
-      profile.id,
-      pickChangedFields(fields, { ...profile }),
-    );
-    return profile.id;
-  }
-
-  async function deleteProfile({ id, name }: AlertProfile): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Excluir alerta?',
-      message: `“${name}” e as licitações que ele encontrou saem dos alertas de toda a equipe.`,
-      confirmLabel: 'Excluir',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    replica.deleteRow(alertProfileEntity, id);
-    closeForm();
-  }
 
   return (
-    <Screen
-      title={profile ? 'Editar alerta' : 'Novo alerta'}
-      actions={
-        profile && (
-          <IconButton
-            icon={Trash}
-            color="danger"
-            label="Excluir alerta"
-            onPress={() => runAction(() => deleteProfile(profile))}
+    <RowFormScreen
+      form={form}
+      footerNote={
+        hasFieldErrors ? (
+          <Notice
+            tone="danger"
+            message="Corrija os campos marcados em vermelho."
           />
+        ) : (
+          <PreviewCount preview={preview} />
         )
-      }
-      footer={
-        <>
-          <Notice tone="danger" message={form.submitError} />
-          {hasFieldErrors ? (
-            <Notice
-              tone="danger"
-              message="Corrija os campos marcados em vermelho."
-            />
-          ) : (
-            <PreviewCount preview={preview} />
-          )}
-          <Button label="Salvar" onPress={form.submit} />
-        </>
       }
     >
       <ProfileFields control={form.control} />
       <PreviewTenders preview={preview} />
-    </Screen>
+    </RowFormScreen>
   );
 }

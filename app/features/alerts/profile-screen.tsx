@@ -6,10 +6,10 @@ import {
 } from '@tender-finder/domain/alerts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import type { ScreenProps } from '../../platform/navigation';
 import { EmptyState, Screen } from '../../ui';
 import { useCompany } from '../companies';
+import { useInitialRow } from '../sync';
 import { ProfileForm } from './profile-form';
 
 /** A URL can carry any text, so an invalid parameter gives an empty form. */
@@ -27,13 +27,7 @@ export const AlertProfileScreen = observer(function AlertProfileScreen({
 }: ScreenProps<'AlertProfile'>) {
   const { alertProfileId, criteria } = params;
   const { replica } = useCompany();
-  const storedProfile = alertProfileId
-    ? replica.findRow(alertProfileEntity, alertProfileId)
-    : undefined;
-  // The form keeps the row as it was first seen, so that a teammate's edit or delete drops no typed text.
-  const [profile, setProfile] = useState(storedProfile);
-  if (storedProfile && storedProfile.id !== profile?.id)
-    setProfile(storedProfile);
+  const profile = useInitialRow(replica, alertProfileEntity, alertProfileId);
 
   if (alertProfileId && !profile) {
     return (

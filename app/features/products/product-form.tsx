@@ -2,28 +2,12 @@ import { formatNumber } from '@tender-finder/domain/numbers';
 import {
   type Product,
   productEntity,
-  type ProductFields,
   productInputSchema,
 } from '@tender-finder/domain/products';
-import { pickChangedFields } from '@tender-finder/domain/sync';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../platform/navigation';
-import {
-  Button,
-  FieldRow,
-  FormMoneyField,
-  FormTextField,
-  IconButton,
-  Notice,
-  Screen,
-  useActionRunner,
-  useConfirm,
-  useDiscardGuard,
-  useSchemaForm,
-  useToast,
-} from '../../ui';
+import { FieldRow, FormMoneyField, FormTextField } from '../../ui';
 import { useCompany } from '../companies';
+import { RowFormScreen, useRowForm } from '../sync';
 
 export function ProductForm({
   product,
@@ -31,11 +15,10 @@ export function ProductForm({
   product: Product | undefined;
 }): ReactElement {
   const { replica } = useCompany();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const runAction = useActionRunner();
-  const confirm = useConfirm();
-  const { control, formState, submit, submitError } = useSchemaForm({
+  const form = useRowForm({
+    replica,
+    entity: productEntity,
+    initialRow: product,
     schema: productInputSchema,
     defaultValues: {
       name: product?.name ?? '',
@@ -44,61 +27,14 @@ export function ProductForm({
       brand: product?.brand ?? '',
       code: product?.code ?? '',
     },
-    onSubmit(fields) {
-      const productId = saveProduct(fields);
-      closeForm();
-      if (!replica.isParked(productId)) showToast('Produto salvo');
-    },
+    buildNewRow: (fields) => fields,
+    rowNoun: 'produto',
+    describeDeletion: ({ name }) => `“${name}” sai da lista de toda a equipe.`,
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  function saveProduct(fields: ProductFields): string {
-    if (!product) return replica.createRow(productEntity, fields);
-    replica.updateRow(
-      productEntity,
-      product.id,
-      pickChangedFields(fields, { ...product }),
-    );
-    return product.id;
-  }
-
-  async function deleteProduct({ id, name }: Product): Promise<void> {
-    const isConfirmed = await confirm({
-      title: 'Excluir produto?',
-      message: `“${name}” sai da lista de toda a equipe.`,
-      confirmLabel: 'Excluir',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    replica.deleteRow(productEntity, id);
-    closeForm();
-  }
+  const { control, submit } = form;
 
   return (
-    <Screen
-      title={product ? 'Editar produto' : 'Novo produto'}
-      actions={
-        product && (
-          <IconButton
-            icon={Trash}
-            color="danger"
-            label="Excluir produto"
-            onPress={() => runAction(() => deleteProduct(product))}
-          />
-        )
-      }
-      footer={
-        <>
-          <Notice tone="danger" message={submitError} />
-          <Button label="Salvar" onPress={submit} />
-        </>
-      }
-    >
+    <RowFormScreen form={form}>
       <FormTextField
         control={control}
         name="name"
@@ -131,6 +67,6 @@ export function ProductForm({
           onSubmitEditing={submit}
         />
       </FieldRow>
-    </Screen>
+    </RowFormScreen>
   );
 }

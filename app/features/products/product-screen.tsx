@@ -1,10 +1,10 @@
 import { productEntity } from '@tender-finder/domain/products';
 import Package from 'lucide-react-native/icons/package';
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import type { ScreenProps } from '../../platform/navigation';
 import { EmptyState, Screen } from '../../ui';
 import { useCompany } from '../companies';
+import { useInitialRow } from '../sync';
 import { ProductForm } from './product-form';
 
 export const ProductScreen = observer(function ProductScreen({
@@ -12,13 +12,8 @@ export const ProductScreen = observer(function ProductScreen({
   route,
 }: ScreenProps<'Product'>) {
   const productId = route.params?.productId;
-  const currentRow = useCompany().replica.findRow(
-    productEntity,
-    productId ?? '',
-  );
-  // Kept as first seen, so that a teammate's edit or delete drops no typed text.
-  const [product, setProduct] = useState(currentRow);
-  if (currentRow && currentRow.id !== product?.id) setProduct(currentRow);
+  const { replica } = useCompany();
+  const product = useInitialRow(replica, productEntity, productId);
 
   if (!productId || product)
     return <ProductForm key={product?.id} product={product} />;
