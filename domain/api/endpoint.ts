@@ -5,7 +5,7 @@ import type { ProblemType } from './problem';
  * Who may call an endpoint. `member` and `admin` refer to the company named
  * by the `:companyId` path parameter.
  */
-export type AccessLevel = 'public' | 'user' | 'member' | 'admin';
+type AccessLevel = 'public' | 'user' | 'member' | 'admin';
 
 /** The contract of one route, shared by the server, the app and OpenAPI. */
 export interface Endpoint {

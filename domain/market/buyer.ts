@@ -6,7 +6,7 @@ import { coverageSchema } from './coverage';
 export const buyerCnpjSchema = z.string().regex(/^[0-9A-Z]{14}$/);
 
 /** A public body and the tenders that it published in the last 12 months. */
-export const buyerSchema = z.object({
+const buyerSchema = z.object({
   cnpj: z.string(),
   name: z.string(),
   /** Where it buys most often. */

@@ -10,7 +10,7 @@ const winTotalsSchema = z.object({
   totalValue: decimalSchema,
 });
 
-export const competitorSchema = winTotalsSchema.extend({
+const competitorSchema = winTotalsSchema.extend({
   supplier: supplierSchema,
   /** The buyers' states, the most frequent first. */
   ufs: z.array(z.string()),

@@ -5,7 +5,7 @@ import { calendarDateSchema, formatDate } from '../time';
 export const marketSourceSchema = z.enum(['pncp', 'comprasgov']);
 export type MarketSource = z.infer<typeof marketSourceSchema>;
 
-export const MARKET_SOURCE_NAMES: Record<MarketSource, string> = {
+const MARKET_SOURCE_NAMES: Record<MarketSource, string> = {
   pncp: 'PNCP',
   comprasgov: 'Compras.gov.br',
 };

@@ -29,7 +29,7 @@ export const pricedItemSchema = z.object({
 export type PricedItem = z.output<typeof pricedItemSchema>;
 
 /** Our own estimate of the winning unit price. Screens label it as such. */
-export const expectedPriceSchema = z.object({
+const expectedPriceSchema = z.object({
   value: decimalSchema,
   /** About six in ten winning prices fall between `low` and `high`. */
   low: decimalSchema,
@@ -38,7 +38,7 @@ export const expectedPriceSchema = z.object({
 });
 export type ExpectedPrice = z.infer<typeof expectedPriceSchema>;
 
-export const referencePriceStatusSchema = z.enum([
+const referencePriceStatusSchema = z.enum([
   'ok',
   'too_varied',
   'not_enough_data',
@@ -60,11 +60,10 @@ export const referencePriceSchema = z.object({
 });
 export type ReferencePrice = z.infer<typeof referencePriceSchema>;
 
-export const referencePurchaseSchema = awardSchema.extend({
+const referencePurchaseSchema = awardSchema.extend({
   /** The price per the item's unit; `unitValue` unless a pack was converted. */
   comparableUnitValue: decimalSchema,
 });
-export type ReferencePurchase = z.infer<typeof referencePurchaseSchema>;
 
 export const priceEvidenceSchema = referencePriceSchema.extend({
   /** One award for each purchase that voted, newest first. */

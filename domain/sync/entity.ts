@@ -58,7 +58,7 @@ export type DerivedFields<E extends Entity> = E extends {
   ? z.output<E['derivedSchema']>
   : unknown;
 
-export interface RowMetadata {
+interface RowMetadata {
   id: string;
   /** 0 until the server has confirmed the row. */
   version: number;

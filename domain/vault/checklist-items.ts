@@ -7,7 +7,7 @@ export const CHECKLIST_GROUP_NAMES = {
   technical: 'Técnica',
 };
 
-export type ChecklistGroup = keyof typeof CHECKLIST_GROUP_NAMES;
+type ChecklistGroup = keyof typeof CHECKLIST_GROUP_NAMES;
 
 export interface ChecklistItem {
   /** Stored in switches, so it never changes. */

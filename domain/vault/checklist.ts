@@ -9,7 +9,7 @@ export type ChecklistDocument = Pick<
   'type' | 'expiresAt' | 'restriction'
 >;
 
-export type ChecklistState =
+type ChecklistState =
   'valid' | 'expires_before_closing' | Restriction | 'expired' | 'missing';
 
 export type ChecklistColor = 'green' | 'amber' | 'red' | 'grey';

@@ -23,7 +23,7 @@ export const WIDGET_TITLES = {
 export type WidgetName = keyof typeof WIDGET_TITLES;
 export const WIDGET_NAMES = Object.keys(WIDGET_TITLES) as WidgetName[];
 
-export interface WidgetRow {
+interface WidgetRow {
   title: string;
   detail: string;
   isUrgent: boolean;

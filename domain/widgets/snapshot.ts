@@ -12,7 +12,7 @@ const TIMELINE_DAYS = 14;
 // iOS gives a widget little memory, and renders every entry in advance.
 const MAX_TIMELINE_LENGTH = 40;
 
-export interface WidgetTimelineEntry {
+interface WidgetTimelineEntry {
   startsAtMs: number;
   content: WidgetContent;
 }

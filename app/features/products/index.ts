@@ -3,5 +3,5 @@ export {
   OwnItemsProvider,
   useOwnItemsSummary,
 } from './matches/own-items-provider';
-export { type OwnItem, useItemMatches } from './matches/use-item-matches';
+export { useItemMatches } from './matches/use-item-matches';
 export { productScreens } from './screens';
