@@ -22,7 +22,7 @@ export function LockProvider({
     const subscription = AppState.addEventListener('change', (state) =>
       lock.handleAppState(state),
     );
-    void lock.requestUnlock();
+    lock.handleLaunch(AppState.currentState);
     return () => subscription.remove();
   }, [lock]);
 

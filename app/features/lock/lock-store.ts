@@ -18,6 +18,7 @@ export class LockStore {
   hasOpened: boolean;
   private isForeground = true;
   private isAuthenticating = false;
+  private isPromptDue = false;
   private leftForegroundAt: ClockReading | undefined;
 
   constructor(
@@ -53,6 +54,12 @@ export class LockStore {
     return this.isLocked || (this.isEnabled && !this.isForeground);
   }
 
+  /** iOS also mounts the app for a background refresh, where no prompt can show. */
+  handleLaunch(state: AppStateStatus): void {
+    if (state === 'background') this.isPromptDue = true;
+    else void this.requestUnlock();
+  }
+
   /** Prompts once per lock: the prompt itself takes the app out of the foreground. */
   handleAppState(state: AppStateStatus): void {
     this.isForeground = state === 'active';
@@ -66,8 +73,10 @@ export class LockStore {
     this.leftForegroundAt = undefined;
     if (hasTimedOut && this.isEnabled) {
       this.isLocked = true;
-      void this.requestUnlock();
+      this.isPromptDue = true;
     }
+    if (this.isPromptDue) void this.requestUnlock();
+    this.isPromptDue = false;
   }
 
   /** An unprotected device opens: removing its passcode took that passcode. Never rejects. */

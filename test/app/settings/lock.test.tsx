@@ -13,7 +13,7 @@ import {
 import { SecurityLevel } from 'expo-local-authentication';
 import ExpoLocalAuthentication from 'expo-local-authentication/build/ExpoLocalAuthentication';
 import ExpoScreenCapture from 'expo-screen-capture/build/ExpoScreenCapture';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { phoneBiometrics } from '../../../app/platform/biometrics/phone-biometrics';
 import { setAppState } from '../../support/app/app-state';
 import { fillField, pressControl } from '../../support/app/interactions';
@@ -112,6 +112,18 @@ describe('with the lock on', () => {
 
     expect(nativeAuthentication.authenticateAsync).not.toHaveBeenCalled();
     expect(screen.getByText(TEST_USER.name)).toBeVisible();
+  });
+
+  test('a launch in the background asks once the app is opened', async () => {
+    const app = await openSettings({ biometricLock: true });
+    AppState.currentState = 'background';
+    await app.restart('configuracoes');
+    AppState.currentState = 'active';
+    expect(nativeAuthentication.authenticateAsync).not.toHaveBeenCalled();
+
+    await setAppState('active');
+
+    expect(nativeAuthentication.authenticateAsync).toHaveBeenCalledTimes(1);
   });
 
   test('a cold start mounts no screen before the unlock', async () => {
