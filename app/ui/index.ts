@@ -10,6 +10,7 @@ export { Field, type FieldProps } from './field';
 export * from './field-row';
 export * from './font';
 export * from './form';
+export * from './form-sheet';
 export * from './icon';
 export * from './inline-button';
 export * from './layout';

@@ -1,7 +1,7 @@
 import { renameUserEndpoint } from '@tender-finder/domain/settings';
 import type { ReactElement } from 'react';
 import { useApi } from '../../platform/api/use-api';
-import { Button, FormTextField, Notice, Sheet, useSchemaForm } from '../../ui';
+import { FormSheet, FormTextField, useSchemaForm } from '../../ui';
 import { useSession, useUser } from '../accounts';
 import { useSync } from '../sync';
 
@@ -20,16 +20,11 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Seu nome"
       onClose={onClose}
-      footer={
-        <Button
-          label="Salvar"
-          onPress={form.submit}
-          isLoading={form.formState.isSubmitting}
-        />
-      }
+      form={form}
+      submitLabel="Salvar"
     >
       <FormTextField
         control={form.control}
@@ -40,7 +35,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         autoCapitalize="words"
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,7 +4,7 @@ import {
 } from '@tender-finder/domain/accounts';
 import type { ReactElement } from 'react';
 import { useApi } from '../../platform/api/use-api';
-import { Button, Notice, Sheet, useSchemaForm, useToast } from '../../ui';
+import { FormSheet, useSchemaForm, useToast } from '../../ui';
 import { PasswordField } from '../accounts';
 
 export function PasswordSheet({
@@ -29,16 +29,11 @@ export function PasswordSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Alterar senha"
       onClose={onClose}
-      footer={
-        <Button
-          label="Salvar senha"
-          onPress={form.submit}
-          isLoading={form.formState.isSubmitting}
-        />
-      }
+      form={form}
+      submitLabel="Salvar senha"
     >
       <PasswordField
         control={form.control}
@@ -54,7 +49,6 @@ export function PasswordSheet({
         isNew
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.submitError} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,14 +6,7 @@ import {
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useApi } from '../../platform/api/use-api';
-import {
-  Button,
-  Notice,
-  Sheet,
-  useFieldProps,
-  useSchemaForm,
-  useToast,
-} from '../../ui';
+import { FormSheet, useFieldProps, useSchemaForm, useToast } from '../../ui';
 import { EmailField } from '../accounts';
 import { useCompany } from '../companies';
 import { RoleField } from './role-field';
@@ -45,16 +38,11 @@ export function InviteSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title="Convidar para a equipe"
       onClose={onClose}
-      footer={
-        <Button
-          label="Enviar convite"
-          onPress={form.submit}
-          isLoading={form.formState.isSubmitting}
-        />
-      }
+      form={form}
+      submitLabel="Enviar convite"
     >
       <EmailField
         control={form.control}
@@ -64,7 +52,6 @@ export function InviteSheet({
         onSubmitEditing={form.submit}
       />
       <RoleField {...useFieldProps(form.control, 'role')} />
-      <Notice tone="danger" message={form.submitError} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,6 +4,11 @@ import { listMyInvitationsEndpoint } from '@tender-finder/domain/teams';
 import { screen } from '@testing-library/react-native';
 import { mockEndpoint } from '../../support/app/api-server';
 import {
+  fillField,
+  pressAlertButton,
+  pressControl,
+} from '../../support/app/interactions';
+import {
   createTestApp,
   renderApp,
   TEST_COMPANY,
@@ -28,6 +33,17 @@ test('the last admin is told to promote someone before leaving', async () => {
   await openTeamAs('admin');
 
   expect(screen.getByText(/promova outra pessoa antes/)).toBeTruthy();
+});
+
+test('closing the invitation sheet asks before dropping the typed address', async () => {
+  await openTeamAs('admin');
+  await pressControl('Convidar');
+  await fillField('E-mail', 'vendas@exemplo.test');
+
+  await pressControl('Fechar');
+  await pressAlertButton('Continuar editando');
+
+  expect(screen.getByDisplayValue('vendas@exemplo.test')).toBeTruthy();
 });
 
 test("an invitation's link takes precedence over company setup", async () => {
