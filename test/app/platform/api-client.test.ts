@@ -6,6 +6,7 @@ import { createApiClient } from '../../../app/platform/api/api-client';
 import { NetworkError } from '../../../app/platform/api/errors';
 import { Connectivity } from '../../../app/platform/network/connectivity';
 import { API_URL, mockEndpoint } from '../../support/app/api-server';
+import { createTestClock } from '../../support/test-clock';
 
 const USER = {
   id: 'user',
@@ -13,7 +14,7 @@ const USER = {
   email: 'teste@exemplo.test',
   isEmailConfirmed: true,
 };
-const api = createApiClient(API_URL, new Connectivity());
+const api = createApiClient(API_URL, new Connectivity(createTestClock()));
 
 /** Downloads from a response that behaves as expo/fetch's does on Android. */
 function downloadChunks(chunks: number[][], error?: Error) {
