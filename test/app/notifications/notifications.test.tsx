@@ -245,6 +245,17 @@ describe('a tap', () => {
     expect(await screen.findByText('Visita técnica')).toBeOnTheScreen();
   });
 
+  test('of another company asks before dropping the text of an open form', async () => {
+    const phone = await createPhone();
+    await phone.launch('empresa');
+    await fillField('Razão social', 'Novo Nome Ltda');
+    await act(async () =>
+      system.tapNotification({ link: `/alertas?empresa=${BRANCH.id}` }),
+    );
+    await pressAlertButton('Continuar editando');
+    expect(await screen.findByDisplayValue('Novo Nome Ltda')).toBeOnTheScreen();
+  });
+
   test('that starts the app opens its company', async () => {
     const phone = await createPhone();
     phone.putReminder(BRANCH, { title: 'Visita técnica' });
