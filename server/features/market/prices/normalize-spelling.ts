@@ -11,7 +11,7 @@ const COMBINED_DOSES = new RegExp(
 /** Buyers' shorthands, and what the readers of this feature expect instead. */
 const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   // A stock code: `Código ABC: 6573`.
-  [/\bc[oó]d(?:igo)?\b\.?(?: \p{L}+)?[ :]+\d+/giu, ' '],
+  [/\bc[oó]d(?:igo)?\b\.?(?: \p{L}+:)?[ :]*\d+/giu, ' '],
   // The federal catalogue numbers its attributes: `material 1: algodão`.
   [
     /\b(tipo|material|gramatura|componentes?|adicionais|aplicação) \d ?:/gi,
