@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     marginVertical: -8,
     marginHorizontal: -6,
+    paddingVertical: 8,
     paddingHorizontal: 6,
     borderRadius: RADIUS.tag,
     alignSelf: 'flex-start',

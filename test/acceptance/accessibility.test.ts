@@ -59,6 +59,7 @@ const SINGLE_COLUMN_SCREENS = {
   '/produtos': 'Meus produtos',
   '/produtos/importar': 'Importar planilha',
   '/produtos/produto': 'Produto',
+  '/sobre': 'Sobre',
 };
 
 const test = base.extend<{ company: { id: string } }>({
@@ -170,6 +171,15 @@ test('axe finds nothing serious on the signed-out screens', async ({
 
 test('axe finds nothing serious on the single-column screens', async ({
   page,
+}) => {
+  test.slow();
+  await signIn(page, SAMPLE_ACCOUNT, SAMPLE_ACCOUNT.password);
+
+  await expectAccessibleScreens(page, SINGLE_COLUMN_SCREENS);
+});
+
+test('axe finds nothing serious on the detail screens', async ({
+  page,
   server,
   company,
 }) => {
@@ -181,7 +191,6 @@ test('axe finds nothing serious on the single-column screens', async ({
   const [document] = await listDocuments(server.db, company.id);
 
   await expectAccessibleScreens(page, {
-    ...SINGLE_COLUMN_SCREENS,
     [`/cofre/documento/${document.id}`]: 'Documento',
     [`/fornecedor/${SUPPLIER_CNPJ}`]: 'Fornecedor',
     [`/licitacao/${tenderSegment}`]: 'Licitação',

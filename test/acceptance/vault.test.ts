@@ -34,6 +34,7 @@ Validade: ${formatDate(addDays(today, -19))} a ${formatDate(addDays(today, 10))}
   );
   await page.getByRole('button', { name: 'Salvar' }).click();
 
+  await expect(page.getByText('Documento salvo')).toBeVisible();
   await expect(
     page
       .getByRole('button', { name: /Regularidade do FGTS/ })

@@ -54,7 +54,7 @@ export function ReminderForm({
         placeholder="Ex.: enviar as amostras"
         autoFocus={!reminder}
       />
-      <FieldRow minFieldWidth={156}>
+      <FieldRow minFieldWidth={170}>
         <FormDateField control={control} name="date" label="Data" />
 
         <FormTextField

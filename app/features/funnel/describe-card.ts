@@ -1,5 +1,5 @@
 import type { CardTender } from '@tender-finder/domain/funnel';
 
 export function formatCardBuyer({ buyerName, uf }: CardTender): string {
-  return uf ? `${buyerName}\u00a0·\u00a0${uf}` : buyerName;
+  return uf ? `${buyerName} ·\u00a0${uf}` : buyerName;
 }

@@ -37,7 +37,7 @@ const MonitoringSection = observer(function MonitoringSection() {
         <ListRow
           icon={Bell}
           title="Alertas"
-          description="Licitações novas e mudanças nas suas"
+          description="Licitações novas, adiadas e alteradas"
           onPress={() => navigation.navigate('Alerts')}
         />
         {hasSeveralCompanies && (

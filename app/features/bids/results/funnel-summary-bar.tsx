@@ -23,8 +23,13 @@ export const FunnelSummaryBar = observer(function FunnelSummaryBar() {
       <Icon source={Trophy} size={16} color="success" />
       <Text variant="caption" color="muted">
         <Text variant="label">{winRatePct}%</Text> de vitórias (
-        {formatNumber(wonCount)} de {formatNumber(decidedCount)}) ·{' '}
-        <Text variant="label">{formatMoney(wonValue)}</Text> ganhos
+        {formatNumber(wonCount)} de {formatNumber(decidedCount)})
+        {Number(wonValue) > 0 && (
+          <>
+            {' · '}
+            <Text variant="label">{formatMoney(wonValue)}</Text> ganhos
+          </>
+        )}
       </Text>
     </Row>
   );
