@@ -96,12 +96,16 @@ export function SignedInNavigation(
         >
           <Stack.Screen name="Home" component={HomeTabs} />
           {signedInScreens.map(
-            ({ name, title, component, isCompanyOptional }) => (
+            ({ name, title, component, isCompanyOptional, idParameter }) => (
               <Stack.Screen
                 key={name}
                 name={name}
                 component={component as ComponentType}
                 options={{ title }}
+                getId={({ params }) =>
+                  idParameter &&
+                  (params as Record<string, string> | undefined)?.[idParameter]
+                }
                 layout={({ children }) =>
                   isCompanyOptional ? (
                     children

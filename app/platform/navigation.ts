@@ -43,6 +43,8 @@ export interface ScreenDefinition {
   component: ComponentType<never>;
   /** The screen works before a company exists, so it cannot call `useCompany`. */
   isCompanyOptional?: true;
+  /** A link with another value of this parameter opens a second screen, keeping the first. */
+  idParameter?: string;
 }
 
 export interface TabDefinition extends Omit<ScreenDefinition, 'name'> {

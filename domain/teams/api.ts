@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { emailSchema } from '../accounts';
 import { companyParamsSchema, defineEndpoint, defineProblem } from '../api';
-import { roleSchema } from '../companies';
+import { roleSchema, tooManyCompaniesProblem } from '../companies';
 import { instantSchema } from '../time';
 
 export const INVITATION_LIFETIME_DAYS = 14;
@@ -122,5 +122,5 @@ export const answerInvitationEndpoint = defineEndpoint({
   access: 'user',
   params: invitationParamsSchema,
   body: z.object({ isAccepted: z.boolean() }),
-  problems: [teamProblems.invitationNotFound],
+  problems: [teamProblems.invitationNotFound, tooManyCompaniesProblem],
 });

@@ -32,5 +32,6 @@ export const agendaScreens: ScreenDefinition[] = [
     path: 'agenda/lembrete',
     title: 'Lembrete',
     component: ReminderScreen,
+    idParameter: 'reminderId',
   },
 ];

@@ -11,7 +11,7 @@ import { ProblemError } from '../../platform/http';
 import { lockScope, publishChange } from '../sync';
 import { saveMember } from './members';
 
-async function requireCompanyQuota(
+export async function requireCompanyQuota(
   transaction: Database,
   userId: string,
 ): Promise<void> {

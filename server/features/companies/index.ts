@@ -1,6 +1,6 @@
 export { companyHandler } from './company-handler';
 export { getCompanyProfile, listCompanies } from './company-queries';
-export { createCompany } from './create-company';
+export { createCompany, requireCompanyQuota } from './create-company';
 export { eraseCompanies } from './erase-companies';
 export { lockUserCompanies } from './lock-user-companies';
 export {

@@ -1,6 +1,6 @@
 export { isHistoryLoading } from './comprasgov/check-files';
 export type { PriceFileKey } from './comprasgov/download-file';
-export type { MarketContext, ResultChange, ResultListener } from './context';
+export type { MarketContext, ResultListener } from './context';
 export { type AwardRecord, buildTenderPurchase } from './history/award-record';
 export { listTenderAwards } from './history/list-awards';
 export { storeAwards } from './history/store-awards';

@@ -11,7 +11,7 @@ import { type CompanyScope, ProblemError } from '../../platform/http';
 import { enqueueJob } from '../../platform/jobs';
 import { consumeRateLimit, type RateLimit } from '../../platform/rate-limit';
 import { getUser } from '../accounts';
-import { saveMember } from '../companies';
+import { requireCompanyQuota, saveMember } from '../companies';
 import { lockScope } from '../sync';
 import { changeTeam } from './change-team';
 import { sendInvitationJob } from './jobs';
@@ -98,6 +98,7 @@ export async function answerInvitation(
   if (!companyId) throw notFoundError;
 
   await context.db.transaction().execute(async (db) => {
+    if (isAccepted) await requireCompanyQuota(db, userId);
     await lockScope(db, { kind: 'company', id: companyId });
     const invitation = await db
       .deleteFrom('invitation')

@@ -1,4 +1,4 @@
 export type { AccessChecks, Caller, CompanyScope } from './access';
-export { createHttpServer, type HttpOptions } from './http-server';
+export { createHttpServer } from './http-server';
 export { ProblemError } from './problem-error';
 export { defineRoute, type Download, type Route } from './route';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   listCompaniesEndpoint,
+  MAX_COMPANY_COUNT,
   type Role,
 } from '@tender-finder/domain/companies';
 import { syncCompanyEndpoint } from '@tender-finder/domain/sync';
@@ -100,6 +101,15 @@ describe('an invitation', () => {
     await answerInvitation(colleague, await inviteColleague(), false);
 
     expect(await listCompanies(colleague)).toEqual([]);
+  });
+
+  test('cannot take an account past its limit of companies', async () => {
+    for (let index = 0; index < MAX_COMPANY_COUNT; index++)
+      await createCompany(server, colleague);
+
+    const response = await answerInvitation(colleague, await inviteColleague());
+
+    expect(response.body.code).toBe('too_many_companies');
   });
 
   test('is refused for an active member', async () => {
