@@ -43,6 +43,12 @@ function getLockSwitch() {
   return screen.getByLabelText('Bloqueio por biometria');
 }
 
+function isLockSwitchOn() {
+  // The native switch's state is `value` on iOS and `on` on Android.
+  const { value, on } = getLockSwitch().props;
+  return value ?? on;
+}
+
 async function openSettings({ biometricLock }: { biometricLock: boolean }) {
   const app = await createTestApp({
     dependencies: { biometrics: phoneBiometrics },
@@ -53,14 +59,7 @@ async function openSettings({ biometricLock }: { biometricLock: boolean }) {
     biometricLock,
   });
   await app.launch('configuracoes');
-  await waitFor(() =>
-    expect(
-      screen.getByRole('switch', {
-        name: 'Bloqueio por biometria',
-        checked: biometricLock,
-      }),
-    ).toBeTruthy(),
-  );
+  await waitFor(() => expect(isLockSwitchOn()).toBe(biometricLock));
   return {
     ...app,
     async leaveForMinutes(minuteCount: number) {
