@@ -26,6 +26,7 @@ import { Row, useIsWide } from '../ui';
 import { HomeTabs } from './home-tabs';
 import { buildPathConfig, NavigationRoot } from './navigation-root';
 import { SideRail } from './side-rail';
+import { STACK_PRESENTATION, StackScene } from './stack-scene';
 
 const Stack = createNativeStackNavigator<ScreenParamList>();
 
@@ -89,12 +90,19 @@ export function SignedInNavigation(
         whenReady={<StartupNavigation {...props} />}
       >
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={{
+            headerShown: false,
+            presentation: STACK_PRESENTATION,
+          }}
           layout={({ state, children }) => (
             <StackLayout state={state}>{children}</StackLayout>
           )}
         >
-          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen
+            name="Home"
+            component={HomeTabs}
+            layout={({ children }) => <StackScene>{children}</StackScene>}
+          />
           {signedInScreens.map(
             ({ name, title, component, isCompanyOptional, idParameter }) => (
               <Stack.Screen
@@ -106,13 +114,15 @@ export function SignedInNavigation(
                   idParameter &&
                   (params as Record<string, string> | undefined)?.[idParameter]
                 }
-                layout={({ children }) =>
-                  isCompanyOptional ? (
-                    children
-                  ) : (
-                    <CompanyGate title={title}>{children}</CompanyGate>
-                  )
-                }
+                layout={({ children }) => (
+                  <StackScene>
+                    {isCompanyOptional ? (
+                      children
+                    ) : (
+                      <CompanyGate title={title}>{children}</CompanyGate>
+                    )}
+                  </StackScene>
+                )}
               />
             ),
           )}

@@ -108,3 +108,17 @@ test('on a wide screen, the arrow keys move the tender shown beside the list', a
 
   await expect(pane).toContainText('Berimbau pequeno');
 });
+
+// Rows of no height would make the list render and request every result.
+test('results keep their height while a tender covers them', async ({
+  page,
+}) => {
+  const row = page.getByTestId('tender-row').first();
+
+  await row.click();
+
+  await expect(row).toBeHidden();
+  expect(await row.evaluate((element) => element.clientHeight)).toBeGreaterThan(
+    0,
+  );
+});

@@ -56,10 +56,7 @@ export function Board({
       {layout.isScrollable && <ColumnChips viewport={viewport} />}
       <GestureHandlerRootView
         style={[styles.board, isWide && styles.wideBoard]}
-        onLayout={({ nativeEvent }) => {
-          // In a browser, a screen that is covered by another measures zero.
-          if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
-        }}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <ScrollView
           ref={(scrollView) => viewport.setScrollView(scrollView)}
