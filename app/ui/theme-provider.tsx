@@ -2,22 +2,26 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   type MD3Theme,
   PaperProvider,
 } from 'react-native-paper';
 import { FONT_FAMILY } from './font';
 import { type Colors, useColors } from './theme';
 
-function createPaperTheme(base: MD3Theme, colors: Colors): MD3Theme {
+/**
+ * Replaces every colour that the Paper components in use read. Importing
+ * `MD3DarkTheme` would bundle all of Paper, whose Babel plugin does not map it.
+ */
+function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILY, letterSpacing: 0 },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primarySoft,
@@ -42,7 +46,10 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const colors = useColors();
-  const base = useColorScheme() === 'dark' ? MD3DarkTheme : MD3LightTheme;
-  const theme = useMemo(() => createPaperTheme(base, colors), [base, colors]);
+  const isDark = useColorScheme() === 'dark';
+  const theme = useMemo(
+    () => createPaperTheme(colors, isDark),
+    [colors, isDark],
+  );
   return <PaperProvider theme={theme}>{children}</PaperProvider>;
 }
