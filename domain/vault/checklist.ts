@@ -82,25 +82,27 @@ function evaluateItem<Document extends ChecklistDocument>(
   input: ChecklistInput<Document>,
   closingDate: CalendarDate,
 ): ChecklistRow<Document> {
-  const getState = (document: Document): ChecklistState =>
-    getDocumentState(document, input.today, closingDate);
-  const getRank = (document: Document): number =>
-    STATE_ORDER.indexOf(getState(document));
-  const documents = input.documents
+  const candidates = input.documents
     .filter(
       ({ type }) => type === item.requiredDocType || type === item.meiDocType,
     )
+    .map((document) => {
+      const state = getDocumentState(document, input.today, closingDate);
+      return { document, state, rank: STATE_ORDER.indexOf(state) };
+    })
     .sort(
       (left, right) =>
-        getRank(left) - getRank(right) || compareByExpiry(right, left),
+        left.rank - right.rank ||
+        compareByExpiry(right.document, left.document),
     );
 
-  const state = documents[0] ? getState(documents[0]) : 'missing';
+  const state = candidates[0]?.state ?? 'missing';
   const isRequired = isItemRequired(item, input);
   const color = isRequired ? STATE_COLORS[state] : 'grey';
-  const bestDocuments = documents.filter(
-    (document) => getState(document) === state,
-  );
+  const documents = candidates.map(({ document }) => document);
+  const bestDocuments = candidates
+    .filter((candidate) => candidate.state === state)
+    .map(({ document }) => document);
   return { item, isRequired, state, color, documents, bestDocuments };
 }
 
