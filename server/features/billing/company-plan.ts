@@ -10,11 +10,19 @@ import {
   type RowCounts,
 } from '@tender-finder/domain/billing';
 import type { Refusal } from '@tender-finder/domain/sync';
+import type { Instant } from '@tender-finder/domain/time';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database';
 import { type CompanyScope, ProblemError } from '../../platform/http';
+import { PREPARED } from '../../platform/prepared-statements';
 import type { Write, WriteContext } from '../sync';
 import { getCurrentStatus } from './subscription-queries';
+
+type AdminSubscription = Parameters<typeof getCurrentStatus>[0] & {
+  joinedAt: Instant;
+  chosenAt: Instant | null;
+};
 
 async function countRows(
   db: Database,
@@ -50,25 +58,13 @@ async function listAdminStatuses(
   { db, clock }: Context,
   companyId: string,
 ): Promise<PlanStatus[]> {
-  const rows = await db
-    .selectFrom('membership')
-    .innerJoin('subscription', 'subscription.userId', 'membership.userId')
-    .leftJoin(
-      'freePlanChoice',
-      'freePlanChoice.companyId',
-      'membership.companyId',
-    )
-    .select([
-      'subscription.status',
-      'expiresAt',
-      'willRenew',
-      'membership.createdAt as joinedAt',
-      'chosenAt',
-    ])
-    .where('membership.companyId', '=', companyId)
-    .where('membership.role', '=', 'admin')
-    .where('subscription.status', '!=', 'replaced')
-    .execute();
+  const { rows } = await sql<AdminSubscription>`${PREPARED}
+    SELECT status, expires_at, will_renew, membership.created_at AS joined_at, chosen_at
+    FROM membership JOIN subscription USING (user_id)
+    LEFT JOIN free_plan_choice USING (company_id)
+    WHERE company_id = ${companyId} AND role = 'admin' AND status <> 'replaced'`.execute(
+    db,
+  );
   return rows.flatMap(({ joinedAt, chosenAt, ...subscription }) => {
     const status = getCurrentStatus(subscription, clock.now());
     const { expiresAt } = subscription;
