@@ -81,15 +81,17 @@ export function SearchSummary({
           action={{ label: 'Repetir', onPress: search.retryFullSearch }}
         />
       )}
-      <Row justify="space-between" wrap>
-        <Text variant="label" aria-live="polite">
-          {page && formatTotal(page, now)}
-        </Text>
-        {source?.updatedAt ? (
-          <Text variant="caption" color="muted">
-            {formatUpdateTime(source.updatedAt, now)}
+      <Row>
+        <Row gap={0} grow wrap style={{ columnGap: 8 }}>
+          <Text variant="label" aria-live="polite">
+            {page && formatTotal(page, now)}
           </Text>
-        ) : null}
+          {source?.updatedAt ? (
+            <Text variant="caption" color="muted">
+              {formatUpdateTime(source.updatedAt, now)}
+            </Text>
+          ) : null}
+        </Row>
         <SearchExportButton
           query={{ ...search.criteria, sort }}
           resultCount={page?.total ?? 0}
