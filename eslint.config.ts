@@ -69,6 +69,15 @@ export default defineConfig(
     },
   },
   {
+    // Metro loads its configuration as CommonJS.
+    files: ['{app,dev/app}/*.config.js'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly' },
+    },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',

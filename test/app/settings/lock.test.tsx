@@ -236,12 +236,7 @@ describe('the lock switch', () => {
 
       await fireEventAsync(getLockSwitch(), 'valueChange', !biometricLock);
 
-      expect(
-        screen.getByRole('switch', {
-          name: 'Bloqueio por biometria',
-          checked: expected,
-        }),
-      ).toBeVisible();
+      expect(isLockSwitchOn()).toBe(expected);
     },
   );
 
