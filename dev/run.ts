@@ -50,7 +50,7 @@ async function printProgress(server: DevServer, label: string): Promise<void> {
 
 async function reportFirstLoad(
   server: DevServer,
-  { isLive }: { isLive: boolean },
+  { isSample }: { isSample: boolean },
   signal: AbortSignal,
 ): Promise<void> {
   const reportError = (error: unknown): void => {
@@ -63,8 +63,8 @@ async function reportFirstLoad(
   await waitForFirstLoad(server, signal)
     .then(() => createSampleCards(server.apiUrl))
     .then(() => createSampleHits(server.dependencies))
-    // The sample result is published at the PNCP stand-in, which `--live` does not read.
-    .then(() => (isLive ? undefined : createSampleBids(server)))
+    // A sample bid comes with an invented award, which must not enter real prices.
+    .then(() => (isSample ? createSampleBids(server) : undefined))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);
@@ -117,7 +117,7 @@ async function runDevelopment(): Promise<number> {
   }
   void reportFirstLoad(
     server,
-    { isLive: options.source.kind === 'live' },
+    { isSample: options.source.kind === 'sample' },
     shutdown.signal,
   );
 
