@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 const IS_WEB = Platform.OS === 'web';
 
@@ -29,5 +29,5 @@ export function StackScene({
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  covered: { visibility: 'hidden' } as ViewStyle,
+  covered: { visibility: 'hidden' },
 });

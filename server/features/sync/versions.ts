@@ -22,11 +22,9 @@ export async function reserveVersions(
       version: versionCount,
     })
     .onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet((eb) => ({
-          version: eb('syncScope.version', '+', versionCount),
-        })),
+      conflict.column('id').doUpdateSet((eb) => ({
+        version: eb('syncScope.version', '+', versionCount),
+      })),
     )
     .returning('version')
     .executeTakeFirstOrThrow();
