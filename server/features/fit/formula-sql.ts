@@ -13,20 +13,25 @@ export const MAX_POINTS: Record<FitPart, number> = {
   documents: 10,
 };
 
+/** Rounds half up in integers, which is exact and faster than `numeric`. */
+function buildSharePointsSql(bits: Sql): Sql {
+  return sql`(
+    (${sql.lit(2 * MAX_POINTS.products)} * bit_count(${bits})::integer + length(${bits}))
+    / (2 * greatest(length(${bits}), 1))
+  )`;
+}
+
 // These three read the bit strings `keyword_bits` and `item_bits`.
-export const KEYWORD_SHARE_SQL = sql`
-  bit_count(keyword_bits)::numeric / greatest(length(keyword_bits), 1)`;
+export const KEYWORD_POINTS_SQL = buildSharePointsSql(sql`keyword_bits`);
 
 /** Where the object matches but no item does, the object counts as the only item. */
-export const ITEM_SHARE_SQL = sql`CASE
-  WHEN bit_count(item_bits) > 0 THEN bit_count(item_bits)::numeric / length(item_bits)
-  WHEN bit_count(keyword_bits) > 0 THEN 1
+export const ITEM_POINTS_SQL = sql`CASE
+  WHEN bit_count(item_bits) > 0 THEN ${buildSharePointsSql(sql`item_bits`)}
+  WHEN bit_count(keyword_bits) > 0 THEN ${sql.lit(MAX_POINTS.products)}
   ELSE 0
 END`;
 
-export const PRODUCT_POINTS_SQL = sql`round(
-  ${sql.lit(MAX_POINTS.products)} * greatest(${KEYWORD_SHARE_SQL}, ${ITEM_SHARE_SQL})
-)::integer`;
+export const PRODUCT_POINTS_SQL = sql`greatest(${KEYWORD_POINTS_SQL}, ${ITEM_POINTS_SQL})`;
 
 function buildHasNoRedItemsSql(profile: FitProfile): Sql {
   const isTrueByDefault = profile.countRedItems() === 0;

@@ -10,8 +10,8 @@ import type { FitProfile } from './fit-profile';
 import {
   buildPointsSql,
   buildScoreSql,
-  ITEM_SHARE_SQL,
-  KEYWORD_SHARE_SQL,
+  ITEM_POINTS_SQL,
+  KEYWORD_POINTS_SQL,
   PRODUCT_POINTS_SQL,
 } from './formula-sql';
 
@@ -60,7 +60,7 @@ export async function scoreTenders(
     SELECT control_number, ${buildScoreSql(points)} AS score,
       ${sql.join(FIT_PARTS.map((part) => sql`${points[part]} AS ${sql.id(part)}`))},
       keyword_bits, item_bits, bit_count(keyword_bits) > 0 AS has_product_match,
-      ${KEYWORD_SHARE_SQL} > ${ITEM_SHARE_SQL} AS is_keyword_share_larger
+      ${KEYWORD_POINTS_SQL} > ${ITEM_POINTS_SQL} AS is_keyword_share_larger
     FROM unnest(
       ${tenders.map(({ tenderId }) => tenderId)}::integer[],
       ${bits.map(({ keywordBits }) => keywordBits)}::varbit[],

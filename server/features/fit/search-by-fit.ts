@@ -17,21 +17,28 @@ import {
   PRODUCT_POINTS_SQL,
 } from './formula-sql';
 
-/** The products' points of `tender_id`, for any open tender within `filter`. */
-function buildIndexedPointsSql({ keywords }: FitProfile, filter: Sql): Sql {
-  if (keywords.length === 0) return sql`0`;
-  const noKeywordBits = '0'.repeat(keywords.length);
-  // A join could become a nested loop, as the planner underestimates both sets
-  // of matches. This uncorrelated subquery builds its lookup object only once.
-  const pointsByTenderId = sql`(
-    SELECT jsonb_object_agg(tender_id, ${PRODUCT_POINTS_SQL}) FROM (
+/** `tender_id` and `product_points` of the tenders within `filter` that buy a keyword. */
+function buildProductPointsSql({ keywords }: FitProfile, filter: Sql): Sql {
+  const noKeywordBits = '0'.repeat(Math.max(keywords.length, 1));
+  return sql`
+    SELECT tender_id, ${PRODUCT_POINTS_SQL} AS product_points FROM (
       SELECT tender_id, substring(bit_or(matched) FROM 2) AS item_bits,
         bit_or(set_bit(${noKeywordBits}::varbit, keyword_index, 1)) AS keyword_bits
       FROM (${buildKeywordMatchesSql(keywords, filter)}) keyword_match
-      GROUP BY tender_id
-    ) tender_match
-  )`;
-  return sql`coalesce((${pointsByTenderId} -> tender_id::text)::integer, 0)`;
+      GROUP BY tender_id OFFSET 0
+    ) tender_match`;
+}
+
+/**
+ * The planner underestimates both sides, and could run a left join as a nested
+ * loop. It cannot do that to a full join, which OFFSET 0 stops it from reducing.
+ */
+function joinProductPointsSql(matches: Sql, productPoints: Sql): Sql {
+  return sql`
+    SELECT * FROM (
+      SELECT * FROM (${matches}) text_match
+      FULL JOIN (${productPoints}) product_match USING (tender_id) OFFSET 0
+    ) any_match WHERE tier IS NOT NULL`;
 }
 
 export function searchByFit(
@@ -40,10 +47,17 @@ export function searchByFit(
   query: FitSearchQuery,
 ): Promise<SearchPage> {
   const filter = buildFilterSql(query, context.clock.now());
-  const productPoints = buildIndexedPointsSql(profile, filter);
-  const score = buildScoreSql(buildPointsSql(profile, productPoints));
-
-  return runSearch(context, { caller, criteria: query }, (search) =>
-    readSearchPage({ ...search, isSingleScan: false }, query, sql`-${score}`),
+  const productPoints = buildProductPointsSql(profile, filter);
+  const score = buildScoreSql(
+    buildPointsSql(profile, sql`coalesce(product_points, 0)`),
   );
+
+  return runSearch(context, { caller, criteria: query }, (search) => {
+    const matches = joinProductPointsSql(search.matches, productPoints);
+    return readSearchPage(
+      { ...search, matches, isSingleScan: false },
+      query,
+      sql`-${score}`,
+    );
+  });
 }
