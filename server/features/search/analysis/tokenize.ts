@@ -103,7 +103,8 @@ function joinMeasure(
 
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (const match of text.matchAll(TOKEN)) {
+  // `matchAll` would copy the pattern on each call.
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     const token = readToken(match);
     const measure = joinMeasure(tokens.at(-1), token);
     if (measure) {
