@@ -83,6 +83,8 @@ export function createApiClient(
               authorization: accessToken && `Bearer ${accessToken}`,
               'content-type': upload && 'application/octet-stream',
             },
+            // A web app on another origin than the API's needs the refresh cookie too.
+            credentials: 'include',
             json: requestInput.body,
             body: upload,
             timeout: timeoutMs,
