@@ -2,6 +2,13 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 
+/** Keep Expo from calling its API, sending telemetry and downloading its debugger. */
+export const OFFLINE_SETTINGS = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 export interface ExpoOptions {
   port: number;
   apiUrl: string;
@@ -14,10 +21,11 @@ export function startExpo({ port, apiUrl, lanAddress }: ExpoOptions) {
   const hostFlag = lanAddress ? '--lan' : '--localhost';
   const child = spawn(
     process.execPath,
-    [cliPath, 'start', '--web', hostFlag, '--port', String(port)],
+    [cliPath, 'start', hostFlag, '--port', String(port)],
     {
       cwd: new URL('app', import.meta.url),
       env: {
+        ...OFFLINE_SETTINGS,
         ...process.env,
         EXPO_PUBLIC_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,

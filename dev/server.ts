@@ -1,9 +1,10 @@
 import { type Clock, systemClock } from '@tender-finder/domain/time';
 import getPort from 'get-port';
 import { readConfig, type Settings } from '../server/config';
-import { createServer } from '../server/create-server';
+import { createServer, type Server } from '../server/create-server';
 import { createDependencies } from '../server/dependencies';
 import { migrateDatabase } from '../server/migrations';
+import { isScreenRequest } from '../server/platform/http/web-app';
 import { startControlServer } from './control-server';
 import { startCorpusAwardImport } from './corpus-awards';
 import {
@@ -84,6 +85,14 @@ function mergeSettings(standIns: Record<string, StandIn>): Settings {
   );
 }
 
+/** Links in mail and in the server's pages expect the app at the API's origin. */
+function redirectScreens(http: Server['http'], appUrl: string): void {
+  http.addHook('onRequest', async (request, reply) => {
+    if (request.is404 && isScreenRequest(request))
+      await reply.redirect(appUrl + request.url);
+  });
+}
+
 /** Starts the real API and worker against stand-ins, with the sample account. */
 export async function startDevServer(options: DevServerOptions) {
   const { source, lanAddress, webAppDirectory } = options;
@@ -103,7 +112,7 @@ export async function startDevServer(options: DevServerOptions) {
     DATABASE_URL: databaseUrl,
     HOST: lanAddress ? '0.0.0.0' : LOOPBACK_ADDRESS,
     PORT: String(port),
-    PUBLIC_URL: appUrl,
+    PUBLIC_URL: apiUrl,
     CORS_ORIGINS: appUrl,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     JWT_SECRET: 'a-development-secret-that-protects-nothing',
@@ -133,6 +142,7 @@ export async function startDevServer(options: DevServerOptions) {
     stores: standIns.stores,
     apiUrl,
   });
+  if (options.appPort) redirectScreens(server.http, appUrl);
   await server.start();
   const control = await startControlServer(dependencies.db, standIns.pncp);
 

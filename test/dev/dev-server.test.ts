@@ -12,6 +12,7 @@ const options: DevServerOptions = {
   databaseName: `tender_finder_dev_test_${process.pid}`,
   source: { kind: 'sample', tendersPerDay: 1 },
   startInstant: new Date(TEST_NOW),
+  appPort: 8081,
   settings: { LOG_LEVEL: 'silent' },
 };
 let server = await startDevServer(options);
@@ -46,6 +47,17 @@ test('ingests a tender published through the control server', async () => {
   await postControl('/ingest');
 
   expect((await getTenderAsSampleUser(controlNumber)).itemCount).toBe(1);
+});
+
+test("redirects a mailed link to a screen to Expo's origin", async () => {
+  const response = await fetch(
+    `${server.dependencies.config.publicUrl}/convites?empresa=1`,
+    { headers: { accept: 'text/html' }, redirect: 'manual' },
+  );
+
+  expect(response.headers.get('location')).toBe(
+    'http://localhost:8081/convites?empresa=1',
+  );
 });
 
 test('lists mail sent by SMTP in the inbox', async () => {

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { OFFLINE_SETTINGS } from '../../dev/expo';
 
 /** The export of all three platforms, with source maps. */
 export const EXPORT_DIRECTORY = 'app/.expo/release-export';
@@ -16,8 +17,7 @@ function runCommand(
       ...process.env,
       NODE_ENV: 'production',
       CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+      ...OFFLINE_SETTINGS,
     },
   });
 }

@@ -8,6 +8,7 @@ import {
   WIDGET_NAMES,
 } from '@tender-finder/domain/widgets';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { OFFLINE_SETTINGS } from '../../dev/expo';
 import { buildWidgetData } from '../support/builders/widgets';
 import { TEST_NOW } from '../support/test-clock';
 import { findFiles, readMatchingFile } from './files';
@@ -67,8 +68,7 @@ describe("the iOS layout, in the widget extension's runtime,", () => {
         env: {
           ...process.env,
           NODE_ENV: 'production',
-          EXPO_OFFLINE: '1',
-          EXPO_NO_TELEMETRY: '1',
+          ...OFFLINE_SETTINGS,
         },
       },
     );

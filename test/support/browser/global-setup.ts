@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { resolve } from 'node:path';
+import { OFFLINE_SETTINGS } from '../../../dev/expo';
 
 export const DEV_WEB_APP_DIRECTORY = resolve('dev/app/dist');
 
@@ -8,7 +9,7 @@ export function exportWebApp(workspace: 'app' | 'dev/app') {
   if (process.env.SKIP_WEB_EXPORT) return;
   execFileSync('npm', ['run', 'build', '--workspace', workspace], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, ...OFFLINE_SETTINGS },
   });
 }
 
