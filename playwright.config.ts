@@ -8,7 +8,7 @@ export default defineConfig({
   testDir: 'test/acceptance',
   globalSetup: './test/support/browser/global-setup.ts',
   // Each worker runs its own API, job worker and database.
-  workers: 2,
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
