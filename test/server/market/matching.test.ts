@@ -155,6 +155,16 @@ test.each([
     'Desloratadina | Frasco 100,00 ML',
   ],
   [
+    'a tablet for a bottle of the same dose',
+    'Dipirona 500 mg | Frasco',
+    'Dipirona sódica 500mg | COM',
+  ],
+  [
+    'an ampoule for a bottle of the same dose',
+    'Dipirona 500 mg/ml | Frasco',
+    'Dipirona 500 mg/ml injetável | Ampola',
+  ],
+  [
     'a price per millilitre',
     'Desloratadina | Mililitro',
     'Desloratadina | Frasco 100,00 ML',

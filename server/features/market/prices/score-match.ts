@@ -111,7 +111,11 @@ function hasComparableUnit(
   }
   // Whatever holds it, the same count or the same content is the same purchase.
   const sharedMeasures = listSharedMeasures(item.measures, product.measures);
-  if (knownClasses.every(isSingle)) return sharedMeasures.length > 0;
+  if (knownClasses.every(isSingle)) {
+    // A dose alone is not a content: a bottle of "dipirona 500 mg" is not a tablet.
+    const isSameForm = item.form === product.form && item.form !== 'tablet';
+    return sharedMeasures.some((measure) => isSameForm || !isDose(measure));
+  }
   if (!knownClasses.every((name) => isSingle(name) || isPackClass(name)))
     return false;
   if (item.packSize) return true;
