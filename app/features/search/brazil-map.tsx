@@ -1,6 +1,7 @@
 import brazil from '@svg-maps/brazil';
 import { type Uf, ufSchema } from '@tender-finder/domain/places';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '../../ui';
 import { getShadeOpacity } from './map-legend';
@@ -10,6 +11,13 @@ const { viewBox, locations } = brazil as {
   viewBox: string;
   locations: { id: string; path: string }[];
 };
+
+/** On the web, `onPress` adds responder props that React DOM reports as errors. */
+function buildPressProps(onPress: () => void): object {
+  return Platform.OS === 'web'
+    ? { onPress: null, onClick: onPress }
+    : { onPress };
+}
 
 interface BrazilMapProps {
   countByUf: Record<string, number>;
@@ -36,7 +44,7 @@ export function BrazilMap({
             fillOpacity={getShadeOpacity((countByUf[uf] ?? 0) / maxCount)}
             stroke={colors.card}
             strokeWidth={1.2}
-            onPress={() => onSelect(uf)}
+            {...buildPressProps(() => onSelect(uf))}
           />
         );
       })}
