@@ -11,7 +11,6 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { getUserMessage } from '../../platform/api/errors';
 import { useApiQuery } from '../../platform/api/use-api';
-import { useAppNavigation } from '../../platform/navigation';
 import { useDebouncedValue } from '../../platform/use-debounced-value';
 import { useNow } from '../../platform/use-now';
 import { Section, Text } from '../../ui';
@@ -67,22 +66,12 @@ export function PreviewTenders({
 }: {
   preview: PreviewQuery;
 }): ReactElement | null {
-  const navigation = useAppNavigation();
   const now = useNow();
   if (!preview.isEnabled || !preview.data?.total) return null;
   return (
     <Section title="Prévia: as mais recentes">
       {preview.data.items.map((tender) => (
-        <TenderRow
-          key={tender.controlNumber}
-          tender={tender}
-          now={now}
-          onPress={() =>
-            navigation.navigate('TenderDetail', {
-              controlNumber: tender.controlNumber,
-            })
-          }
-        />
+        <TenderRow key={tender.controlNumber} tender={tender} now={now} />
       ))}
     </Section>
   );

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../platform/navigation';
 import { Column, EmptyState, ErrorState, Notice, Section } from '../../ui';
 import { getUserMessage, isApiUnavailable } from '../../platform/api/errors';
 import { TenderRow, useRecentTenders } from '../tenders';
@@ -58,7 +57,6 @@ export function SearchFailure({
   onRetry,
   now,
 }: SearchFailureProps): ReactElement {
-  const navigation = useAppNavigation();
   const tenders = useRecentTenders();
   if (tenders.length === 0 || !isApiUnavailable(error))
     return <ErrorState error={error} onRetry={onRetry} />;
@@ -71,16 +69,7 @@ export function SearchFailure({
       />
       <Section title="Últimas que você abriu, salvas neste aparelho">
         {tenders.map((tender) => (
-          <TenderRow
-            key={tender.controlNumber}
-            tender={tender}
-            now={now}
-            onPress={() =>
-              navigation.navigate('TenderDetail', {
-                controlNumber: tender.controlNumber,
-              })
-            }
-          />
+          <TenderRow key={tender.controlNumber} tender={tender} now={now} />
         ))}
       </Section>
     </Column>

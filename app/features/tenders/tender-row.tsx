@@ -8,6 +8,7 @@ import {
 } from '@tender-finder/domain/tenders';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
+import { useAppNavigation } from '../../platform/navigation';
 import { Card, Column, Row, Tag, Text } from '../../ui';
 import { DeadlineTag } from './deadline-tag';
 import { MatchedItemLine } from './matched-item-line';
@@ -15,7 +16,8 @@ import { MatchedItemLine } from './matched-item-line';
 interface TenderRowProps {
   tender: Tender & { matchedItem?: MatchedItem | null };
   now: Date;
-  onPress: () => void;
+  /** Defaults to opening the tender at its matched item. */
+  onPress?: () => void;
   isSelected?: boolean;
   /** Drawn at the top right. */
   badge?: ReactNode;
@@ -31,8 +33,18 @@ export function TenderRow({
   badge,
   children,
 }: TenderRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const openTender = (): void =>
+    navigation.navigate('TenderDetail', {
+      controlNumber: tender.controlNumber,
+      itemNumber: tender.matchedItem?.number.toString(),
+    });
   return (
-    <Card onPress={onPress} isSelected={isSelected} testID="tender-row">
+    <Card
+      onPress={onPress ?? openTender}
+      isSelected={isSelected}
+      testID="tender-row"
+    >
       <Row align="flex-start" gap={12}>
         <Column gap={2} grow>
           <Text variant="strong" numberOfLines={3}>

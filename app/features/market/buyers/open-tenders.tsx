@@ -33,11 +33,6 @@ export function OpenTenders({
                 key={tender.controlNumber}
                 tender={tender}
                 now={now}
-                onPress={() =>
-                  navigation.navigate('TenderDetail', {
-                    controlNumber: tender.controlNumber,
-                  })
-                }
               />
             ))}
             {total > items.length && (
