@@ -58,10 +58,12 @@ export async function createSampleCards(apiUrl: string): Promise<void> {
 
   const search = await callEndpoint(apiUrl, searchTendersEndpoint, {
     user: session.user,
-    query: { q: 'material de limpeza' },
+    query: { q: 'material de limpeza', limit: 50 },
   });
-  // The first results stay untracked, for trying "Acompanhar".
-  const tenders = search.body.items.slice(-SAMPLE_CARDS.length);
+  // Spreads the deadlines, and leaves the first results for trying "Acompanhar".
+  const { items } = search.body;
+  const stride = Math.floor(items.length / SAMPLE_CARDS.length) || 1;
+  const tenders = items.filter((_, index) => (index + 1) % stride === 0);
   await session.createRows(
     SAMPLE_CARDS.flatMap((card, index) => {
       const tender = tenders[index];

@@ -141,6 +141,11 @@ export function WarningRow({ entry, now }: EntryRowProps): ReactElement {
         <Text variant="caption" numberOfLines={1}>
           {deadline.title}
         </Text>
+        {deadline.kind === 'closing' && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {deadline.description}
+          </Text>
+        )}
         <Text variant="caption" color="muted">
           {describeEntry(entry, now)}
         </Text>

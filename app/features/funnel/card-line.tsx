@@ -16,7 +16,7 @@ export function CardLine({
   maxLineCount = 1,
 }: CardLineProps): ReactElement {
   return (
-    <Row gap={6}>
+    <Row gap={4}>
       <Icon source={icon} size={14} color={color} />
       <Text variant="caption" color={color} numberOfLines={maxLineCount}>
         {text}

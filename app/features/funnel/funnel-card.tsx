@@ -36,20 +36,12 @@ export const FunnelCard = observer(function FunnelCard({
   const result = useBidResult(card.id);
   const emphasis = isCompact ? 'label' : 'strong';
   const isPublished = tender.status === 'published';
-  const summary = (
-    <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
-      {tender.summary}
-    </Text>
+  const deadline = isPublished && isCardActive(card) && (
+    <DeadlineTag tender={tender} now={now} />
   );
-  const buyer = (
-    <Text variant="caption" color="muted" numberOfLines={isCompact ? 4 : 2}>
-      {formatCardBuyer(tender)}
-    </Text>
+  const badge = (
+    <FitBadge controlNumber={card.controlNumber} size={isCompact ? 30 : 38} />
   );
-  // A compact card has no room for its summary beside the badge.
-  const [firstLine, secondLine] = isCompact
-    ? [buyer, summary]
-    : [summary, buyer];
 
   return (
     <FitPaywallOverlay>
@@ -66,19 +58,28 @@ export const FunnelCard = observer(function FunnelCard({
                   <DeadlineTag tender={tender} now={now} />
                 </Row>
               )}
-              {firstLine}
+              <Column gap={2}>
+                <Text variant={emphasis} numberOfLines={isCompact ? 4 : 3}>
+                  {tender.summary}
+                </Text>
+                <Text
+                  variant="caption"
+                  color="muted"
+                  numberOfLines={isCompact ? 3 : 2}
+                >
+                  {formatCardBuyer(tender)}
+                </Text>
+              </Column>
             </Column>
-            <FitBadge
-              controlNumber={card.controlNumber}
-              size={isCompact ? 30 : 38}
-            />
+            {!isCompact && badge}
           </Row>
-          {secondLine}
           <OwnItemsLine controlNumber={card.controlNumber} />
           {isPublished && isCardActive(card) && (
             <ChangeLine cardId={card.id} now={now} />
           )}
-          {result && <CardLine {...describeResultLine(result)} />}
+          {result && (
+            <CardLine {...describeResultLine(result)} maxLineCount={2} />
+          )}
           {isCardActive(card) && <ChecklistLine card={card} now={now} />}
           {assignee ? <CardLine icon={User} text={assignee.name} /> : null}
           {notes ? <CardLine icon={StickyNote} text={notes} /> : null}
@@ -96,10 +97,14 @@ export const FunnelCard = observer(function FunnelCard({
             {bidValue === null && tender.isValueAbsurd && (
               <Tag label="Valor suspeito" tone="warning" />
             )}
-            {isPublished && isCardActive(card) && (
-              <DeadlineTag tender={tender} now={now} />
-            )}
+            {!isCompact && deadline}
           </Row>
+          {isCompact && (
+            <Row justify="space-between" gap={4} wrap>
+              {badge}
+              {deadline}
+            </Row>
+          )}
         </Column>
       </Surface>
     </FitPaywallOverlay>
@@ -107,7 +112,7 @@ export const FunnelCard = observer(function FunnelCard({
 });
 
 const styles = StyleSheet.create({
-  compact: { padding: 10 },
+  compact: { padding: 8 },
   // A drag ends when its target unmounts, as a line does when the list recycles the card.
   content: { pointerEvents: 'none' },
 });
