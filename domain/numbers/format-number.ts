@@ -16,9 +16,14 @@ export function formatNumber(
     : groupedInteger;
 }
 
+/** With a no-break space, so that a line never ends before the amount. */
+export const CURRENCY_PREFIX = 'R$\u00a0';
+
 function formatCurrency(value: BigSource, maxPlaces: number): string {
   const amount = formatNumber(value, { minPlaces: 2, maxPlaces });
-  return amount.startsWith('-') ? `-R$ ${amount.slice(1)}` : `R$ ${amount}`;
+  return amount.startsWith('-')
+    ? `-${CURRENCY_PREFIX}${amount.slice(1)}`
+    : CURRENCY_PREFIX + amount;
 }
 
 /** `R$ 48.500,00` */
@@ -44,7 +49,7 @@ export function formatCompactMoney(value: BigSource): string {
     amount.div(divisor).round(4).gte(1),
   );
   if (!scale) return formatMoney(amount);
-  return `R$ ${formatNumber(amount.div(scale.divisor), { maxPlaces: 1 })} ${scale.suffix}`;
+  return `${CURRENCY_PREFIX}${formatNumber(amount.div(scale.divisor), { maxPlaces: 1 })} ${scale.suffix}`;
 }
 
 /** `1 licitação`, `1.250 licitações` */

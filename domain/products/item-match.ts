@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { type Decimal, formatNumber } from '../numbers';
+import { CURRENCY_PREFIX, type Decimal, formatNumber } from '../numbers';
 import type { Tender, TenderItem } from '../tenders';
 import type { ItemChoice } from './item-choice';
 
@@ -86,5 +86,5 @@ export function describeOwnItems(
   const total = sumEstimates(matches);
   return total === null
     ? share
-    : `${share} · R$ ${formatNumber(total, { maxPlaces: 0 })}`;
+    : `${share} · ${CURRENCY_PREFIX}${formatNumber(total, { maxPlaces: 0 })}`;
 }

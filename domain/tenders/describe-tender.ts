@@ -85,3 +85,8 @@ export function formatUpdateTime(updatedAt: Instant, now: Date): string {
   const day = date === today ? '' : ` em ${formatShortDate(date, today)}`;
   return `atualizado${day} às ${toBrasiliaTime(updatedAt)}`;
 }
+
+/** `Caixa 100,00 UN` gives `caixa 100 un`. */
+export function formatUnit(unit: string): string {
+  return unit.toLowerCase().replace(/(\d),0{1,2}(?!\d)/g, '$1');
+}

@@ -148,7 +148,7 @@ test('a supplier goes from a product list to a partial win', async ({
   await test.step('the card shows it', async () => {
     await page.goto('/funil');
     const card = page.getByTestId('funnel-card');
-    await expect(card).toContainText(/Ganhou 1 de 2 itens.*R\$ 9\.090,00/);
+    await expect(card).toContainText(/Ganhou 1 de 2 itens.*R\$\s9\.090,00/);
     await card.click();
     await expect(page.getByTestId('bid-result')).toContainText(
       /Você ganhou.*Concorrente Exemplo.*Perdeu por 3%; seu preço mínimo teria vencido/,

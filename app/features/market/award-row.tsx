@@ -6,6 +6,7 @@ import {
 } from '@tender-finder/domain/numbers';
 import {
   formatBuyerAndPlace,
+  formatUnit,
   toSentenceCase,
   toTitleCase,
 } from '@tender-finder/domain/tenders';
@@ -46,7 +47,7 @@ export function AwardRow({
       </Text>
       <Text variant="caption" color="muted">
         {formatNumber(award.quantity)} ×{' '}
-        {award.unit.toLowerCase() || 'unidade não informada'} a {paidPrice}
+        {formatUnit(award.unit) || 'unidade não informada'} a {paidPrice}
       </Text>
       <Text variant="caption" color="muted">
         {formatBuyerAndPlace({ ...award, city: '' })}

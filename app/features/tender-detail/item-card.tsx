@@ -1,5 +1,9 @@
 import { formatNumber, formatUnitPrice } from '@tender-finder/domain/numbers';
-import { type TenderItem, toSentenceCase } from '@tender-finder/domain/tenders';
+import {
+  formatUnit,
+  type TenderItem,
+  toSentenceCase,
+} from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
@@ -25,7 +29,7 @@ const STATUS_LABELS: Record<TenderItem['status'], string | null> = {
 
 function formatQuantity({ quantity, unit }: TenderItem): string {
   const count = formatNumber(quantity);
-  return unit ? `${count} × ${unit.toLowerCase()}` : `quantidade ${count}`;
+  return unit ? `${count} × ${formatUnit(unit)}` : `quantidade ${count}`;
 }
 
 function formatEstimate({ estUnitValue, isValueSecret }: TenderItem): string {

@@ -48,20 +48,20 @@ test('a stored number reads back unchanged from its form field', () => {
 });
 
 test.each([
-  ['48500', 'R$ 48.500,00'],
-  ['1.005', 'R$ 1,01'],
-  ['-1234.5', '-R$ 1.234,50'],
-  ['2809000641300.01', 'R$ 2.809.000.641.300,01'],
+  ['48500', 'R$\u00a048.500,00'],
+  ['1.005', 'R$\u00a01,01'],
+  ['-1234.5', '-R$\u00a01.234,50'],
+  ['2809000641300.01', 'R$\u00a02.809.000.641.300,01'],
 ])('formats %s as %s', (value, expected) => {
   expect(formatMoney(value)).toBe(expected);
 });
 
 test('a unit price keeps four decimal places', () => {
-  expect(formatUnitPrice('0.1835')).toBe('R$ 0,1835');
+  expect(formatUnitPrice('0.1835')).toBe('R$\u00a00,1835');
 });
 
 test('a compact amount rounds up into the next scale', () => {
-  expect(formatCompactMoney('999999')).toBe('R$ 1 mi');
+  expect(formatCompactMoney('999999')).toBe('R$\u00a01 mi');
 });
 
 test('a range refuses a maximum below its minimum', () => {

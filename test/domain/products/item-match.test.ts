@@ -17,9 +17,9 @@ const DISMISSAL = {
 };
 
 it.each([
-  [['38000', '200.40'], 212, '2 de 212 itens são seus · R$ 38.200'],
+  [['38000', '200.40'], 212, '2 de 212 itens são seus · R$\u00a038.200'],
   [['38000', null], 1545, '2 de 1.545 itens são seus'],
-  [['10'], 2, '1 de 2 itens é seu · R$ 10'],
+  [['10'], 2, '1 de 2 itens é seu · R$\u00a010'],
   [[null], 1, 'O único item é seu'],
   [[], 5, null],
 ])(

@@ -2,6 +2,7 @@ import {
   describeDeadline,
   filterItems,
   formatTenderValue,
+  formatUnit,
   formatUpdateTime,
   moveItemFirst,
 } from '@tender-finder/domain/tenders';
@@ -36,7 +37,7 @@ describe('describeDeadline', () => {
 });
 
 it.each([
-  ['48500', false, 'R$ 48.500,00'],
+  ['48500', false, 'R$\u00a048.500,00'],
   [null, true, 'Valor sigiloso'],
   [null, false, 'Valor não informado'],
 ])(
@@ -63,4 +64,11 @@ it('moves the item that matched a search to the front', () => {
   const items = [1, 2, 3].map((number) => buildTenderItem({ number }));
   const numbers = moveItemFirst(items, '3').map(({ number }) => number);
   expect(numbers).toEqual([3, 1, 2]);
+});
+
+it.each([
+  ['Caixa 100,00 UN', 'caixa 100 un'],
+  ['Ampola 0,05 ML', 'ampola 0,05 ml'],
+])('formats the unit %s as %s', (unit, expected) => {
+  expect(formatUnit(unit)).toBe(expected);
 });

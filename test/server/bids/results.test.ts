@@ -148,7 +148,7 @@ describe('the team', () => {
     await changeSource(PARTIAL_WIN);
     await changeSource(buildPublication(buildResultRecord(4, RIVAL, 9)));
 
-    expect(listTitles()).toEqual(['Ganhou 1 de 2 itens: R$ 145,00']);
+    expect(listTitles()).toEqual(['Ganhou 1 de 2 itens: R$\u00a0145,00']);
   });
 
   test('is notified again when another of its items is decided', async () => {
@@ -158,7 +158,7 @@ describe('the team', () => {
 
     await changeSource(buildPublication(buildResultRecord(3, COMPANY, 1.5)));
 
-    expect(listTitles()).toEqual(['Ganhou 2 de 3 itens: R$ 295,00']);
+    expect(listTitles()).toEqual(['Ganhou 2 de 3 itens: R$\u00a0295,00']);
   });
 
   test('is not notified about a dropped card', async () => {

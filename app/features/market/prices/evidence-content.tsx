@@ -3,6 +3,7 @@ import type {
   ReferencePriceStatus,
 } from '@tender-finder/domain/market';
 import { formatCount } from '@tender-finder/domain/numbers';
+import { formatUnit } from '@tender-finder/domain/tenders';
 import type { ReactElement } from 'react';
 import { Card, ListCard, Section, Text } from '../../../ui';
 import { AwardRow } from '../award-row';
@@ -41,7 +42,7 @@ export function EvidenceContent({
         <Section
           title={
             unit
-              ? `${purchaseCountText} · preço por ${unit.toLowerCase()}`
+              ? `${purchaseCountText} · preço por ${formatUnit(unit)}`
               : purchaseCountText
           }
         >

@@ -1,5 +1,9 @@
 import { formatUnitPrice } from '@tender-finder/domain/numbers';
-import { type TenderItem, toSentenceCase } from '@tender-finder/domain/tenders';
+import {
+  formatUnit,
+  type TenderItem,
+  toSentenceCase,
+} from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../../platform/navigation';
@@ -19,7 +23,7 @@ const LOOKUP_QUERY_LENGTH = 80;
 
 function describeItem({ number, unit, estUnitValue }: TenderItem): string {
   const estimate = estUnitValue && `estimado ${formatUnitPrice(estUnitValue)}`;
-  return [`Item ${number}`, unit.toLowerCase(), estimate]
+  return [`Item ${number}`, formatUnit(unit), estimate]
     .filter(Boolean)
     .join(' · ');
 }

@@ -1,4 +1,5 @@
 import type { PriceEvidence } from '@tender-finder/domain/market';
+import { formatUnit } from '@tender-finder/domain/tenders';
 import type { ReactElement } from 'react';
 import { Chip, Row } from '../../../ui';
 
@@ -22,7 +23,7 @@ export function UnitChips({
         <Chip
           key={unit}
           role="radio"
-          label={`por ${unit.toLowerCase()}`}
+          label={`por ${formatUnit(unit)}`}
           isSelected={unit === evidence.unit}
           onPress={() => onChange(unit)}
         />

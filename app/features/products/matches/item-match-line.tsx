@@ -4,7 +4,7 @@ import {
   itemChoiceEntity,
   productEntity,
 } from '@tender-finder/domain/products';
-import type { TenderItem } from '@tender-finder/domain/tenders';
+import { formatUnit, type TenderItem } from '@tender-finder/domain/tenders';
 import { useRecyclingState } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { observer } from 'mobx-react-lite';
@@ -32,7 +32,7 @@ function MatchSummary({
       {product && (
         <Text variant="caption" color={hasSameUnit ? 'muted' : 'warning'}>
           Seu custo: {formatUnitPrice(product.unitCost)}
-          {product.unit ? ` por ${product.unit.toLowerCase()}` : ''}
+          {product.unit ? ` por ${formatUnit(product.unit)}` : ''}
           {hasSameUnit ? '' : ' · confira a unidade'}
         </Text>
       )}
