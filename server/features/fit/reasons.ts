@@ -30,7 +30,7 @@ function describeProducts({
   if (matchedKeywordCount === 0)
     return 'Nem o objeto nem os itens pedem o que você vende';
   if (matchedItemCount === 0) return 'O objeto pede o que você vende';
-  if (scored.isKeywordShareLarger) {
+  if (scored.hasMoreKeywordPoints) {
     return matchedKeywordCount === keywords.length
       ? 'Pede tudo o que você vende'
       : `Pede ${matchedKeywordCount} dos seus ${keywords.length} produtos`;

@@ -24,7 +24,7 @@ interface MatchBits {
 /** A score with each part's points and the match behind the products' part. */
 export interface ScoredTender
   extends FitScore, Record<FitPart, number>, MatchBits {
-  isKeywordShareLarger: boolean;
+  hasMoreKeywordPoints: boolean;
 }
 
 function toMatchBits({ matches, itemCount }: TenderMatches): MatchBits {
@@ -60,7 +60,7 @@ export async function scoreTenders(
     SELECT control_number, ${buildScoreSql(points)} AS score,
       ${sql.join(FIT_PARTS.map((part) => sql`${points[part]} AS ${sql.id(part)}`))},
       keyword_bits, item_bits, bit_count(keyword_bits) > 0 AS has_product_match,
-      ${KEYWORD_POINTS_SQL} > ${ITEM_POINTS_SQL} AS is_keyword_share_larger
+      ${KEYWORD_POINTS_SQL} > ${ITEM_POINTS_SQL} AS has_more_keyword_points
     FROM unnest(
       ${tenders.map(({ tenderId }) => tenderId)}::integer[],
       ${bits.map(({ keywordBits }) => keywordBits)}::varbit[],

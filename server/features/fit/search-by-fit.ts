@@ -7,7 +7,7 @@ import {
   buildFilterSql,
   buildKeywordMatchesSql,
   readSearchPage,
-  runSearch,
+  runSearchWithTimeout,
   type Sql,
 } from '../search';
 import type { FitProfile } from './fit-profile';
@@ -52,12 +52,16 @@ export function searchByFit(
     buildPointsSql(profile, sql`coalesce(product_points, 0)`),
   );
 
-  return runSearch(context, { caller, criteria: query }, (search) => {
-    const matches = joinProductPointsSql(search.matches, productPoints);
-    return readSearchPage(
-      { ...search, matches, isSingleScan: false },
-      query,
-      sql`-${score}`,
-    );
-  });
+  return runSearchWithTimeout(
+    context,
+    { caller, criteria: query },
+    (search) => {
+      const matches = joinProductPointsSql(search.matches, productPoints);
+      return readSearchPage(
+        { ...search, matches, isSingleScan: false },
+        query,
+        sql`-${score}`,
+      );
+    },
+  );
 }

@@ -33,7 +33,7 @@ export {
 export { buildKeywordMatchesSql } from './querying/match-sql';
 export { createSearchRoutes } from './routes';
 export type * from './tables';
-export { runSearch } from './querying/run-search';
+export { runSearchWithTimeout } from './querying/run-search';
 export {
   readSearchPage,
   searchByKeywords,

@@ -50,23 +50,38 @@ export async function runWithTimeout<Result>(
   }
 }
 
-/** Resolves `criteria` and hands the matches to `read`. */
-export function runSearch<Result>(
+interface SearchRequest {
+  caller: Caller;
+  criteria: SearchCriteria;
+}
+
+/** Resolves `criteria` and hands the matches to `read`, under the timeout. */
+export function runSearchWithTimeout<Result>(
   { db, clock }: Context,
-  { caller, criteria }: { caller: Caller; criteria: SearchCriteria },
+  { caller, criteria }: SearchRequest,
   read: (search: ResolvedSearch) => Promise<Result>,
 ): Promise<Result> {
-  const now = clock.now();
-  // One scan is bounded by the open tenders, so it skips the timeout's three round trips.
-  const directText = resolveDirectly(criteria, now);
-  if (directText) return read({ ...directText, db });
-
   return runWithTimeout(db, async (transaction) => {
     const text = await resolveCriteria(
-      { db: transaction, now },
+      { db: transaction, now: clock.now() },
       caller,
       criteria,
     );
     return read({ ...text, db: transaction });
   });
+}
+
+/**
+ * Skips the timeout's three round trips for a single scan, which the number of
+ * open tenders bounds. `read` must not join the matches to other postings.
+ */
+export function runSearch<Result>(
+  context: Context,
+  request: SearchRequest,
+  read: (search: ResolvedSearch) => Promise<Result>,
+): Promise<Result> {
+  const directText = resolveDirectly(request.criteria, context.clock.now());
+  return directText
+    ? read({ ...directText, db: context.db })
+    : runSearchWithTimeout(context, request, read);
 }
