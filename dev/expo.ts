@@ -26,6 +26,8 @@ export function startExpo({ port, apiUrl, lanAddress }: ExpoOptions) {
       cwd: new URL('app', import.meta.url),
       env: {
         ...OFFLINE_SETTINGS,
+        // Lets a development build discover the server.
+        EXPO_UNSTABLE_BONJOUR: lanAddress ? '1' : '0',
         ...process.env,
         EXPO_PUBLIC_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,

@@ -19,6 +19,7 @@ const environmentSchema = z.object({
     .string()
     .refine(existsSync, 'must be an existing directory')
     .optional(),
+  DEV_LAN_ADDRESS: z.ipv4('must be an IPv4 address').optional(),
   DEV_NOW: z.iso
     .datetime({
       offset: true,
@@ -76,7 +77,7 @@ function selectSource(isLive: boolean, corpusDirectory?: string): DevSource {
 
 export function readRunOptions(args: string[], environment: NodeJS.ProcessEnv) {
   const flags = readFlags(args);
-  const { PORT, DATABASE_URL, DEV_CORPUS, DEV_NOW } =
+  const { PORT, DATABASE_URL, DEV_CORPUS, DEV_LAN_ADDRESS, DEV_NOW } =
     readEnvironment(environment);
   const source = selectSource(flags.live, DEV_CORPUS);
   const namedDatabase =
@@ -85,7 +86,7 @@ export function readRunOptions(args: string[], environment: NodeJS.ProcessEnv) {
     source,
     databaseName: namedDatabase || `tender_finder_${source.kind}`,
     port: PORT,
-    lanAddress: flags.lan ? findLanAddress() : undefined,
+    lanAddress: flags.lan ? (DEV_LAN_ADDRESS ?? findLanAddress()) : undefined,
     startInstant: DEV_NOW ? new Date(DEV_NOW) : undefined,
     isApiOnly: flags['api-only'],
   };

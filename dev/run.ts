@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { MINUTE_MS, SECOND_MS } from '@tender-finder/domain/time';
 import getPort from 'get-port';
 import { startExpo } from './expo';
 import { countOpenTenders, waitForFirstLoad } from './first-load';
@@ -8,6 +9,7 @@ import { createSampleHits } from './sample-data/alert-hits';
 import { createSampleBids } from './sample-data/bids';
 import { createSampleCards } from './sample-data/cards';
 import { type DevServer, startDevServer } from './server';
+import type { DevSource } from './source';
 import type { ReceivedMail } from './stand-ins/mail';
 import type { ReceivedPush } from './stand-ins/push';
 import { LOOPBACK_ADDRESS } from './stand-ins/stand-in';
@@ -15,7 +17,9 @@ import { StartupError } from './startup-error';
 import { STOREFRONT_PATH } from './storefront/protocol';
 
 const PREFERRED_EXPO_PORT = 8081;
-const PROGRESS_INTERVAL_MS = 5000;
+const PROGRESS_INTERVAL_MS = 5 * SECOND_MS;
+// The first load from the real PNCP takes about a day.
+const LIVE_PROGRESS_INTERVAL_MS = 5 * MINUTE_MS;
 
 function printMail({ to, subject, text }: ReceivedMail): void {
   console.log(`\n--- Mail to ${to}: ${subject}\n${text.trim()}\n---\n`);
@@ -34,7 +38,7 @@ function printAddresses(server: DevServer, hasApp: boolean): void {
     `Mail     ${server.standIns.mail.url}`,
     `Pushes   ${server.standIns.push.url}`,
     `Store    ${server.apiUrl}${STOREFRONT_PATH}`,
-    `Control  ${server.controlUrl}`,
+    ...(server.controlUrl ? [`Control  ${server.controlUrl}`] : []),
     `Sign in  ${SAMPLE_ACCOUNT.email} / ${SAMPLE_ACCOUNT.password}`,
   ];
   console.log(`\n  ${lines.join('\n  ')}\n`);
@@ -50,7 +54,7 @@ async function printProgress(server: DevServer, label: string): Promise<void> {
 
 async function reportFirstLoad(
   server: DevServer,
-  { isSample }: { isSample: boolean },
+  { kind }: DevSource,
   signal: AbortSignal,
 ): Promise<void> {
   const reportError = (error: unknown): void => {
@@ -58,13 +62,13 @@ async function reportFirstLoad(
   };
   const timer = setInterval(
     () => printProgress(server, 'Loading').catch(reportError),
-    PROGRESS_INTERVAL_MS,
+    kind === 'live' ? LIVE_PROGRESS_INTERVAL_MS : PROGRESS_INTERVAL_MS,
   );
   await waitForFirstLoad(server, signal)
     .then(() => createSampleCards(server.apiUrl))
     .then(() => createSampleHits(server.dependencies))
     // A sample bid comes with an invented award, which must not enter real prices.
-    .then(() => (isSample ? createSampleBids(server) : undefined))
+    .then(() => (kind === 'sample' ? createSampleBids(server) : undefined))
     .then(() => printProgress(server, 'Loaded'))
     .catch(reportError);
   clearInterval(timer);
@@ -115,11 +119,7 @@ async function runDevelopment(): Promise<number> {
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signalName, () => shutdown.abort());
   }
-  void reportFirstLoad(
-    server,
-    { isSample: options.source.kind === 'sample' },
-    shutdown.signal,
-  );
+  void reportFirstLoad(server, options.source, shutdown.signal);
 
   // In a terminal Expo reads Ctrl-C as a key and exits: no signal comes here.
   const interruption = once(shutdown.signal, 'abort').then(() => 0);

@@ -144,17 +144,20 @@ export async function startDevServer(options: DevServerOptions) {
   });
   if (options.appPort) redirectScreens(server.http, appUrl);
   await server.start();
-  const control = await startControlServer(dependencies.db, standIns.pncp);
+  const control =
+    source.kind === 'live'
+      ? undefined
+      : await startControlServer(dependencies.db, standIns.pncp);
 
   return {
     apiUrl,
     appUrl,
-    controlUrl: control.url,
+    controlUrl: control?.url,
     standIns,
     dependencies,
     async stop(): Promise<void> {
       await awardImport?.stop();
-      await control.stop();
+      await control?.stop();
       await server.stop();
       await Promise.all(
         Object.values(standIns).map((standIn) => standIn.stop()),

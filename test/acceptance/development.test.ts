@@ -32,10 +32,12 @@ test("a reload keeps the session on Expo's development server", async ({
   test.setTimeout(BUNDLING_TIMEOUT_MS);
   await signIn(page, SAMPLE_ACCOUNT, SAMPLE_ACCOUNT.password);
 
-  await page.goto('/equipe');
-
-  await page.waitForResponse(
-    (response) => response.url().endsWith('/invitations') && response.ok(),
+  const authenticatedResponse = page.waitForResponse(
+    (response) =>
+      /companies.+invitations$/.test(response.url()) && response.ok(),
   );
+  await page.goto('/equipe');
+  await authenticatedResponse;
+
   await expect(page.getByText(SAMPLE_ACCOUNT.email)).toBeVisible();
 });

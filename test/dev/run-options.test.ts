@@ -28,3 +28,9 @@ test.each([
     expect(() => readRunOptions(args, environment)).toThrow(expected);
   },
 );
+
+test('--lan uses DEV_LAN_ADDRESS', () => {
+  const options = readRunOptions(['--lan'], { DEV_LAN_ADDRESS: '192.0.2.7' });
+
+  expect(options.lanAddress).toBe('192.0.2.7');
+});
