@@ -1,5 +1,5 @@
 import { formatUnitPrice } from '@tender-finder/domain/numbers';
-import type { TenderItem } from '@tender-finder/domain/tenders';
+import { formatUnit, type TenderItem } from '@tender-finder/domain/tenders';
 import type { ReactElement } from 'react';
 import { Card, FieldRow, FormMoneyField, FormTextField } from '../../ui';
 import type { CalculatorForm } from './calculator-form';
@@ -29,7 +29,7 @@ export function CostFields({
           control={control}
           name="quantity"
           label="Quantidade"
-          hint={item?.unit}
+          hint={item && formatUnit(item.unit)}
           inputMode="decimal"
         />
       </FieldRow>

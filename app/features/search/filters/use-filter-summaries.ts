@@ -1,4 +1,7 @@
-import { formatDecimalInput } from '@tender-finder/domain/numbers';
+import {
+  CURRENCY_PREFIX,
+  formatDecimalInput,
+} from '@tender-finder/domain/numbers';
 import { findModalityName } from '@tender-finder/domain/tenders';
 import { truncateText } from '@tender-finder/domain/text';
 import { formatShortDate, toBrasiliaDate } from '@tender-finder/domain/time';
@@ -42,7 +45,7 @@ export function useFilterSummaries(
     ),
     value: summarizeRange(
       [state.valueMin, state.valueMax],
-      (value) => `R$ ${formatDecimalInput(value)}`,
+      (value) => CURRENCY_PREFIX + formatDecimalInput(value),
     ),
     deadline: summarizeRange([state.closesFrom, state.closesTo], (date) =>
       formatShortDate(date, today),
