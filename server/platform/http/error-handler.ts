@@ -27,6 +27,15 @@ export function handleError(
     sendProblem(reply, commonProblems.payloadTooLarge, error.message);
   } else if (error.statusCode !== undefined && error.statusCode < 500) {
     sendProblem(reply, commonProblems.invalidRequest, error.message);
+  } else if (
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE' &&
+    request.socket.destroyed
+  ) {
+    sendProblem(
+      reply,
+      commonProblems.invalidRequest,
+      'The client disconnected',
+    );
   } else if (error.statusCode === 503 || isDatabaseOutage(error)) {
     request.log.warn({ err: error }, 'Request failed during an outage');
     sendProblem(
