@@ -5,7 +5,7 @@ import { calculateQuantile } from './statistics';
 
 /*
  * The spread is the mean distance of the prices from their median, as a log
- * ratio. These limits and deductions were fitted to real awards: see docs/prices.md.
+ * ratio. These limits and deductions were fitted to real awards: see docs/measurements.md.
  */
 const MAX_LIMIT = 0.65;
 const MIN_LIMITS = { specified: 0.25, unspecified: 0.12 };
