@@ -24,7 +24,7 @@ import { isScreenRequest, registerWebApp } from './web-app';
 
 // Long enough for the largest upload on a slow connection.
 const REQUEST_BODY_TIMEOUT_MS = 15 * MINUTE_MS;
-// Smaller replies are left to the operator's proxy, which compresses them at less cost.
+// Smaller replies are left to the operator's proxy to compress.
 const MIN_COMPRESSED_BYTES = 32 * 1024;
 const IDLE_SWEEP_INTERVAL_MS = 100;
 
